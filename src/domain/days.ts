@@ -1,0 +1,43 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { lightFormat } from 'date-fns/lightFormat';
+
+/** A local calendar day, written 2027-03-14. Days sort as text. */
+export type Day = string;
+
+export const dayOf = (moment: Date | string): Day => lightFormat(new Date(moment), 'yyyy-MM-dd');
+
+export const clockOf = (moment: Date) => lightFormat(moment, 'HH:mm');
+
+/** Noon by default, which no clock change moves into another day. */
+export const momentOf = (day: Day, clock = '12:00') => new Date(`${day}T${clock}`);
+
+export const isDay = (text: unknown): text is Day =>
+  typeof text === 'string' &&
+  /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text) &&
+  dayOf(momentOf(text)) === text;
+
+export const daysAfter = (day: Day, count: number) => dayOf(addDays(momentOf(day), count));
+
+/** The first day of a day's month, or of a month some way from it. */
+export const monthOf = (day: Day, monthsOn = 0) =>
+  dayOf(addMonths(momentOf(`${day.slice(0, -2)}01`), monthsOn));
+
+/** The stored moments from the start of one day up to, and not including, another. */
+export const spanOf = (first: Day, end: Day) => ({
+  from: momentOf(first, '00:00').toISOString(),
+  before: momentOf(end, '00:00').toISOString(),
+});
+
+export type Span = ReturnType<typeof spanOf>;
+
+/** The whole weeks that cover a month. `firstWeekday` is 0 for Sunday. */
+export function weeksOf(month: Day, firstWeekday: number): Day[][] {
+  const weeks: Day[][] = [];
+  const lead = (momentOf(month).getDay() - firstWeekday + 7) % 7;
+  const end = monthOf(month, 1);
+  for (let first = daysAfter(month, -lead); first < end; first = daysAfter(first, 7)) {
+    weeks.push(Array.from({ length: 7 }, (_, index) => daysAfter(first, index)));
+  }
+  return weeks;
+}

@@ -1,0 +1,35 @@
+export const tasks = {
+  tasks: {
+    add: 'Add task',
+    create: 'Add a task',
+    open: 'Open',
+    done: 'Done',
+    emptyTitle: 'No open tasks',
+    emptyLine: 'Add one here, or tap “Generate tasks” on an order.',
+  },
+  task: {
+    new: 'New task',
+    edit: 'Task',
+    saved: 'Task saved',
+    title: 'Title',
+    category: 'Category',
+    order: 'Order',
+    noOrder: 'None',
+    noDate: 'No date',
+    forOrder: 'for {{order}}',
+  },
+  category: {
+    all: 'All',
+    shopping: 'Shopping',
+    baking: 'Baking',
+    decorating: 'Decorating',
+    packing: 'Packing',
+    delivery: 'Delivery',
+    other: 'Other',
+  },
+  generated: {
+    shopping: 'Shop for {{customer}}',
+    baking: 'Bake for {{customer}}',
+    decorating: 'Decorate for {{customer}}',
+  },
+} as const;
