@@ -1,0 +1,27 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { t } from 'i18next';
+import { MAX_BACKUP_MB } from '@/schemas/backup/format';
+import { openBackup } from '@/schemas/backup/read';
+import { Refusal } from '@/schemas/refusal';
+import { openPicked } from './files';
+
+/** Null where the baker closed the picker. */
+export async function pickBackupFile() {
+  // Android greys out JSON files under a narrower type.
+  const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
+  return assets?.[0] ? openPicked(assets[0]) : null;
+}
+
+export async function openBackupFile(file: Pick<Blob, 'size' | 'arrayBuffer'>) {
+  if (file.size > MAX_BACKUP_MB * 1024 * 1024) {
+    throw new Refusal(t('backup.tooLarge', { max: MAX_BACKUP_MB }));
+  }
+  const bytes = await file.arrayBuffer();
+  let text: string;
+  try {
+    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new Refusal(t('backup.notUtf8'));
+  }
+  return openBackup(text);
+}
