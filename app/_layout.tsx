@@ -1,0 +1,2 @@
+export { AppRoot as default } from '@/components/shell/AppRoot';
+export { Crash as ErrorBoundary } from '@/components/shell/Trouble';

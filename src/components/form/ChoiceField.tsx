@@ -1,0 +1,36 @@
+import { useController, type FieldValues } from 'react-hook-form';
+import { Chips, type Choices } from '../ui/Chips';
+import { FieldFrame, type FieldLook } from '../ui/Input';
+import { Select } from '../ui/Select';
+import type { Bound } from './bound';
+
+type Props<Values extends FieldValues, Output, Value> = Bound<Values, Output> &
+  FieldLook &
+  Choices<Value> & {
+    /** Opens the options in a sheet, where there is no room for chips. */
+    compact?: boolean;
+    onChoose?: (option: Value) => void;
+  };
+
+export function ChoiceField<Values extends FieldValues, Output, Value extends string>(
+  props: Props<Values, Output, Value>,
+) {
+  const { control, name, bare, hint, style, compact, onChoose, ...choices } = props;
+  const { field, fieldState } = useController({ control, name });
+  const value: Value = field.value;
+
+  function onChange(option: Value) {
+    field.onChange(option);
+    onChoose?.(option);
+  }
+
+  return (
+    <FieldFrame label={choices.label} {...{ bare, hint, style }}>
+      {compact ? (
+        <Select {...choices} {...{ value, onChange }} invalid={fieldState.invalid} />
+      ) : (
+        <Chips {...choices} {...{ value, onChange }} />
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { isBarelyStarted, writeNumber } from '@/domain/typedNumbers';
+import { useFormat } from '@/hooks/settings';
+import { readTyped, type Measure } from '@/schemas/forms/fields';
+import { Chip } from '../ui/Chips';
+import { FieldFrame, Input, type FieldLook, type InputProps } from '../ui/Input';
+import { layout } from '../ui/layout';
+import type { Bound } from './bound';
+
+type Props<Values extends FieldValues, Output> = Bound<Values, Output> &
+  FieldLook &
+  Pick<InputProps, 'placeholder' | 'autoFocus' | 'prefix' | 'suffix' | 'as'> & {
+    measure?: Measure;
+    signed?: boolean;
+    /** Shown as the value while the field is empty and not being typed in. */
+    automatic?: string;
+    /** Controls on the same line, which the field's messages run beneath. */
+    children?: ReactNode;
+  };
+
+// The iOS decimal pad has no minus key.
+const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+export function NumberField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+  const { control, name, label, bare, hint, style, children, ...rest } = props;
+  const { measure = 'plain', signed, automatic = '', ...input } = rest;
+  const { t } = useTranslation();
+  const { typing } = useFormat();
+  const { field, fieldState, formState } = useController({ control, name });
+  const { ref, onChange } = field;
+  const [focused, setFocused] = useState(false);
+
+  const text: string = field.value;
+  const reading = readTyped(text, measure, typing);
+  const readings =
+    reading.kind === 'ambiguous'
+      ? {
+          whole: writeNumber(reading.whole, typing.mark),
+          fraction: writeNumber(reading.fraction, typing.mark),
+        }
+      : null;
+
+  let error = fieldState.error?.message;
+  if (readings) error = t('rule.which', readings);
+  else if (error && focused && isBarelyStarted(text) && !formState.isSubmitted) error = undefined;
+
+  const box = (
+    <Input
+      keyboardType={signed ? SIGNED_KEYPAD : 'decimal-pad'}
+      returnKeyType="done"
+      autoComplete="off"
+      selectTextOnFocus
+      prefix={measure === 'money' ? typing.currency : undefined}
+      suffix={measure === 'percent' ? '%' : undefined}
+      placeholder={automatic}
+      {...input}
+      {...{ ref, label }}
+      value={text === '' && !focused ? automatic : text}
+      onChangeText={onChange}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+      invalid={error !== undefined}
+    />
+  );
+
+  return (
+    <View style={[layout.stack, style]}>
+      <FieldFrame {...{ label, bare, hint, error }}>
+        {children ? (
+          <View style={layout.wrap}>
+            <View style={styles.beside}>{box}</View>
+            {children}
+          </View>
+        ) : (
+          box
+        )}
+      </FieldFrame>
+      {readings && (
+        <View style={layout.wrap}>
+          {Object.values(readings).map((option) => (
+            <Chip key={option} label={option} onPress={() => onChange(option)} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ beside: { flexGrow: 1, flexShrink: 1, flexBasis: 88 } });

@@ -1,0 +1,64 @@
+import { usePreventRemove, type Href } from 'expo-router';
+import { t } from 'i18next';
+import { useRef, useState } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { goBack } from '../shell/navigation';
+import { ask } from '../ui/Dialog';
+import { toast } from '../ui/Toast';
+import { useAction } from './useAction';
+
+/** What every editor does: save once, report a failure, and ask before typing is thrown away. */
+export function useEditor<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  home: Href,
+) {
+  const { isDirty } = useFormState({ control: form.control });
+  const [unguarded, setUnguarded] = useState(false);
+  const hasLeft = useRef(false);
+  const runOnce = useAction();
+
+  async function confirmDiscard() {
+    return ask({
+      title: t('editor.discardTitle'),
+      message: t('editor.discardMessage'),
+      choices: [{ answer: true, label: t('editor.discard'), kind: 'danger' }],
+      dismiss: t('editor.keepEditing'),
+    });
+  }
+
+  const allowLeaving = usePreventRemove(isDirty && !unguarded, async ({ repeat }) => {
+    if (await confirmDiscard()) leave(repeat);
+  });
+
+  function leave(go = () => goBack(home)) {
+    hasLeft.current = true;
+    setUnguarded(true);
+    allowLeaving();
+    go();
+  }
+
+  // A screen stays under the finger while it slides away.
+  const run = (action: () => unknown) => void runOnce(() => hasLeft.current || action());
+
+  return {
+    isDirty,
+    leave,
+    run,
+    cancel: () => run(async () => (!isDirty || (await confirmDiscard())) && leave()),
+    submit: (save: (values: Output) => unknown) =>
+      run(form.handleSubmit(save, () => toast.error(t('editor.checkFields')))),
+    /** Deletes after a plain confirmation. */
+    remove: (name: string, remove: () => Promise<unknown>) =>
+      run(async () => {
+        const sure = await ask({
+          title: t('editor.deleteTitle', { name }),
+          message: t('editor.deleteMessage'),
+          choices: [{ answer: true, label: t('action.delete'), kind: 'danger' }],
+        });
+        if (!sure) return;
+        await remove();
+        leave();
+        toast.success(t('editor.deleted'));
+      }),
+  };
+}

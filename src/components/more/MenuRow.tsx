@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { space, TOUCH } from '@/theme';
+import { Figure } from '../ui/Figure';
+import { Icon, type IconName } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  detail?: string;
+  value?: string;
+  onPress: () => void;
+}
+
+export function MenuRow({ icon, label, detail, value, onPress }: Props) {
+  return (
+    <Touchable
+      aria-label={value ? `${label}: ${value}` : label}
+      onPress={onPress}
+      style={[layout.row, styles.row]}
+    >
+      <Icon name={icon} size={22} />
+      <View style={layout.fill}>
+        <Figure label={label} detail={detail} value={value ?? ''} tone="muted" />
+      </View>
+      <Icon name="chevron-forward" size={18} tone="muted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ row: { minHeight: TOUCH, marginVertical: -space.xs } });

@@ -1,0 +1,54 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useFormat, useSettings } from '@/hooks/settings';
+import { Card, Section } from '../ui/Card';
+import { layout } from '../ui/layout';
+import { listStyles, TabScreen } from '../ui/List';
+import { Text } from '../ui/Text';
+import { BackupSection } from './BackupSection';
+import { MenuRow } from './MenuRow';
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const settings = useSettings();
+  const rows = [
+    ['currency', 'cash-outline', settings.currency],
+    ['defaultHourlyRate', 'time-outline', format.money(settings.defaultHourlyRate)],
+    ['defaultLowThreshold', 'trending-down-outline', format.number(settings.defaultLowThreshold)],
+    ['targetMarginPercent', 'pie-chart-outline', `${format.number(settings.targetMarginPercent)}%`],
+    ['priceStep', 'pricetag-outline', format.money(settings.priceStep)],
+  ] as const;
+
+  return (
+    <TabScreen title={t('tab.more')}>
+      <ScrollView contentContainerStyle={[listStyles.content, layout.stack]}>
+        <Card>
+          <MenuRow
+            icon="resize"
+            label={t('more.calculator')}
+            onPress={() => router.navigate('/scale')}
+          />
+        </Card>
+        <BackupSection />
+        <Section title={t('settings.title')}>
+          <Card>
+            {rows.map(([name, icon, value]) => (
+              <MenuRow
+                key={name}
+                {...{ icon, value }}
+                label={t(`settings.${name}`)}
+                onPress={() => router.navigate('/settings')}
+              />
+            ))}
+          </Card>
+        </Section>
+        <Text variant="caption" tone="muted" style={layout.centred}>
+          {t('more.version', { version: Constants.expoConfig?.version ?? '' })}
+        </Text>
+      </ScrollView>
+    </TabScreen>
+  );
+}

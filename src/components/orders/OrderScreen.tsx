@@ -1,0 +1,60 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { costOrder } from '@/domain/costing';
+import { isDay } from '@/domain/days';
+import { defaultDueAt } from '@/domain/planning';
+import type { OrderDraft } from '@/domain/records';
+import { useCatalog } from '@/hooks/catalog';
+import { useSavedOrder } from '@/hooks/orders';
+import { useSettings } from '@/hooks/settings';
+import { Loaded } from '../shell/Loaded';
+import { NEW, readCakeParam } from '../shell/navigation';
+import { OrderEditor } from './editor/OrderEditor';
+
+type Params = { id: string; day?: string; cake?: string; copy?: string };
+
+function NewOrder({ day, cake: cakeParam }: Params) {
+  const { recipes } = useCatalog();
+  const { defaultHourlyRate } = useSettings();
+  const [start] = useState((): OrderDraft => {
+    const cake = readCakeParam(cakeParam);
+    return {
+      customerLabel: '',
+      dueAt: defaultDueAt(isDay(day) ? day : undefined, new Date()).toISOString(),
+      status: 'planned',
+      cakes: cake && recipes.has(cake.recipeId) ? [cake] : [],
+      materials: [],
+      labourHours: 0,
+      hourlyRate: defaultHourlyRate,
+      extras: [],
+      salePrice: null,
+      servings: null,
+      notes: '',
+    };
+  });
+  return <OrderEditor start={start} saved={null} />;
+}
+
+function StoredOrder({ id, asCopy }: { id: string; asCopy?: boolean }) {
+  const catalog = useCatalog();
+  return (
+    <Loaded query={useSavedOrder(id)} home="/orders">
+      {(saved) => {
+        const dueAt = defaultDueAt(undefined, new Date()).toISOString();
+        const order = asCopy ? { ...saved, status: 'planned' as const, dueAt } : saved;
+        const { cakes } = costOrder(order, saved, catalog);
+        return <OrderEditor start={{ ...order, cakes }} saved={asCopy ? null : saved} />;
+      }}
+    </Loaded>
+  );
+}
+
+export function OrderScreen() {
+  const params = useLocalSearchParams<Params>();
+  if (params.id !== NEW) return <StoredOrder id={params.id} />;
+  return params.copy ? (
+    <StoredOrder key="copy" id={params.copy} asCopy />
+  ) : (
+    <NewOrder {...params} />
+  );
+}

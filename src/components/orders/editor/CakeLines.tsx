@@ -1,0 +1,40 @@
+import { useMemo, useState } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { CakeSize } from '@/domain/records';
+import { useFormat } from '@/hooks/settings';
+import { cakeValues } from '@/schemas/forms/order';
+import { RecipePicker } from '../../recipes/RecipePicker';
+import { Button } from '../../ui/Button';
+import { Card, Section } from '../../ui/Card';
+import { useUnfolding } from '../../ui/useUnfolding';
+import { CakeRow } from './CakeRow';
+import type { OrderFormProps } from './quote';
+
+export function CakeLines({ control }: OrderFormProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { fields, append, update, remove } = useFieldArray({ control, name: 'cakes' });
+  const [picking, setPicking] = useState(false);
+  const shown = useUnfolding(4);
+
+  const sizes = useMemo(() => {
+    const sized = fields.flatMap(({ size }): CakeSize[] => (size ? [size] : []));
+    return [...new Map(sized.map((size) => [format.size(size), size])).values()];
+  }, [fields, format]);
+
+  const add = (recipeId: string) =>
+    append(cakeValues({ recipeId, factor: 1, size: null }, format.typing), { shouldFocus: false });
+
+  return (
+    <Section title={t('order.cakes')}>
+      <Card>
+        {fields.slice(0, shown).map(({ id, recipeId, size }, index) => (
+          <CakeRow key={id} {...{ control, index, recipeId, size, sizes, update, remove }} />
+        ))}
+      </Card>
+      <Button kind="add" label={t('order.addCake')} onPress={() => setPicking(true)} />
+      {picking && <RecipePicker onPick={add} onClose={() => setPicking(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,133 @@
+import { router } from 'expo-router';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { linesCost } from '@/domain/costing';
+import type { CakeLine, CakeSize, FullRecipe } from '@/domain/records';
+import { scaleTo } from '@/domain/scaling';
+import { useCatalog } from '@/hooks/catalog';
+import { useFormat } from '@/hooks/settings';
+import { cakeValues, type OrderValues } from '@/schemas/forms/order';
+import { NumberField } from '../../form/NumberField';
+import { RemoveLine } from '../../form/RemoveLine';
+import { CostLines } from '../../recipes/CostLines';
+import { calculatorFor, sizedCakeHandoff } from '../../shell/navigation';
+import { Button, IconButton } from '../../ui/Button';
+import { Chip } from '../../ui/Chips';
+import { Figure } from '../../ui/Figure';
+import { layout } from '../../ui/layout';
+import { SelectBox } from '../../ui/Select';
+import { Text } from '../../ui/Text';
+import { hasGap, useQuote, type OrderFormProps } from './quote';
+
+interface LineProps {
+  index: number;
+  recipe: FullRecipe;
+}
+
+function CakeCost({ index, recipe }: LineProps) {
+  const format = useFormat();
+  const quote = useQuote();
+  const lines = hasGap(quote, 'cakes', index) ? undefined : quote.sheet.cakes[index];
+  return <Figure label={recipe.name} value={format.money(lines ? linesCost(lines) : null)} />;
+}
+
+function CakeIngredients({ index }: Pick<LineProps, 'index'>) {
+  const quote = useQuote();
+  const lines = quote.sheet.cakes[index];
+  return lines && !hasGap(quote, 'cakes', index) && <CostLines lines={lines} />;
+}
+
+function ScaleButton({
+  index,
+  recipe,
+  onSized,
+}: LineProps & { onSized: (cake: CakeLine) => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const quote = useQuote();
+  const typed = hasGap(quote, 'cakes', index) ? undefined : quote.cakes[index];
+  const cake = typed ?? { recipeId: recipe.id, factor: 1, size: null };
+  const label = t('scale.openFor', { name: recipe.name });
+  const open = () => router.navigate(calculatorFor(cake, sizedCakeHandoff.expect(onSized)));
+
+  if (!cake.size) return <Button label={t('scale.open')} spoken={label} onPress={open} />;
+  return <SelectBox label={label} text={format.scale(cake)} icon="resize" onPress={open} />;
+}
+
+interface Props extends OrderFormProps {
+  index: number;
+  recipeId: string;
+  size: CakeSize | null;
+  /** The sizes that the order's lines have, to be reused with one tap. */
+  sizes: CakeSize[];
+  update: (index: number, cake: OrderValues['cakes'][number]) => void;
+  remove: (index: number) => void;
+}
+
+export const CakeRow = memo(function CakeRow(props: Props) {
+  const { control, index, recipeId, size, sizes, update, remove } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const recipe = useCatalog().recipes.get(recipeId);
+  const [open, setOpen] = useState(false);
+  if (!recipe) return null;
+
+  const { name } = recipe;
+  const setCake = (cake: CakeLine) => update(index, cakeValues(cake, format.typing));
+  const reusable = size ? [] : sizes.flatMap((other) => scaleTo(recipe, other) ?? []);
+  const scaleButton = <ScaleButton index={index} recipe={recipe} onSized={setCake} />;
+  const lineButtons = (
+    <View style={layout.tight}>
+      <IconButton
+        icon={open ? 'chevron-up' : 'chevron-down'}
+        label={t('order.ingredientsOf', { name })}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+      />
+      <RemoveLine name={name} onPress={() => remove(index)} />
+    </View>
+  );
+
+  return (
+    <>
+      <CakeCost index={index} recipe={recipe} />
+      {size ? (
+        <View style={layout.row}>
+          <View style={layout.fill}>{scaleButton}</View>
+          {lineButtons}
+        </View>
+      ) : (
+        <NumberField
+          bare
+          control={control}
+          name={`cakes.${index}.factor`}
+          label={t('order.factorOf', { name })}
+          prefix="×"
+        >
+          {scaleButton}
+          {lineButtons}
+        </NumberField>
+      )}
+      {reusable.length > 0 && (
+        <View style={layout.wrap}>
+          <Text variant="caption" tone="muted">
+            {t('order.sameSize')}
+          </Text>
+          {reusable.map((scale) => {
+            const label = format.size(scale.size);
+            const spoken = t('order.makeSize', { name, size: label });
+            return (
+              <Chip
+                key={label}
+                {...{ label, spoken }}
+                onPress={() => setCake({ recipeId, ...scale })}
+              />
+            );
+          })}
+        </View>
+      )}
+      {open && <CakeIngredients index={index} />}
+    </>
+  );
+});

@@ -1,0 +1,68 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { clockOf, dayOf, momentOf } from '@/domain/days';
+import { ORDER_STATUSES } from '@/domain/records';
+import { ChoiceField } from '../../form/ChoiceField';
+import { TextField } from '../../form/TextField';
+import { DateInput } from '../../ui/DateInput';
+import { FieldFrame } from '../../ui/Input';
+import { layout } from '../../ui/layout';
+import type { OrderFormProps } from './quote';
+
+function DueFields({ control }: OrderFormProps) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'dueAt' });
+  const day = dayOf(field.value);
+  const clock = clockOf(new Date(field.value));
+  const set = (moment: Date) => field.onChange(moment.toISOString());
+  return (
+    <View style={layout.fields}>
+      <FieldFrame label={t('field.dueDate')} style={styles.wide}>
+        <DateInput
+          mode="date"
+          label={t('field.dueDate')}
+          value={day}
+          onChange={(to) => set(momentOf(to, clock))}
+        />
+      </FieldFrame>
+      <FieldFrame label={t('order.time')} style={styles.narrow}>
+        <DateInput
+          mode="time"
+          label={t('order.time')}
+          value={clock}
+          onChange={(to) => set(momentOf(day, to))}
+        />
+      </FieldFrame>
+    </View>
+  );
+}
+
+export function OrderDetails({ control }: OrderFormProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={layout.stack}>
+      <View style={layout.fields}>
+        <TextField
+          control={control}
+          name="customerLabel"
+          label={t('order.customer')}
+          autoCapitalize="words"
+          style={styles.wide}
+        />
+        <ChoiceField
+          compact
+          control={control}
+          name="status"
+          label={t('order.status')}
+          options={ORDER_STATUSES}
+          labelOf={(status) => t(`status.${status}`)}
+          style={styles.narrow}
+        />
+      </View>
+      <DueFields control={control} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ wide: { flex: 4 }, narrow: { flex: 3 } });

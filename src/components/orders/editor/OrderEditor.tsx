@@ -1,0 +1,95 @@
+import { memo, useMemo, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { SavedOrder } from '@/domain/quote';
+import type { OrderDraft } from '@/domain/records';
+import { useFormat } from '@/hooks/settings';
+import { orderForm, orderValues, type OrderValues } from '@/schemas/forms/order';
+import { EditorScreen } from '../../form/EditorScreen';
+import { TextField } from '../../form/TextField';
+import { useSchemaForm } from '../../form/useSchemaForm';
+import { Button } from '../../ui/Button';
+import { layout } from '../../ui/layout';
+import { useUnfolding } from '../../ui/useUnfolding';
+import { CakeLines } from './CakeLines';
+import { CostBreakdown } from './CostBreakdown';
+import { HistoryNotice } from './HistoryNotice';
+import { MaterialLines } from './MaterialLines';
+import { OrderDetails } from './OrderDetails';
+import { PriceBar } from './PriceBar';
+import { PriceSection } from './PriceSection';
+import { Production } from './Production';
+import { QuoteProvider } from './quote';
+import { StockPreview } from './StockPreview';
+import { useOrderActions } from './useOrderActions';
+
+interface FieldsProps {
+  form: UseFormReturn<OrderValues, unknown, OrderDraft>;
+  saved: SavedOrder | null;
+}
+
+const OrderFields = memo(function OrderFields({ form, saved }: FieldsProps) {
+  const { t } = useTranslation();
+  const { control } = form;
+  const unfolded = useUnfolding(0) > 0;
+  return (
+    <>
+      <OrderDetails control={control} />
+      {saved && <HistoryNotice saved={saved} />}
+      <CakeLines control={control} />
+      {unfolded && (
+        <>
+          <MaterialLines control={control} />
+          <Production control={control} />
+          <PriceSection control={control} />
+          <CostBreakdown />
+          <StockPreview isSaved={saved !== null} />
+          <TextField multiline control={control} name="notes" label={t('field.notes')} />
+        </>
+      )}
+    </>
+  );
+});
+
+export function OrderEditor({ start, saved }: { start: OrderDraft; saved: SavedOrder | null }) {
+  const { t } = useTranslation();
+  const { typing } = useFormat();
+  const schema = useMemo(() => orderForm(typing), [typing]);
+  const [values] = useState(() => orderValues(start, typing));
+  const form = useSchemaForm(schema, values);
+  const actions = useOrderActions(form, saved);
+  const unfolded = useUnfolding(0) > 0;
+
+  return (
+    <QuoteProvider control={form.control} schema={schema} saved={saved}>
+      <EditorScreen
+        title={t(saved ? 'order.edit' : 'order.new')}
+        onCancel={actions.cancel}
+        onSave={actions.save}
+        footer={<PriceBar wasDelivered={saved?.status === 'delivered'} />}
+      >
+        <OrderFields form={form} saved={saved} />
+        {unfolded && (
+          <View style={layout.wrap}>
+            <Button
+              label={t('order.generateTasks')}
+              onPress={actions.generateTasks}
+              style={layout.grow}
+            />
+            {saved && (
+              <Button
+                label={t('order.duplicate')}
+                onPress={actions.duplicate}
+                style={layout.grow}
+              />
+            )}
+          </View>
+        )}
+        {unfolded && saved && (
+          <Button kind="danger" label={t('action.delete')} onPress={actions.remove} />
+        )}
+      </EditorScreen>
+    </QuoteProvider>
+  );
+}

@@ -1,0 +1,87 @@
+import { memo } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EXTRA_KINDS } from '@/domain/records';
+import { useFormat } from '@/hooks/settings';
+import { ChoiceField } from '../../form/ChoiceField';
+import { NumberField } from '../../form/NumberField';
+import { RemoveLine } from '../../form/RemoveLine';
+import { TextField } from '../../form/TextField';
+import { Button } from '../../ui/Button';
+import { Card, Section } from '../../ui/Card';
+import { layout } from '../../ui/layout';
+import type { OrderFormProps } from './quote';
+
+interface RowProps extends OrderFormProps {
+  index: number;
+  remove: (index: number) => void;
+}
+
+const ExtraRow = memo(function ExtraRow({ control, index, remove }: RowProps) {
+  const { t } = useTranslation();
+  const { currency } = useFormat().typing;
+  const isPercent = useWatch({ control, name: `extras.${index}.kind` }) === 'percent';
+  const name = t('order.extraRow', { place: index + 1 });
+  return (
+    <View style={layout.stack}>
+      <View style={layout.fields}>
+        <TextField
+          bare
+          control={control}
+          name={`extras.${index}.name`}
+          label={t('order.extraPurpose', { name })}
+          placeholder={t('order.extraExamples')}
+          style={layout.fill}
+        />
+        <RemoveLine name={name} onPress={() => remove(index)} />
+      </View>
+      <NumberField
+        bare
+        control={control}
+        name={`extras.${index}.value`}
+        label={name}
+        measure={isPercent ? 'percent' : 'money'}
+        hint={isPercent ? t('order.percentHint') : undefined}
+      >
+        <ChoiceField
+          bare
+          control={control}
+          name={`extras.${index}.kind`}
+          label={t('order.extraKind', { name })}
+          options={EXTRA_KINDS}
+          labelOf={(kind) => (kind === 'percent' ? '%' : currency)}
+        />
+      </NumberField>
+    </View>
+  );
+});
+
+export function Production({ control }: OrderFormProps) {
+  const { t } = useTranslation();
+  const { fields, append, remove } = useFieldArray({ control, name: 'extras' });
+  const field = { control, placeholder: '0', style: layout.fill };
+  return (
+    <Section title={t('order.production')}>
+      <View style={layout.fields}>
+        <NumberField
+          {...field}
+          name="labourHours"
+          label={t('order.labourHours')}
+          suffix={t('order.hours')}
+        />
+        <NumberField {...field} name="hourlyRate" label={t('order.hourlyRate')} measure="money" />
+      </View>
+      <Card>
+        {fields.map(({ id }, index) => (
+          <ExtraRow key={id} {...{ control, index, remove }} />
+        ))}
+      </Card>
+      <Button
+        kind="add"
+        label={t('order.addExtra')}
+        onPress={() => append({ name: '', kind: 'amount', value: '' })}
+      />
+    </Section>
+  );
+}

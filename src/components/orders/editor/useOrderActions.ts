@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { t } from 'i18next';
+import type { UseFormReturn } from 'react-hook-form';
+import { dayOf } from '@/domain/days';
+import type { SavedOrder } from '@/domain/quote';
+import type { OrderDraft } from '@/domain/records';
+import { useRemember } from '@/hooks/remembered';
+import { useGenerateTasks } from '@/hooks/tasks';
+import { useWrites, type Release } from '@/hooks/writes';
+import type { OrderValues } from '@/schemas/forms/order';
+import { useEditor } from '../../form/useEditor';
+import { ask } from '../../ui/Dialog';
+import { toast } from '../../ui/Toast';
+import { confirmRelease } from './confirmRelease';
+
+const confirmSave = (label: string) =>
+  ask({
+    title: t('order.saveFirstTitle'),
+    message: t('order.saveFirst'),
+    choices: [{ answer: true, label, kind: 'main' }],
+  });
+
+export function useOrderActions(
+  form: UseFormReturn<OrderValues, unknown, OrderDraft>,
+  saved: SavedOrder | null,
+) {
+  const editor = useEditor(form, '/orders');
+  const writes = useWrites();
+  const generateTasks = useGenerateTasks();
+  const showDay = useRemember('calendarDay');
+  const unchanged = editor.isDirty ? null : saved;
+
+  function write(draft: OrderDraft, release: Release) {
+    if (!saved) return writes.createOrder(draft);
+    const onlyStatus =
+      JSON.stringify(form.getValues()) ===
+      JSON.stringify({ ...form.formState.defaultValues, status: draft.status });
+    return onlyStatus
+      ? writes.setStatus(saved.id, draft.status, release)
+      : writes.updateOrder(saved.id, draft, release);
+  }
+
+  /** The order's id, or null where the baker backed out of cancelling it. */
+  async function store(draft: OrderDraft) {
+    let release: Release | null = {};
+    if (saved && saved.status !== 'cancelled' && draft.status === 'cancelled') {
+      release = await confirmRelease(saved, 'cancel');
+    }
+    if (!release) return null;
+
+    const id = await write(draft, release);
+    if (draft.dueAt !== saved?.dueAt) showDay(dayOf(draft.dueAt));
+    return id;
+  }
+
+  async function addTasks(id: string) {
+    const count = await generateTasks(id);
+    toast.success(count > 0 ? t('order.tasksAdded', { count }) : t('order.tasksExist'));
+  }
+
+  const openCopy = (id: string) =>
+    editor.leave(() => router.replace({ pathname: '/order/new', params: { copy: id } }));
+
+  /** Goes on with the stored order, once any changes are saved. */
+  const afterSaving = (label: string, next: (id: string) => unknown) =>
+    editor.submit(async (draft) => {
+      const id = (await confirmSave(label)) && (await store(draft));
+      if (id) await next(id);
+    });
+
+  return {
+    cancel: editor.cancel,
+
+    save: () =>
+      editor.submit(async (draft) => {
+        if (!(await store(draft))) return;
+        editor.leave();
+        toast.success(t('order.saved'));
+      }),
+
+    generateTasks() {
+      if (unchanged) return editor.run(() => addTasks(unchanged.id));
+      afterSaving(t('order.saveAndGenerate'), (id) => {
+        editor.leave();
+        return addTasks(id);
+      });
+    },
+
+    duplicate() {
+      if (unchanged) editor.run(() => openCopy(unchanged.id));
+      else afterSaving(t('order.saveAndDuplicate'), openCopy);
+    },
+
+    remove: () =>
+      editor.run(async () => {
+        const release = saved && (await confirmRelease(saved, 'delete'));
+        if (!release) return;
+        await writes.deleteOrder(saved.id, release);
+        editor.leave();
+        toast.success(t('editor.deleted'));
+      }),
+  };
+}

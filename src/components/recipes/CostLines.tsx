@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { lineCost } from '@/domain/costing';
+import type { CostLine } from '@/domain/records';
+import { roundingShows } from '@/domain/rounding';
+import { useFormat } from '@/hooks/settings';
+import { Figure } from '../ui/Figure';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+
+export function RoundingNote({ parts }: { parts: number[] }) {
+  const { t } = useTranslation();
+  if (!roundingShows(parts)) return null;
+  return (
+    <Text variant="caption" tone="muted">
+      {t('cost.rounding')}
+    </Text>
+  );
+}
+
+/** A cake's ingredients: quantity × unit cost = cost. */
+export function CostLines({ lines }: { lines: CostLine[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View style={layout.stack}>
+      {lines.map((line, index) => (
+        <Figure
+          key={index}
+          size="small"
+          label={line.name}
+          detail={`${format.qty(line.qty, line.unit)} × ${format.unitPrice(line.unitCost)}`}
+          value={format.money(lineCost(line))}
+        />
+      ))}
+      {lines.length === 0 && (
+        <Text variant="small" tone="muted">
+          {t('recipe.noIngredients')}
+        </Text>
+      )}
+      <RoundingNote parts={lines.map(lineCost)} />
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { FullRecipe, Pan } from '@/domain/records';
+import { missingHeight } from '@/domain/scaling';
+import { useFormat } from '@/hooks/settings';
+import { useWrites } from '@/hooks/writes';
+import { heightForm } from '@/schemas/forms/pan';
+import { NumberField } from '../form/NumberField';
+import { useAction } from '../form/useAction';
+import { useSchemaForm } from '../form/useSchemaForm';
+import { Button } from '../ui/Button';
+import { layout } from '../ui/layout';
+import { Notice } from '../ui/Notice';
+
+function RecipeHeight({ recipe }: { recipe: FullRecipe }) {
+  const { t } = useTranslation();
+  const { typing } = useFormat();
+  const { saveRecipe } = useWrites();
+  const run = useAction();
+  const form = useSchemaForm(
+    useMemo(() => heightForm(typing), [typing]),
+    { heightCm: '' },
+  );
+  const keep = form.handleSubmit((height) => saveRecipe(recipe.id, { ...recipe, ...height }));
+  return (
+    <NumberField
+      control={form.control}
+      name="heightCm"
+      label={t('scale.recipeHeight')}
+      suffix={t('pan.cm')}
+    >
+      <Button label={t('scale.keepHeight')} onPress={() => run(keep)} />
+    </NumberField>
+  );
+}
+
+interface Props {
+  recipe: FullRecipe;
+  basePan: Pan;
+  targetPan: Pan;
+  onEnterTarget: () => void;
+}
+
+export function MissingHeight({ recipe, basePan, targetPan, onEnterTarget }: Props) {
+  const { t } = useTranslation();
+  const missing = missingHeight(basePan, targetPan);
+  if (!missing) return null;
+  return (
+    <View style={layout.stack}>
+      <Notice meaning="info" text={t(`scale.noHeight.${missing}`)} />
+      {missing === 'recipe' ? (
+        <RecipeHeight recipe={recipe} />
+      ) : (
+        <Button label={t('scale.enterHeight')} onPress={onEnterTarget} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCatalog } from '@/hooks/catalog';
+import { EditorScreen } from '../form/EditorScreen';
+import { RecipePicker } from '../recipes/RecipePicker';
+import { goBack, readCakeParam, sizedCakeHandoff } from '../shell/navigation';
+import { EmptyState } from '../ui/EmptyState';
+import { Calculator } from './Calculator';
+
+export function ScaleScreen() {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ cake?: string; ticket?: string }>();
+  const { recipes, recipeList } = useCatalog();
+  const [cake, setCake] = useState(() => readCakeParam(params.cake));
+  const [picking, setPicking] = useState(false);
+  const recipe = recipes.get(cake?.recipeId ?? '') ?? recipeList[0];
+  const pick = () => setPicking(true);
+
+  return (
+    <>
+      {recipe ? (
+        <Calculator
+          key={recipe.id}
+          recipe={recipe}
+          start={cake ?? { factor: 1, size: null }}
+          onPickRecipe={pick}
+          onUse={sizedCakeHandoff.taker(params.ticket)}
+        />
+      ) : (
+        <EditorScreen title={t('scale.title')} onCancel={() => goBack('/more')}>
+          <EmptyState
+            icon="resize"
+            title={t('scale.emptyTitle')}
+            line={t('scale.emptyLine')}
+            action={{ label: t('picker.recipe'), onPress: pick }}
+          />
+        </EditorScreen>
+      )}
+      {picking && (
+        <RecipePicker
+          onPick={(recipeId) => setCake({ recipeId, factor: 1, size: null })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}

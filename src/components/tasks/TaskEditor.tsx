@@ -1,0 +1,135 @@
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { dayOf, momentOf } from '@/domain/days';
+import { TASK_CATEGORIES } from '@/domain/records';
+import { useOpenOrders } from '@/hooks/orders';
+import { useFormat } from '@/hooks/settings';
+import type { LinkedTask } from '@/hooks/tasks';
+import { useWrites, type OrderName } from '@/hooks/writes';
+import { taskForm } from '@/schemas/forms/task';
+import { ChoiceField } from '../form/ChoiceField';
+import { EditorScreen } from '../form/EditorScreen';
+import { TextField } from '../form/TextField';
+import { useEditor } from '../form/useEditor';
+import { useSchemaForm } from '../form/useSchemaForm';
+import { Button, IconButton } from '../ui/Button';
+import { DateInput } from '../ui/DateInput';
+import { FieldFrame } from '../ui/Input';
+import { layout } from '../ui/layout';
+import { Picker } from '../ui/Picker';
+import { SelectBox } from '../ui/Select';
+import { toast } from '../ui/Toast';
+
+function Optional({
+  label,
+  onClear,
+  children,
+}: {
+  label: string;
+  onClear?: () => void;
+  children: ReactNode;
+}) {
+  const { t } = useTranslation();
+  return (
+    <FieldFrame label={label}>
+      <View style={layout.row}>
+        <View style={layout.fill}>{children}</View>
+        {onClear && (
+          <IconButton icon="close" label={t('action.clear', { name: label })} onPress={onClear} />
+        )}
+      </View>
+    </FieldFrame>
+  );
+}
+
+function OrderPicker(props: { onPick: (order: OrderName) => void; onClose: () => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const orders = useOpenOrders().data ?? [];
+  return (
+    <Picker
+      title={t('picker.order')}
+      rows={orders.map((order) => ({ ...order, name: format.customer(order) }))}
+      figureOf={(order) => format.date(order.dueAt)}
+      {...props}
+    />
+  );
+}
+
+export function TaskEditor({ saved }: { saved?: LinkedTask }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const writes = useWrites();
+  const form = useSchemaForm(taskForm, {
+    title: saved?.title ?? '',
+    category: saved?.category ?? 'other',
+    dueAt: saved ? saved.dueAt : momentOf(dayOf(new Date())).toISOString(),
+    orderId: saved?.orderId ?? null,
+    done: saved?.done ?? false,
+    notes: saved?.notes ?? '',
+  });
+  const { control } = form;
+  const editor = useEditor(form, '/tasks');
+  const { field: dueAt } = useController({ control, name: 'dueAt' });
+  const { field: orderId } = useController({ control, name: 'orderId' });
+  const [order, setOrder] = useState(saved?.order ?? null);
+  const [picking, setPicking] = useState(false);
+
+  function link(picked: OrderName | null) {
+    setOrder(picked);
+    orderId.onChange(picked?.id ?? null);
+  }
+
+  const save = () =>
+    editor.submit(async (task) => {
+      await writes.saveTask(saved?.id ?? null, task);
+      editor.leave();
+      toast.success(t('task.saved'));
+    });
+
+  return (
+    <EditorScreen
+      title={t(saved ? 'task.edit' : 'task.new')}
+      onCancel={editor.cancel}
+      onSave={save}
+    >
+      <TextField control={control} name="title" label={t('task.title')} autoFocus={!saved} />
+      <ChoiceField
+        control={control}
+        name="category"
+        label={t('task.category')}
+        options={TASK_CATEGORIES}
+        labelOf={(category) => t(`category.${category}`)}
+      />
+      <Optional
+        label={t('field.dueDate')}
+        onClear={dueAt.value ? () => dueAt.onChange(null) : undefined}
+      >
+        <DateInput
+          mode="date"
+          label={t('field.dueDate')}
+          value={dueAt.value ? dayOf(dueAt.value) : ''}
+          onChange={(day) => dueAt.onChange(momentOf(day).toISOString())}
+        />
+      </Optional>
+      <Optional label={t('task.order')} onClear={order ? () => link(null) : undefined}>
+        <SelectBox
+          label={t('task.order')}
+          text={order ? format.order(order) : t('task.noOrder')}
+          onPress={() => setPicking(true)}
+        />
+      </Optional>
+      {picking && <OrderPicker onPick={link} onClose={() => setPicking(false)} />}
+      <TextField multiline control={control} name="notes" label={t('field.notes')} />
+      {saved && (
+        <Button
+          kind="danger"
+          label={t('action.delete')}
+          onPress={() => editor.remove(saved.title, () => writes.deleteTask(saved.id))}
+        />
+      )}
+    </EditorScreen>
+  );
+}

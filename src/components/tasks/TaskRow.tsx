@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/hooks/settings';
+import { useToggleTask, type LinkedTask } from '@/hooks/tasks';
+import { space, TOUCH } from '@/theme';
+import { useAction } from '../form/useAction';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { cardRow, type Place } from '../ui/List';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const ICONS = {
+  shopping: 'cart-outline',
+  baking: 'flame-outline',
+  decorating: 'color-palette-outline',
+  packing: 'cube-outline',
+  delivery: 'car-outline',
+  other: 'bookmark-outline',
+} as const;
+
+interface Props extends Place {
+  task: LinkedTask;
+  overdue: boolean;
+}
+
+export const TaskRow = memo(function TaskRow({ task, overdue, ...place }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const toggle = useToggleTask();
+  const run = useAction();
+  const facts = [
+    overdue && t('list.overdue'),
+    t(`category.${task.category}`),
+    task.dueAt && format.date(task.dueAt),
+    task.order && t('task.forOrder', { order: format.order(task.order) }),
+  ];
+  const openTone = overdue ? 'bad' : 'ink';
+
+  return (
+    <View style={[cardRow(place), layout.tight]} testID={`task-row-${task.id}`}>
+      <Touchable
+        onPress={() => router.navigate(`/task/${task.id}`)}
+        style={[layout.fill, layout.row, styles.words]}
+      >
+        <Icon name={ICONS[task.category]} size={24} />
+        <View style={layout.fill}>
+          <Text tone={task.done ? 'muted' : openTone} style={task.done && styles.done}>
+            {task.title}
+          </Text>
+          <Text variant="caption" tone={overdue ? 'bad' : 'muted'}>
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+      </Touchable>
+      <Touchable
+        role="checkbox"
+        aria-checked={task.done}
+        aria-label={task.title}
+        onPress={() => run(() => toggle(task))}
+        style={styles.box}
+      >
+        <Icon name={task.done ? 'checkbox' : 'square-outline'} size={28} />
+      </Touchable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  words: { paddingLeft: space.md, paddingVertical: space.sm + space.xs },
+  done: { textDecorationLine: 'line-through' },
+  box: { width: TOUCH + space.md, alignItems: 'center', justifyContent: 'center' },
+});

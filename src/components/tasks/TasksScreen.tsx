@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import groupBy from 'lodash/groupBy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dayOf } from '@/domain/days';
+import { isTaskOverdue } from '@/domain/planning';
+import { TASK_CATEGORIES } from '@/domain/records';
+import { useNow } from '@/hooks/now';
+import { useFormat } from '@/hooks/settings';
+import { useTasks, type TaskFilter } from '@/hooks/tasks';
+import { Chips } from '../ui/Chips';
+import { EmptyState, NoMatch } from '../ui/EmptyState';
+import { List, ListHeading, placeIn, TabScreen } from '../ui/List';
+import { ReadError } from '../ui/ReadError';
+import { TaskRow } from './TaskRow';
+
+const PAGE = 50;
+const OPEN: TaskFilter = { done: false };
+
+const addTask = () => router.navigate('/task/new');
+
+export function TasksScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const [{ filter, limit }, setView] = useState({ filter: OPEN, limit: PAGE });
+  const setFilter = (change: TaskFilter) => setView({ filter: change, limit: PAGE });
+  const query = useTasks(filter, limit);
+  const tasks = query.data ?? [];
+
+  const days = groupBy(tasks, ({ dueAt }) => (dueAt ? dayOf(dueAt) : ''));
+  const rows = Object.entries(days).flatMap(([day, group]) =>
+    group.map((task, index) => ({ key: task.id, day, task, place: placeIn(group, index) })),
+  );
+
+  function dayTitle(day: string) {
+    if (day === '') return t('task.noDate');
+    return day === dayOf(now) ? t('orders.today') : format.day(day);
+  }
+
+  const empty =
+    filter.done || filter.category ? (
+      <NoMatch onShowAll={() => setFilter(OPEN)} />
+    ) : (
+      <EmptyState
+        icon="checkbox-outline"
+        title={t('tasks.emptyTitle')}
+        line={t('tasks.emptyLine')}
+        action={{ label: t('tasks.create'), onPress: addTask }}
+      />
+    );
+
+  return (
+    <TabScreen
+      title={t('tab.tasks')}
+      add={{ label: t('tasks.add'), onPress: addTask }}
+      aside={
+        <Chips
+          label={t('list.show')}
+          options={['open', 'done']}
+          labelOf={(state) => t(`tasks.${state}`)}
+          value={filter.done ? 'done' : 'open'}
+          onChange={(state) => setFilter({ ...filter, done: state === 'done' })}
+        />
+      }
+      controls={
+        <Chips
+          scrolls
+          label={t('task.category')}
+          options={['all', ...TASK_CATEGORIES]}
+          labelOf={(category) => t(`category.${category}`)}
+          value={filter.category ?? 'all'}
+          onChange={(category) =>
+            setFilter({ ...filter, category: category === 'all' ? undefined : category })
+          }
+        />
+      }
+    >
+      <List
+        data={rows}
+        onEndReached={() => tasks.length === limit && setView({ filter, limit: limit * 2 })}
+        ListEmptyComponent={query.data ? empty : <ReadError queries={[query]} />}
+        renderItem={({ item: { day, task, place } }) => (
+          <>
+            {place.first && <ListHeading text={dayTitle(day)} />}
+            <TaskRow task={task} overdue={isTaskOverdue(task, now)} {...place} />
+          </>
+        )}
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,86 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, outline, radii, space, tints, TOUCH, type Tone } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TONES = { main: 'card', outlined: 'ink', add: 'ink', danger: 'bad', plain: 'ink' } as const;
+
+export type ButtonKind = keyof typeof TONES;
+
+interface Props {
+  label: string;
+  /** What a screen reader says, where the label alone does not tell one button from the next. */
+  spoken?: string;
+  onPress: () => void;
+  kind?: ButtonKind;
+  icon?: IconName;
+  disabled?: boolean;
+  maxFontScale?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  spoken,
+  kind = 'outlined',
+  icon,
+  maxFontScale,
+  style,
+  ...press
+}: Props) {
+  const tone = TONES[kind];
+  const shownIcon = kind === 'add' ? 'add' : icon;
+  return (
+    <Touchable aria-label={spoken ?? label} style={[styles.button, styles[kind], style]} {...press}>
+      {shownIcon && <Icon name={shownIcon} tone={tone} />}
+      <Text
+        variant="strong"
+        tone={tone}
+        maxFontSizeMultiplier={maxFontScale}
+        style={[layout.shrink, layout.centred]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  tone?: Tone;
+  filled?: boolean;
+  disabled?: boolean;
+  'aria-expanded'?: boolean;
+}
+
+export function IconButton({ icon, label, tone, filled, ...press }: IconButtonProps) {
+  return (
+    <Touchable aria-label={label} style={[styles.round, filled && styles.main]} {...press}>
+      <Icon name={icon} size={filled ? 26 : 22} tone={filled ? 'card' : tone} />
+    </Touchable>
+  );
+}
+
+const centred = { alignItems: 'center', justifyContent: 'center' } as const;
+
+const styles = StyleSheet.create({
+  button: {
+    ...centred,
+    flexDirection: 'row',
+    gap: space.sm,
+    minHeight: TOUCH,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radii.lg,
+  },
+  main: { backgroundColor: colors.ink },
+  outlined: { ...outline, backgroundColor: colors.card },
+  add: { ...outline, borderStyle: 'dashed' },
+  danger: { ...outline, borderColor: colors.bad, backgroundColor: tints.bad },
+  plain: { paddingHorizontal: space.sm },
+  round: { ...centred, width: TOUCH, height: TOUCH, borderRadius: radii.pill },
+});

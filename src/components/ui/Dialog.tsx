@@ -1,0 +1,90 @@
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Button, type ButtonKind } from './Button';
+import { layout } from './layout';
+import { ProgressBar } from './ProgressBar';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+interface Question<Answer> {
+  title: string;
+  message?: string;
+  body?: ReactNode;
+  choices: { answer: Answer; label: string; kind: ButtonKind }[];
+  /** The label of the way out. */
+  dismiss?: string;
+}
+
+interface Shown {
+  question?: Omit<Question<never>, 'choices'> & {
+    buttons: { label: string; kind: ButtonKind; onPress: () => void }[];
+    onDismiss: () => void;
+  };
+  progress?: { title: string; percent: number };
+}
+
+let shown: Shown = {};
+const listeners = new Set<() => void>();
+
+function show(change: Shown) {
+  shown = { ...shown, ...change };
+  for (const listener of listeners) listener();
+}
+
+function subscribe(listener: () => void) {
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    shown = {};
+  };
+}
+
+/** The chosen answer, or null where the baker backed out. */
+export function ask<const Answer>({ choices, ...words }: Question<Answer>) {
+  shown.question?.onDismiss();
+  return new Promise<Answer | null>((resolve) => {
+    const settle = (answer: Answer | null) => () => {
+      show({ question: undefined });
+      resolve(answer);
+    };
+    const buttons = choices.map(({ answer, ...look }) => ({ ...look, onPress: settle(answer) }));
+    show({ question: { ...words, buttons, onDismiss: settle(null) } });
+  });
+}
+
+/** Holds the app still during long work. A question may be asked over it. */
+export function showProgress(title: string, done: number) {
+  const percent = Math.floor(done * 20) * 5;
+  if (shown.progress?.title === title && shown.progress.percent === percent) return;
+  show({ progress: { title, percent } });
+}
+
+export const hideProgress = () => show({ progress: undefined });
+
+// Questions and progress share one sheet: iOS cannot open a modal while another is closing.
+export function DialogHost() {
+  const { t } = useTranslation();
+  const { question, progress } = useSyncExternalStore(subscribe, () => shown);
+
+  if (question) {
+    return (
+      <Sheet title={question.title} onClose={question.onDismiss}>
+        <ScrollView tabIndex={0} contentContainerStyle={layout.stack}>
+          {question.message && <Text>{question.message}</Text>}
+          {question.body}
+        </ScrollView>
+        {question.buttons.map((button) => (
+          <Button key={button.label} {...button} />
+        ))}
+        <Button label={question.dismiss ?? t('action.cancel')} onPress={question.onDismiss} />
+      </Sheet>
+    );
+  }
+  if (!progress) return null;
+  return (
+    <Sheet title={progress.title} onClose={() => {}}>
+      <ProgressBar label={progress.title} percent={progress.percent} />
+    </Sheet>
+  );
+}

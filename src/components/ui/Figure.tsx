@@ -1,0 +1,42 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, type Tone } from '@/theme';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  detail?: string | null;
+  value: string;
+  tone?: Tone;
+  size?: 'small' | 'body' | 'strong';
+  swatch?: string;
+  testID?: string;
+}
+
+/** A named figure: words on the left and the amount on the right, or beneath where it is long. */
+export const Figure = memo(function Figure(props: Props) {
+  const { label, detail, value, tone, size = 'body', swatch, testID } = props;
+  return (
+    <View style={figureStyles.line}>
+      {swatch && <View style={[figureStyles.swatch, { backgroundColor: swatch }]} />}
+      <View style={figureStyles.words}>
+        <Text variant={size}>{label}</Text>
+        {detail && (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <Text variant={size} tone={tone} testID={testID} style={figureStyles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+});
+
+export const figureStyles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  value: { marginLeft: 'auto', maxWidth: '100%', textAlign: 'right' },
+  swatch: { width: 10, height: 10, borderRadius: 5, alignSelf: 'center' },
+});

@@ -1,0 +1,158 @@
+import type { ComponentType, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import { colors, outline, radii, space, TOUCH, type } from '@/theme';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { Text } from './Text';
+
+export interface FieldLook {
+  label: string;
+  /** In a line of a list, the label is spoken and not shown. */
+  bare?: boolean;
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function FieldError({ message }: { message?: string }) {
+  if (!message) return null;
+  return (
+    <Text variant="small" tone="bad" role="alert">
+      {message}
+    </Text>
+  );
+}
+
+interface FrameProps extends FieldLook {
+  error?: string;
+  children: ReactNode;
+}
+
+export function FieldFrame({ label, bare, hint, error, style, children }: FrameProps) {
+  return (
+    <View style={[inputStyles.frame, style]}>
+      {!bare && <Text variant="small">{label}</Text>}
+      {children}
+      {error && <FieldError message={error} />}
+      {hint && (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export type InputRef = Ref<{ focus(): void }>;
+
+export interface InputProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  invalid?: boolean;
+  prefix?: string;
+  suffix?: string;
+  ref?: InputRef;
+  /** Stands in for TextInput, as a bottom sheet needs. */
+  as?: ComponentType<TextInputProps>;
+}
+
+export function Input({
+  label,
+  invalid,
+  prefix,
+  suffix,
+  as: Native = TextInput,
+  ...props
+}: InputProps) {
+  return (
+    <View style={[inputStyles.box, invalid && inputStyles.invalid]}>
+      {prefix && (
+        <Text tone="muted" style={inputStyles.prefix}>
+          {prefix}
+        </Text>
+      )}
+      <Native
+        aria-label={label}
+        placeholderTextColor={colors.muted}
+        style={[
+          inputStyles.text,
+          prefix !== undefined && inputStyles.prefixed,
+          props.multiline && inputStyles.tall,
+        ]}
+        {...props}
+      />
+      {suffix && (
+        <Text variant="small" tone="muted" style={inputStyles.suffix}>
+          {suffix}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface SearchProps {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={[inputStyles.box, inputStyles.pill]}>
+      <Icon name="search" size={18} tone="muted" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.muted}
+        autoCorrect={false}
+        returnKeyType="search"
+        value={value}
+        onChangeText={onChange}
+        style={[inputStyles.text, layout.fill]}
+      />
+      {value !== '' && (
+        <IconButton icon="close" label={t('action.clearSearch')} onPress={() => onChange('')} />
+      )}
+    </View>
+  );
+}
+
+const PADDING = space.sm + space.xs;
+
+export const inputStyles = StyleSheet.create({
+  frame: { gap: space.xs },
+  box: {
+    ...outline,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH,
+    borderRadius: radii.md,
+    backgroundColor: colors.card,
+  },
+  padded: { paddingHorizontal: PADDING, paddingVertical: space.sm, gap: space.xs },
+  invalid: { borderColor: colors.bad },
+  pill: { borderRadius: radii.pill, paddingLeft: space.md },
+  text: {
+    ...type.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH,
+    paddingHorizontal: PADDING,
+    paddingVertical: space.sm,
+    borderRadius: radii.md,
+    color: colors.ink,
+  },
+  prefixed: { paddingLeft: space.xs },
+  tall: { minHeight: 2 * TOUCH, textAlignVertical: 'top' },
+  prefix: { paddingLeft: PADDING },
+  suffix: { paddingRight: PADDING },
+});

@@ -1,0 +1,58 @@
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, outline, radii, space } from '@/theme';
+import { AboveKeyboard } from './keyboard';
+import { layout } from './layout';
+import { Text } from './Text';
+
+export function SheetTitle({ children }: { children: string }) {
+  return (
+    <Text variant="title" role="heading" style={layout.centred}>
+      {children}
+    </Text>
+  );
+}
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ title, onClose, children }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, sheetStyles.scrim]}
+      />
+      <AboveKeyboard>
+        <View style={[sheetStyles.room, { paddingTop: top, paddingBottom: bottom }]}>
+          <View style={[sheetStyles.panel, sheetStyles.content, sheetStyles.floating]}>
+            <SheetTitle>{title}</SheetTitle>
+            {children}
+          </View>
+        </View>
+      </AboveKeyboard>
+    </Modal>
+  );
+}
+
+export const sheetStyles = StyleSheet.create({
+  scrim: { backgroundColor: colors.scrim },
+  room: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: { ...outline, borderRadius: radii.xl, backgroundColor: colors.paper },
+  content: { padding: space.md, gap: space.sm + space.xs },
+  floating: { flexShrink: 1, margin: space.md },
+});

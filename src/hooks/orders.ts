@@ -1,0 +1,72 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { lookUp } from '@/domain/catalog';
+import { standingCost } from '@/domain/costing';
+import { dayOf, monthOf, spanOf, type Day, type Span } from '@/domain/days';
+import { earningsOf } from '@/domain/pricing';
+import type { FullOrder } from '@/domain/records';
+import { useBakery, type Bakery } from './bakery';
+import { catalogQuery } from './catalog';
+
+async function summarise(bakery: Bakery, orders: FullOrder[]) {
+  const catalog = await bakery.client.fetchQuery(catalogQuery(bakery));
+  return orders.map((order) => {
+    const { id, customerLabel, dueAt, status } = order;
+    const cost = standingCost(order, catalog);
+    const names = order.cakes.map((cake) => lookUp(catalog.recipes, cake.recipeId).name);
+    const earnings = earningsOf(cost.total, order.salePrice);
+    return { id, customerLabel, dueAt, status, cakes: [...new Set(names)], ...cost, ...earnings };
+  });
+}
+
+export type OrderSummary = Awaited<ReturnType<typeof summarise>>[number];
+
+export function useOrdersIn(span: Span) {
+  const bakery = useBakery();
+  return useQuery({
+    queryKey: ['orders', 'due', span],
+    queryFn: async () => summarise(bakery, await bakery.repository.listOrders(span)),
+  });
+}
+
+export function useOverdue(now: Date, limit: number) {
+  const bakery = useBakery();
+  return useQuery({
+    queryKey: ['orders', 'overdue', now, limit],
+    placeholderData: keepPreviousData,
+    async queryFn() {
+      const { orders, count } = await bakery.repository.listOverdue(limit);
+      return { orders: await summarise(bakery, orders), count };
+    },
+  });
+}
+
+/** For each day of a month that has orders, how many of them are not cancelled. */
+export function useDueCounts(month: Day) {
+  const { repository } = useBakery();
+  return useQuery({
+    queryKey: ['orders', 'month', month],
+    async queryFn() {
+      const counts: Partial<Record<Day, number>> = {};
+      for (const order of await repository.listDueDates(spanOf(month, monthOf(month, 1)))) {
+        const day = dayOf(order.dueAt);
+        counts[day] = (counts[day] ?? 0) + Number(order.status !== 'cancelled');
+      }
+      return counts;
+    },
+  });
+}
+
+export function useOpenOrders() {
+  const { repository } = useBakery();
+  return useQuery({ queryKey: ['orders', 'open'], queryFn: () => repository.listOpenOrders() });
+}
+
+/** An order as it stood when its editor opened. */
+export function useSavedOrder(id: string) {
+  const { repository } = useBakery();
+  return useQuery({
+    queryKey: ['savedOrder', id],
+    queryFn: () => repository.getOrder(id),
+    gcTime: 0,
+  });
+}

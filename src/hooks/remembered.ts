@@ -1,0 +1,27 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { recall, remember } from '@/services/device/remembered';
+import { useBakery } from './bakery';
+
+export const REMEMBERED = ['inventoryFilter', 'calendarDay'] as const;
+type Choice = (typeof REMEMBERED)[number];
+
+export const rememberedQuery = (choice: Choice) =>
+  queryOptions({
+    queryKey: ['remembered', choice],
+    queryFn: () => recall(choice),
+    gcTime: Infinity,
+  });
+
+export const useRemembered = (choice: Choice) => useQuery(rememberedQuery(choice)).data;
+
+export function useRemember(choice: Choice) {
+  const { client } = useBakery();
+  return useCallback(
+    (value: string) => {
+      client.setQueryData(rememberedQuery(choice).queryKey, value);
+      void remember(choice, value);
+    },
+    [client, choice],
+  );
+}

@@ -1,0 +1,14 @@
+import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import { provided, useBakery, type Bakery } from './bakery';
+import type { Format } from './format';
+
+export const settingsQuery = ({ repository }: Bakery) =>
+  queryOptions({ queryKey: ['settings'], queryFn: () => repository.getSettings() });
+
+/** Loaded before the first screen shows, so it never suspends. */
+export const useSettings = () => useSuspenseQuery(settingsQuery(useBakery())).data;
+
+export const FormatContext = createContext<Format | null>(null);
+
+export const useFormat = () => provided(use(FormatContext));
