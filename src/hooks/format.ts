@@ -72,8 +72,11 @@ export function createFormat(currency: string) {
     return heightCm ? t('format.panHigh', { pan: flat, height: number(heightCm) }) : flat;
   }
 
-  const size = (cakeSize: CakeSize) =>
-    cakeSize.by === 'pan' ? pan(cakeSize) : t('format.servings', { count: cakeSize.servings });
+  /** A pan as high as the recipe's own goes without its height. */
+  function size(cakeSize: CakeSize, recipe?: Recipe) {
+    if (cakeSize.by === 'servings') return t('format.servings', { count: cakeSize.servings });
+    return pan(cakeSize.heightCm === recipe?.heightCm ? { ...cakeSize, heightCm: null } : cakeSize);
+  }
 
   function shortDate(moment: Date | string) {
     const year =
@@ -117,7 +120,8 @@ export function createFormat(currency: string) {
       const servings = size({ by: 'servings', servings: recipe.baseServings });
       return base ? `${servings} · ${pan(base)}` : servings;
     },
-    scale: (scale: Scale) => `${scale.size ? `${size(scale.size)}, ` : ''}×${factor(scale.factor)}`,
+    scale: (scale: Scale, recipe: Recipe) =>
+      `${scale.size ? `${size(scale.size, recipe)}, ` : ''}×${factor(scale.factor)}`,
     date: shortDate,
     time: (moment: Date | string) =>
       date(moment, {

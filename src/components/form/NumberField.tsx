@@ -52,7 +52,8 @@ export function NumberField<Values extends FieldValues, Output>(props: Props<Val
       keyboardType={signed ? SIGNED_KEYPAD : 'decimal-pad'}
       returnKeyType="done"
       autoComplete="off"
-      selectTextOnFocus
+      // The web selects a moment late, which can swallow the first digit.
+      selectTextOnFocus={Platform.OS !== 'web'}
       prefix={measure === 'money' ? typing.currency : undefined}
       suffix={measure === 'percent' ? '%' : undefined}
       placeholder={automatic}
@@ -60,8 +61,7 @@ export function NumberField<Values extends FieldValues, Output>(props: Props<Val
       {...{ ref, label }}
       value={text === '' && !focused ? automatic : text}
       onChangeText={onChange}
-      onFocus={() => setFocused(true)}
-      onBlur={() => setFocused(false)}
+      onFocusChange={setFocused}
       invalid={error !== undefined}
     />
   );

@@ -49,7 +49,7 @@ export function AdjustForm({ item, onAdjusted, onClose }: AdjustProps) {
 
   return (
     <>
-      <SheetTitle>{t('adjust.title')}</SheetTitle>
+      <SheetTitle>{t('adjust.titleFor', { name: item.name })}</SheetTitle>
       <PlannedShare item={item} />
       <ChoiceField
         bare

@@ -50,7 +50,7 @@ export const OrderRow = memo(function OrderRow({ order, overdue, ...place }: Pro
         size="small"
         label={t('orders.cost', { amount: format.money(order.total) })}
         detail={order.drift === 0 ? null : format.drift(order.drift)}
-        value={t(order.isLoss ? 'orders.loss' : 'orders.margin', { amount: margin.join(' ') })}
+        value={t('orders.margin', { amount: margin.join(' ') })}
         tone={order.isLoss ? 'bad' : 'ink'}
       />
     </Touchable>

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { lineCost } from '@/domain/costing';
 import type { CostLine } from '@/domain/records';
 import { roundingShows } from '@/domain/rounding';
 import { useFormat } from '@/hooks/settings';
+import { space } from '@/theme';
 import { Figure } from '../ui/Figure';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -23,7 +24,7 @@ export function CostLines({ lines }: { lines: CostLine[] }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <View style={layout.stack}>
+    <View style={[layout.stack, styles.lines]}>
       {lines.map((line, index) => (
         <Figure
           key={index}
@@ -42,3 +43,5 @@ export function CostLines({ lines }: { lines: CostLine[] }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ lines: { marginTop: space.sm } });

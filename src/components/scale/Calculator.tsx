@@ -59,7 +59,8 @@ export function Calculator({ recipe, start, onPickRecipe, onUse }: Props) {
   const cost = lines ? linesCost(lines) : null;
   const servings = scale ? servingsAt(recipe, scale.factor) : null;
   const newName =
-    scale && `${recipe.name} (${scale.size ? format.size(scale.size) : format.scale(scale)})`;
+    scale &&
+    `${recipe.name} (${scale.size ? format.size(scale.size, recipe) : format.scale(scale, recipe)})`;
 
   function putInOrder(chosen: Scale) {
     if (leaving) return;

@@ -1,11 +1,15 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { colors, space, TIGHT_FONT_SCALE, TOUCH } from '@/theme';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+// Off by default on the web, which leaves hidden tabs within reach of the keyboard.
+enableScreens();
 
 const TABS = [
   { name: 'inventory', icon: 'basket' },

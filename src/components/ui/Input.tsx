@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode, Ref } from 'react';
+import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -58,6 +58,7 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
   invalid?: boolean;
   prefix?: string;
   suffix?: string;
+  onFocusChange?: (focused: boolean) => void;
   ref?: InputRef;
   /** Stands in for TextInput, as a bottom sheet needs. */
   as?: ComponentType<TextInputProps>;
@@ -68,11 +69,17 @@ export function Input({
   invalid,
   prefix,
   suffix,
+  onFocusChange,
   as: Native = TextInput,
   ...props
 }: InputProps) {
+  const [focused, setFocused] = useState(false);
+  function setFocus(hasFocus: boolean) {
+    setFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
   return (
-    <View style={[inputStyles.box, invalid && inputStyles.invalid]}>
+    <View style={[inputStyles.box, focused && inputStyles.focused, invalid && inputStyles.invalid]}>
       {prefix && (
         <Text tone="muted" style={inputStyles.prefix}>
           {prefix}
@@ -86,6 +93,8 @@ export function Input({
           prefix !== undefined && inputStyles.prefixed,
           props.multiline && inputStyles.tall,
         ]}
+        onFocus={() => setFocus(true)}
+        onBlur={() => setFocus(false)}
         {...props}
       />
       {suffix && (
@@ -139,7 +148,8 @@ export const inputStyles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   padded: { paddingHorizontal: PADDING, paddingVertical: space.sm, gap: space.xs },
-  invalid: { borderColor: colors.bad },
+  focused: { outlineWidth: 1, outlineStyle: 'solid', outlineColor: colors.ink },
+  invalid: { outlineColor: colors.bad, borderColor: colors.bad },
   pill: { borderRadius: radii.pill, paddingLeft: space.md },
   text: {
     ...type.body,
@@ -148,8 +158,10 @@ export const inputStyles = StyleSheet.create({
     minHeight: TOUCH,
     paddingHorizontal: PADDING,
     paddingVertical: space.sm,
-    borderRadius: radii.md,
     color: colors.ink,
+    // The box around the text shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
   prefixed: { paddingLeft: space.xs },
   tall: { minHeight: 2 * TOUCH, textAlignVertical: 'top' },

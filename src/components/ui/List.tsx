@@ -79,7 +79,7 @@ export const listStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   head: { paddingHorizontal: space.md, paddingVertical: space.sm, gap: space.sm },
-  titleLine: { minHeight: TOUCH },
+  titleLine: { minHeight: TOUCH, alignContent: 'center' },
   title: { flexGrow: 1 },
   heading: { marginTop: space.md, marginBottom: space.sm },
   row: {

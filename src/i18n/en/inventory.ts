@@ -38,6 +38,7 @@ export const inventory = {
   },
   adjust: {
     title: 'Adjust stock',
+    titleFor: 'Adjust {{name}}',
     direction: 'Add or remove',
     add: 'Add',
     remove: 'Remove',

@@ -15,7 +15,6 @@ export const orders = {
     nothingElse: 'Nothing else is due.',
     cost: 'Cost {{amount}}',
     margin: 'Margin {{amount}}',
-    loss: 'Loss {{amount}}',
   },
   status: {
     planned: 'Planned',

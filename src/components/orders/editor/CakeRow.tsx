@@ -52,7 +52,7 @@ function ScaleButton({
   const open = () => router.navigate(calculatorFor(cake, sizedCakeHandoff.expect(onSized)));
 
   if (!cake.size) return <Button label={t('scale.open')} spoken={label} onPress={open} />;
-  return <SelectBox label={label} text={format.scale(cake)} icon="resize" onPress={open} />;
+  return <SelectBox label={label} text={format.scale(cake, recipe)} icon="resize" onPress={open} />;
 }
 
 interface Props extends OrderFormProps {
@@ -115,7 +115,7 @@ export const CakeRow = memo(function CakeRow(props: Props) {
             {t('order.sameSize')}
           </Text>
           {reusable.map((scale) => {
-            const label = format.size(scale.size);
+            const label = format.size(scale.size, recipe);
             const spoken = t('order.makeSize', { name, size: label });
             return (
               <Chip

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { clockOf, dayOf, momentOf } from '@/domain/days';
 import { ORDER_STATUSES } from '@/domain/records';
 import { ChoiceField } from '../../form/ChoiceField';
@@ -17,8 +17,8 @@ function DueFields({ control }: OrderFormProps) {
   const clock = clockOf(new Date(field.value));
   const set = (moment: Date) => field.onChange(moment.toISOString());
   return (
-    <View style={layout.fields}>
-      <FieldFrame label={t('field.dueDate')} style={styles.wide}>
+    <View style={layout.wrap}>
+      <FieldFrame label={t('field.dueDate')} style={layout.grow}>
         <DateInput
           mode="date"
           label={t('field.dueDate')}
@@ -26,7 +26,7 @@ function DueFields({ control }: OrderFormProps) {
           onChange={(to) => set(momentOf(to, clock))}
         />
       </FieldFrame>
-      <FieldFrame label={t('order.time')} style={styles.narrow}>
+      <FieldFrame label={t('order.time')} style={layout.grow}>
         <DateInput
           mode="time"
           label={t('order.time')}
@@ -38,31 +38,31 @@ function DueFields({ control }: OrderFormProps) {
   );
 }
 
+export function StatusField({ control }: OrderFormProps) {
+  const { t } = useTranslation();
+  return (
+    <ChoiceField
+      compact
+      control={control}
+      name="status"
+      label={t('order.status')}
+      options={ORDER_STATUSES}
+      labelOf={(status) => t(`status.${status}`)}
+    />
+  );
+}
+
 export function OrderDetails({ control }: OrderFormProps) {
   const { t } = useTranslation();
   return (
     <View style={layout.stack}>
-      <View style={layout.fields}>
-        <TextField
-          control={control}
-          name="customerLabel"
-          label={t('order.customer')}
-          autoCapitalize="words"
-          style={styles.wide}
-        />
-        <ChoiceField
-          compact
-          control={control}
-          name="status"
-          label={t('order.status')}
-          options={ORDER_STATUSES}
-          labelOf={(status) => t(`status.${status}`)}
-          style={styles.narrow}
-        />
-      </View>
+      <TextField
+        control={control}
+        name="customerLabel"
+        label={t('order.customer')}
+        autoCapitalize="words"
+      />
       <DueFields control={control} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ wide: { flex: 4 }, narrow: { flex: 3 } });

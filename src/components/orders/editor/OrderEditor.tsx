@@ -16,7 +16,7 @@ import { CakeLines } from './CakeLines';
 import { CostBreakdown } from './CostBreakdown';
 import { HistoryNotice } from './HistoryNotice';
 import { MaterialLines } from './MaterialLines';
-import { OrderDetails } from './OrderDetails';
+import { OrderDetails, StatusField } from './OrderDetails';
 import { PriceBar } from './PriceBar';
 import { PriceSection } from './PriceSection';
 import { Production } from './Production';
@@ -36,6 +36,7 @@ const OrderFields = memo(function OrderFields({ form, saved }: FieldsProps) {
   return (
     <>
       <OrderDetails control={control} />
+      {saved && <StatusField control={control} />}
       {saved && <HistoryNotice saved={saved} />}
       <CakeLines control={control} />
       {unfolded && (
@@ -45,6 +46,8 @@ const OrderFields = memo(function OrderFields({ form, saved }: FieldsProps) {
           <PriceSection control={control} />
           <CostBreakdown />
           <StockPreview isSaved={saved !== null} />
+          {/* A new order is nearly always planned, so its status keeps out of the way. */}
+          {!saved && <StatusField control={control} />}
           <TextField multiline control={control} name="notes" label={t('field.notes')} />
         </>
       )}

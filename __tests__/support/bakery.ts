@@ -1,0 +1,59 @@
+import '@/i18n';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+import { checkBackup, openBackup } from '@/schemas/backup/read';
+import { createRepository } from '@/services/repository';
+import { createMemoryStorage } from '@/services/storage/memory';
+import { openSqliteStorage } from '@/services/storage/sqlite';
+
+export const NOW = new Date('2027-03-01T10:00:00.000Z');
+
+let sqlJs;
+
+export async function newDatabase(bytes) {
+  sqlJs ??= await initSqlJs();
+  return new sqlJs.Database(bytes);
+}
+
+/** Real SQLite behind the calls that the app makes of expo-sqlite. */
+export const connectionTo = (database) => ({
+  execAsync: async (sql) => void database.exec(sql),
+  runAsync: async (sql, params) => void database.run(sql, params),
+  async getAllAsync(sql, params) {
+    const statement = database.prepare(sql, params);
+    const rows = [];
+    while (statement.step()) rows.push(statement.getAsObject());
+    statement.free();
+    return rows;
+  },
+  closeAsync: async () => {},
+});
+
+export const STORAGES = {
+  memory: async () => createMemoryStorage(),
+  sqlite: async () => openSqliteStorage(connectionTo(await newDatabase())),
+};
+
+export function repositoryOn(storage, clock = () => NOW) {
+  let count = 0;
+  return createRepository({ storage, clock, newId: () => `id-${++count}` });
+}
+
+export const newBakery = async (kind = 'sqlite', clock) =>
+  repositoryOn(await STORAGES[kind](), clock);
+
+export async function exportText(bakery) {
+  const pieces = [];
+  await bakery.exportData((piece) => void pieces.push(piece));
+  return pieces.join('');
+}
+
+export const dump = async (bakery) => JSON.parse(await exportText(bakery));
+
+export async function importText(bakery, text) {
+  const backup = await checkBackup(openBackup(text));
+  await bakery.replaceData(backup.bakery);
+  return backup;
+}
+
+export const stockOf = async (bakery, id) =>
+  (await bakery.listItems()).find((item) => item.id === id).stock;
