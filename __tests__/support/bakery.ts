@@ -18,12 +18,16 @@ export async function newDatabase(bytes) {
 export const connectionTo = (database) => ({
   execAsync: async (sql) => void database.exec(sql),
   runAsync: async (sql, params) => void database.run(sql, params),
-  async getAllAsync(sql, params) {
-    const statement = database.prepare(sql, params);
-    const rows = [];
-    while (statement.step()) rows.push(statement.getAsObject());
-    statement.free();
-    return rows;
+  async prepareAsync(sql) {
+    const statement = database.prepare(sql);
+    return {
+      async executeForRawResultAsync(params) {
+        const rows = [];
+        statement.bind(params);
+        while (statement.step()) rows.push(statement.get());
+        return { getAllAsync: async () => rows };
+      },
+    };
   },
   closeAsync: async () => {},
 });

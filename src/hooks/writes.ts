@@ -1,5 +1,9 @@
+import type { Query } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { afterPaint } from './afterPaint';
 import { useBakery, type Bakery } from './bakery';
+import { catalogQuery, reloadRecipe } from './catalog';
+import { settingsQuery } from './settings';
 
 export { InUse, type OrderName, type Users } from '@/services/repository/users';
 export type { Release } from '@/services/repository/orders';
@@ -7,45 +11,57 @@ export type { Release } from '@/services/repository/orders';
 const STOCK = ['items', 'catalog', 'stockHistory'];
 const ORDERS = [...STOCK, 'orders', 'tasks'];
 const PRICES = [...STOCK, 'orders'];
-const RECIPES = ['recipes', 'catalog', 'orders'];
+const RECIPES = ['catalog', 'orders'];
 const EVERYTHING = [...ORDERS, 'recipes', 'settings'];
 
-function createWrites({ client, repository }: Bakery) {
-  async function refresh(topics: string[]) {
-    const stale = {
-      predicate: ({ queryKey }: { queryKey: readonly unknown[] }) =>
-        topics.some((topic) => topic === queryKey[0]),
-    };
+function createWrites(bakery: Bakery) {
+  const { client, repository } = bakery;
+
+  async function markStale(topics: string[]) {
+    const predicate = ({ queryKey }: Query) => topics.some((topic) => topic === queryKey[0]);
     // A read that began before the write must not be taken for a fresh one.
-    await client.cancelQueries(stale);
-    // A list that is out of sight is dropped, so it cannot come back with old figures.
+    await client.cancelQueries({ predicate });
+    // A list that is out of use is dropped, so it cannot come back with old figures.
     client.removeQueries({
       type: 'inactive',
-      predicate: (query) => stale.predicate(query) && query.queryKey.length > 1,
+      predicate: (query) => predicate(query) && query.queryKey.length > 1,
     });
-    await client.invalidateQueries(stale);
+    await client.invalidateQueries({ predicate, refetchType: 'none' });
+    afterPaint(() =>
+      client.refetchQueries({ predicate, type: 'active', stale: true }, { cancelRefetch: false }),
+    );
   }
 
-  /** With `wait`, the call ends only once the screens have the new data. */
+  /** `catchUp` loads what the next screen may start a form from; the rest follows a paint later. */
   const write =
     <Args extends unknown[], Result>(
       call: (...args: Args) => Promise<Result>,
       topics: string[],
-      wait = false,
+      catchUp?: (result: Result) => Promise<unknown>,
     ) =>
     async (...args: Args) => {
       const result = await call(...args);
-      const refreshed = refresh(topics);
-      if (wait) await refreshed;
+      await markStale(topics);
+      // The write stands even if this read fails, and must not be reported as undone.
+      await catchUp?.(result).catch(() => {});
       return result;
     };
 
+  const loadCatalog = () => client.fetchQuery(catalogQuery(bakery));
+  const loadSettings = () => client.fetchQuery(settingsQuery(bakery));
+
+  async function saveRecipe(...args: Parameters<typeof repository.saveRecipe>) {
+    const id = await repository.saveRecipe(...args);
+    await reloadRecipe(bakery, id).catch(() => markStale(['recipes']));
+    return id;
+  }
+
   return {
-    saveItem: write(repository.saveItem, PRICES, true),
-    deleteItem: write(repository.deleteItem, STOCK),
-    adjustStock: write(repository.adjustStock, STOCK),
-    saveRecipe: write(repository.saveRecipe, RECIPES, true),
-    deleteRecipe: write(repository.deleteRecipe, RECIPES),
+    saveItem: write(repository.saveItem, PRICES, loadCatalog),
+    deleteItem: write(repository.deleteItem, STOCK, loadCatalog),
+    adjustStock: write(repository.adjustStock, STOCK, loadCatalog),
+    saveRecipe: write(saveRecipe, RECIPES, loadCatalog),
+    deleteRecipe: write(repository.deleteRecipe, [...RECIPES, 'recipes'], loadCatalog),
     createOrder: write(repository.createOrder, ORDERS),
     updateOrder: write(repository.updateOrder, ORDERS),
     setStatus: write(repository.setStatus, ORDERS),
@@ -53,8 +69,8 @@ function createWrites({ client, repository }: Bakery) {
     saveTask: write(repository.saveTask, ['tasks']),
     deleteTask: write(repository.deleteTask, ['tasks']),
     generateTasks: write(repository.generateTasks, ['tasks']),
-    saveSettings: write(repository.saveSettings, ['settings'], true),
-    replaceData: write(repository.replaceData, EVERYTHING, true),
+    saveSettings: write(repository.saveSettings, ['settings'], loadSettings),
+    replaceData: write(repository.replaceData, EVERYTHING, () => loadSettings().then(loadCatalog)),
   };
 }
 

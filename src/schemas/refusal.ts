@@ -17,8 +17,9 @@ export function accept<Value>(
   input: unknown,
   where?: () => string,
 ): Value {
-  const result = schema.safeParse(input, { error: plainWords });
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const [issue] = result.error.issues;
+  // Parsed again for the words: passing options slows each of a backup's many good records.
+  const issue = schema.safeParse(input, { error: plainWords }).error?.issues[0];
   throw new Refusal([where?.(), issue?.path.join('.'), issue?.message].filter(Boolean).join(': '));
 }

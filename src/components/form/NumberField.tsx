@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { isBarelyStarted, writeNumber } from '@/domain/typedNumbers';
 import { useFormat } from '@/hooks/settings';
@@ -27,7 +27,6 @@ const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numer
 export function NumberField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
   const { control, name, label, bare, hint, style, children, ...rest } = props;
   const { measure = 'plain', signed, automatic = '', ...input } = rest;
-  const { t } = useTranslation();
   const { typing } = useFormat();
   const { field, fieldState, formState } = useController({ control, name });
   const { ref, onChange } = field;

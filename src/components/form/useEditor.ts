@@ -1,15 +1,16 @@
 import { usePreventRemove, type Href } from 'expo-router';
 import { t } from 'i18next';
 import { useRef, useState } from 'react';
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useFormState, type FieldValues } from 'react-hook-form';
 import { goBack } from '../shell/navigation';
 import { ask } from '../ui/Dialog';
 import { toast } from '../ui/Toast';
 import { useAction } from './useAction';
+import type { SchemaForm } from './useSchemaForm';
 
 /** What every editor does: save once, report a failure, and ask before typing is thrown away. */
-export function useEditor<Values extends FieldValues, Output>(
-  form: UseFormReturn<Values, unknown, Output>,
+export function useEditor<Values extends FieldValues, Output extends FieldValues>(
+  form: SchemaForm<Values, Output>,
   home: Href,
 ) {
   const { isDirty } = useFormState({ control: form.control });
@@ -46,7 +47,10 @@ export function useEditor<Values extends FieldValues, Output>(
     run,
     cancel: () => run(async () => (!isDirty || (await confirmDiscard())) && leave()),
     submit: (save: (values: Output) => unknown) =>
-      run(form.handleSubmit(save, () => toast.error(t('editor.checkFields')))),
+      run(async () => {
+        const values = await form.read();
+        return values ? save(values) : toast.error(t('editor.checkFields'));
+      }),
     /** Deletes after a plain confirmation. */
     remove: (name: string, remove: () => Promise<unknown>) =>
       run(async () => {

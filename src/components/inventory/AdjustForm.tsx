@@ -22,11 +22,10 @@ import { PlannedShare } from './StockHistory';
 
 export interface AdjustProps {
   item: Item;
-  onAdjusted: (stock: number) => void;
   onClose: () => void;
 }
 
-export function AdjustForm({ item, onAdjusted, onClose }: AdjustProps) {
+export function AdjustForm({ item, onClose }: AdjustProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { adjustStock } = useWrites();
@@ -42,7 +41,7 @@ export function AdjustForm({ item, onAdjusted, onClose }: AdjustProps) {
   const typed = schema.safeParse(useWatch({ control })).data;
 
   const apply = form.handleSubmit(async ({ delta, reason }) => {
-    onAdjusted(await adjustStock(item.id, delta, reason));
+    await adjustStock(item.id, delta, reason);
     onClose();
     toast.success(t('adjust.done'));
   });

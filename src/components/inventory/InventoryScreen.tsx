@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { unitCostOf } from '@/domain/costing';
 import type { Item } from '@/domain/records';
@@ -27,7 +27,6 @@ function passes(item: Item, filter: (typeof FILTERS)[number]) {
 }
 
 const ItemRow = memo(function ItemRow({ item, ...place }: { item: Item } & Place) {
-  const { t } = useTranslation();
   const format = useFormat();
   const cost = unitCostOf(item);
   const facts = [
@@ -53,7 +52,6 @@ const ItemRow = memo(function ItemRow({ item, ...place }: { item: Item } & Place
 });
 
 export function InventoryScreen() {
-  const { t } = useTranslation();
   const { itemList } = useCatalog();
   const [search, setSearch] = useState('');
   const remembered = useRemembered('inventoryFilter');

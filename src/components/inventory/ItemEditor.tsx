@@ -1,7 +1,7 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { BASE_UNITS, ITEM_KINDS, type Item } from '@/domain/records';
 import { unitsOf } from '@/domain/units';
 import { useFormat } from '@/hooks/settings';
@@ -18,9 +18,9 @@ import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { toast } from '../ui/Toast';
-import { AdjustSheet } from './AdjustSheet';
 import { PlannedShare, StockMovements } from './StockHistory';
 import { UnitCost } from './UnitCost';
+import { useAdjustSheet } from './useAdjustSheet';
 
 interface Props {
   start: ItemStart;
@@ -38,7 +38,13 @@ export function ItemEditor({ start, saved, onCreated }: Props) {
   const editor = useEditor(form, '/inventory');
   const baseUnit = useWatch({ control, name: 'baseUnit' });
   const unit = t(`unit.${baseUnit}`);
-  const [adjusting, setAdjusting] = useState(false);
+  const { AdjustSheet, openSheet, closeSheet } = useAdjustSheet();
+
+  const { resetField } = form;
+  const storedStock = saved && stockText(saved.stock, typing);
+  useEffect(() => {
+    if (storedStock !== undefined) resetField('stock', { defaultValue: storedStock });
+  }, [storedStock, resetField]);
 
   const save = () =>
     editor.submit(async ({ pack, stock, ...fields }) => {
@@ -49,14 +55,9 @@ export function ItemEditor({ start, saved, onCreated }: Props) {
       toast.success(t('item.saved'));
     });
 
-  function adjust() {
-    Keyboard.dismiss();
-    setAdjusting(true);
-  }
-
   return (
     <>
-      <View style={layout.fill} aria-hidden={adjusting}>
+      <View style={layout.fill} aria-hidden={!!AdjustSheet}>
         <EditorScreen
           title={t(saved ? 'item.edit' : 'item.new')}
           onCancel={editor.cancel}
@@ -122,7 +123,7 @@ export function ItemEditor({ start, saved, onCreated }: Props) {
               />
             </View>
             {saved && <PlannedShare item={saved} />}
-            {saved && <Button icon="swap-vertical" label={t('adjust.title')} onPress={adjust} />}
+            {saved && <Button icon="swap-vertical" label={t('adjust.title')} onPress={openSheet} />}
           </Section>
           {saved && <StockMovements item={saved} />}
           {saved && (
@@ -134,15 +135,7 @@ export function ItemEditor({ start, saved, onCreated }: Props) {
           )}
         </EditorScreen>
       </View>
-      {saved && adjusting && (
-        <AdjustSheet
-          item={saved}
-          onAdjusted={(stock) =>
-            form.resetField('stock', { defaultValue: stockText(stock, typing) })
-          }
-          onClose={() => setAdjusting(false)}
-        />
-      )}
+      {saved && AdjustSheet && <AdjustSheet item={saved} onClose={closeSheet} />}
     </>
   );
 }

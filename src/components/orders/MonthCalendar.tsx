@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { memo, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { monthOf, weeksOf, type Day } from '@/domain/days';
 import { useDueCounts } from '@/hooks/orders';
@@ -21,7 +21,6 @@ interface DayProps {
 }
 
 const DayCell = memo(function DayCell({ day, due, isToday, selected, onSelect }: DayProps) {
-  const { t } = useTranslation();
   const format = useFormat();
   const tone = selected ? 'card' : 'ink';
   const spoken = [
@@ -61,7 +60,6 @@ interface Props {
 }
 
 export const MonthCalendar = memo(function MonthCalendar({ selected, today, onSelect }: Props) {
-  const { t } = useTranslation();
   const format = useFormat();
   // Turning the pages lasts until another day is chosen, here or by saving an order.
   const [turned, setTurned] = useState<{ from: Day; to: Day }>();

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { OrderSummary } from '@/hooks/orders';
 import { useFormat } from '@/hooks/settings';
@@ -25,7 +25,6 @@ interface Props extends Place {
 }
 
 export const OrderRow = memo(function OrderRow({ order, overdue, ...place }: Props) {
-  const { t } = useTranslation();
   const format = useFormat();
   const margin = [format.money(order.margin)];
   if (order.marginPercent !== null) margin.push(`(${format.percent(order.marginPercent)})`);

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { lineCost } from '@/domain/costing';
 import type { CostLine } from '@/domain/records';
@@ -10,7 +10,6 @@ import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 
 export function RoundingNote({ parts }: { parts: number[] }) {
-  const { t } = useTranslation();
   if (!roundingShows(parts)) return null;
   return (
     <Text variant="caption" tone="muted">
@@ -21,7 +20,6 @@ export function RoundingNote({ parts }: { parts: number[] }) {
 
 /** A cake's ingredients: quantity × unit cost = cost. */
 export function CostLines({ lines }: { lines: CostLine[] }) {
-  const { t } = useTranslation();
   const format = useFormat();
   return (
     <View style={[layout.stack, styles.lines]}>

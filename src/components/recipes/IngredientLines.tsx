@@ -1,8 +1,10 @@
+import { t } from 'i18next';
 import { memo } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { byId, lookUp } from '@/domain/catalog';
 import { recipeCost } from '@/domain/costing';
-import { UNITS } from '@/domain/records';
+import { UNITS, type Item } from '@/domain/records';
+import { useUnfolded } from '@/hooks/afterPaint';
 import { useCatalog } from '@/hooks/catalog';
 import { useFormat } from '@/hooks/settings';
 import type { RecipeForm } from '@/schemas/forms/recipe';
@@ -15,7 +17,6 @@ import { AddItemLine } from '../inventory/AddItemLine';
 import { Card } from '../ui/Card';
 import { Figure } from '../ui/Figure';
 import { FieldError } from '../ui/Input';
-import { useUnfolding } from '../ui/useUnfolding';
 
 export interface RecipeFormProps {
   control: ControlOf<RecipeForm>;
@@ -24,7 +25,7 @@ export interface RecipeFormProps {
 
 interface LineProps extends RecipeFormProps {
   index: number;
-  itemId: string;
+  item: Item;
   remove: (index: number) => void;
 }
 
@@ -32,21 +33,18 @@ const IngredientLine = memo(function IngredientLine({
   control,
   schema,
   index,
-  itemId,
+  item,
   remove,
 }: LineProps) {
-  const { t } = useTranslation();
   const format = useFormat();
-  const { items } = useCatalog();
-  const item = items.get(itemId);
   const typed = useWatch({ control, name: `lines.${index}` });
-  if (!item || !typed) return null;
+  if (!typed) return null;
 
   const { name } = item;
   const line = schema.shape.lines.element.safeParse(typed).data;
   return (
     <>
-      <Figure label={name} value={format.money(line ? recipeCost([line], items) : null)} />
+      <Figure label={name} value={format.money(line ? recipeCost([line], byId([item])) : null)} />
       <NumberField
         bare
         control={control}
@@ -71,14 +69,17 @@ const IngredientLine = memo(function IngredientLine({
   );
 });
 
-export function IngredientLines(props: RecipeFormProps) {
+const FIRST_SCREENFUL = 4;
+
+export const IngredientLines = memo(function IngredientLines(props: RecipeFormProps) {
   const { fields, append, remove } = useFieldArray({ control: props.control, name: 'lines' });
-  const shown = useUnfolding(3);
+  const { items } = useCatalog();
+  const shown = useUnfolded() ? fields : fields.slice(0, FIRST_SCREENFUL);
   return (
     <>
       <Card>
-        {fields.slice(0, shown).map(({ id, itemId }, index) => (
-          <IngredientLine key={id} {...props} {...{ index, itemId, remove }} />
+        {shown.map(({ id, itemId }, index) => (
+          <IngredientLine key={id} {...props} item={lookUp(items, itemId)} {...{ index, remove }} />
         ))}
       </Card>
       <AddItemLine
@@ -89,4 +90,4 @@ export function IngredientLines(props: RecipeFormProps) {
       />
     </>
   );
-}
+});

@@ -79,7 +79,10 @@ export function Calculator({ recipe, start, onPickRecipe, onUse }: Props) {
   }
 
   const submit = (action: (chosen: Scale) => unknown) => () =>
-    run(form.handleSubmit(action, () => toast.error(outOfRange ?? t('editor.checkFields'))));
+    run(async () => {
+      const chosen = await form.read();
+      return chosen ? action(chosen) : toast.error(outOfRange ?? t('editor.checkFields'));
+    });
 
   return (
     <EditorScreen

@@ -7,6 +7,7 @@ import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useWarmUp } from './useWarmUp';
 
 // Off by default on the web, which leaves hidden tabs within reach of the keyboard.
 enableScreens();
@@ -48,8 +49,9 @@ function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
 }
 
 export function TabLayout() {
+  const lazy = !useWarmUp();
   return (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false, lazy }}>
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/hooks/settings';
 import { useToggleTask, type LinkedTask } from '@/hooks/tasks';
@@ -27,7 +27,6 @@ interface Props extends Place {
 }
 
 export const TaskRow = memo(function TaskRow({ task, overdue, ...place }: Props) {
-  const { t } = useTranslation();
   const format = useFormat();
   const toggle = useToggleTask();
   const run = useAction();

@@ -17,24 +17,28 @@ interface Props {
 export const Figure = memo(function Figure(props: Props) {
   const { label, detail, value, tone, size = 'body', swatch, testID } = props;
   return (
-    <View style={figureStyles.line}>
-      {swatch && <View style={[figureStyles.swatch, { backgroundColor: swatch }]} />}
-      <View style={figureStyles.words}>
-        <Text variant={size}>{label}</Text>
-        {detail && (
+    <View style={styles.line}>
+      {swatch && <View style={[styles.swatch, { backgroundColor: swatch }]} />}
+      {detail ? (
+        <View style={styles.words}>
+          <Text variant={size}>{label}</Text>
           <Text variant="caption" tone="muted">
             {detail}
           </Text>
-        )}
-      </View>
-      <Text variant={size} tone={tone} testID={testID} style={figureStyles.value}>
+        </View>
+      ) : (
+        <Text variant={size} style={styles.words}>
+          {label}
+        </Text>
+      )}
+      <Text variant={size} tone={tone} testID={testID} style={styles.value}>
         {value}
       </Text>
     </View>
   );
 });
 
-export const figureStyles = StyleSheet.create({
+const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.sm },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   value: { marginLeft: 'auto', maxWidth: '100%', textAlign: 'right' },

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button } from './Button';
 import { Chips, type Choices } from './Chips';
@@ -45,7 +45,6 @@ interface Props<Value> extends Choices<Value> {
 }
 
 export function Select<Value extends string>({ invalid, onChange, ...choices }: Props<Value>) {
-  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const { label, labelOf, value } = choices;
   const close = () => setOpen(false);

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { z } from 'zod';
 import type { Quotable } from '@/domain/quote';
 import {
@@ -11,7 +12,7 @@ import { writeNumber } from '@/domain/typedNumbers';
 import * as rule from '../rules';
 import { notesField, numberFields, trimmed, within, type Typing } from './fields';
 
-export function orderForm(typing: Typing) {
+function buildOrderForm(typing: Typing) {
   const number = numberFields(typing);
   const extraValue = {
     amount: number.required(rule.amount, 'money'),
@@ -45,6 +46,9 @@ export function orderForm(typing: Typing) {
     notes: notesField,
   });
 }
+
+/** Kept from one order to the next, because it is slow to build. */
+export const orderForm = memoize(buildOrderForm);
 
 export type OrderForm = ReturnType<typeof orderForm>;
 export type OrderValues = z.input<OrderForm>;

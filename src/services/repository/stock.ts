@@ -27,7 +27,6 @@ export async function applyMoves(
   await tables.put('items', moved);
 }
 
-/** Returns the new stock. */
 export async function adjustStock(
   context: Context,
   itemId: string,
@@ -36,7 +35,6 @@ export async function adjustStock(
 ) {
   const item = existing(await findOne(context, 'items', itemId));
   await applyMoves(context, [{ itemId, delta: accept(signed, delta), reason }], byId([item]));
-  return addStock(item.stock, delta);
 }
 
 /** An item's latest movements, and how much of it planned orders have taken ahead of time. */

@@ -1,22 +1,27 @@
 import { useMemo, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { lookUp } from '@/domain/catalog';
 import type { CakeSize } from '@/domain/records';
+import { useUnfolded } from '@/hooks/afterPaint';
+import { useCatalog } from '@/hooks/catalog';
 import { useFormat } from '@/hooks/settings';
 import { cakeValues } from '@/schemas/forms/order';
 import { RecipePicker } from '../../recipes/RecipePicker';
 import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
-import { useUnfolding } from '../../ui/useUnfolding';
 import { CakeRow } from './CakeRow';
 import type { OrderFormProps } from './quote';
+
+const FIRST_SCREENFUL = 4;
 
 export function CakeLines({ control }: OrderFormProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { fields, append, update, remove } = useFieldArray({ control, name: 'cakes' });
   const [picking, setPicking] = useState(false);
-  const shown = useUnfolding(4);
+  const { recipes } = useCatalog();
+  const shown = useUnfolded() ? fields : fields.slice(0, FIRST_SCREENFUL);
 
   const sizes = useMemo(() => {
     const sized = fields.flatMap(({ size }): CakeSize[] => (size ? [size] : []));
@@ -29,8 +34,12 @@ export function CakeLines({ control }: OrderFormProps) {
   return (
     <Section title={t('order.cakes')}>
       <Card>
-        {fields.slice(0, shown).map(({ id, recipeId, size }, index) => (
-          <CakeRow key={id} {...{ control, index, recipeId, size, sizes, update, remove }} />
+        {shown.map(({ id, recipeId, size }, index) => (
+          <CakeRow
+            key={id}
+            recipe={lookUp(recipes, recipeId)}
+            {...{ control, index, size, sizes, update, remove }}
+          />
         ))}
       </Card>
       <Button kind="add" label={t('order.addCake')} onPress={() => setPicking(true)} />

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { linesCost } from '@/domain/costing';
 import type { CakeLine, CakeSize, FullRecipe } from '@/domain/records';
 import { scaleTo } from '@/domain/scaling';
-import { useCatalog } from '@/hooks/catalog';
 import { useFormat } from '@/hooks/settings';
 import { cakeValues, type OrderValues } from '@/schemas/forms/order';
 import { NumberField } from '../../form/NumberField';
@@ -43,7 +42,6 @@ function ScaleButton({
   recipe,
   onSized,
 }: LineProps & { onSized: (cake: CakeLine) => void }) {
-  const { t } = useTranslation();
   const format = useFormat();
   const quote = useQuote();
   const typed = hasGap(quote, 'cakes', index) ? undefined : quote.cakes[index];
@@ -55,9 +53,7 @@ function ScaleButton({
   return <SelectBox label={label} text={format.scale(cake, recipe)} icon="resize" onPress={open} />;
 }
 
-interface Props extends OrderFormProps {
-  index: number;
-  recipeId: string;
+interface Props extends OrderFormProps, LineProps {
   size: CakeSize | null;
   /** The sizes that the order's lines have, to be reused with one tap. */
   sizes: CakeSize[];
@@ -66,14 +62,11 @@ interface Props extends OrderFormProps {
 }
 
 export const CakeRow = memo(function CakeRow(props: Props) {
-  const { control, index, recipeId, size, sizes, update, remove } = props;
-  const { t } = useTranslation();
+  const { control, index, recipe, size, sizes, update, remove } = props;
   const format = useFormat();
-  const recipe = useCatalog().recipes.get(recipeId);
   const [open, setOpen] = useState(false);
-  if (!recipe) return null;
 
-  const { name } = recipe;
+  const { id: recipeId, name } = recipe;
   const setCake = (cake: CakeLine) => update(index, cakeValues(cake, format.typing));
   const reusable = size ? [] : sizes.flatMap((other) => scaleTo(recipe, other) ?? []);
   const scaleButton = <ScaleButton index={index} recipe={recipe} onSized={setCake} />;

@@ -1,6 +1,7 @@
+import { t } from 'i18next';
 import { memo } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { lookUp } from '@/domain/catalog';
 import { lineCost } from '@/domain/costing';
 import type { Item } from '@/domain/records';
 import { useCatalog } from '@/hooks/catalog';
@@ -27,21 +28,12 @@ function MaterialCost({ index, item }: { index: number; item: Item }) {
 
 interface RowProps extends OrderFormProps {
   index: number;
-  itemId: string;
+  item: Item;
   isBlank: boolean;
   remove: (index: number) => void;
 }
 
-const MaterialRow = memo(function MaterialRow({
-  control,
-  index,
-  itemId,
-  isBlank,
-  remove,
-}: RowProps) {
-  const { t } = useTranslation();
-  const item = useCatalog().items.get(itemId);
-  if (!item) return null;
+const MaterialRow = memo(function MaterialRow({ control, index, item, isBlank, remove }: RowProps) {
   return (
     <>
       <MaterialCost index={index} item={item} />
@@ -61,13 +53,18 @@ const MaterialRow = memo(function MaterialRow({
 });
 
 export function MaterialLines({ control }: OrderFormProps) {
-  const { t } = useTranslation();
+  const { items } = useCatalog();
   const { fields, append, remove } = useFieldArray({ control, name: 'materials' });
   return (
     <Section title={t('order.materials')}>
       <Card>
         {fields.map(({ id, itemId, qty }, index) => (
-          <MaterialRow key={id} isBlank={qty === ''} {...{ control, index, itemId, remove }} />
+          <MaterialRow
+            key={id}
+            isBlank={qty === ''}
+            item={lookUp(items, itemId)}
+            {...{ control, index, remove }}
+          />
         ))}
       </Card>
       <AddItemLine

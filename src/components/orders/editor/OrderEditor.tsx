@@ -1,17 +1,16 @@
-import { memo, useMemo, useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SavedOrder } from '@/domain/quote';
 import type { OrderDraft } from '@/domain/records';
+import { useUnfolded } from '@/hooks/afterPaint';
 import { useFormat } from '@/hooks/settings';
-import { orderForm, orderValues, type OrderValues } from '@/schemas/forms/order';
+import { orderForm, orderValues } from '@/schemas/forms/order';
 import { EditorScreen } from '../../form/EditorScreen';
 import { TextField } from '../../form/TextField';
 import { useSchemaForm } from '../../form/useSchemaForm';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
-import { useUnfolding } from '../../ui/useUnfolding';
 import { CakeLines } from './CakeLines';
 import { CostBreakdown } from './CostBreakdown';
 import { HistoryNotice } from './HistoryNotice';
@@ -20,19 +19,17 @@ import { OrderDetails, StatusField } from './OrderDetails';
 import { PriceBar } from './PriceBar';
 import { PriceSection } from './PriceSection';
 import { Production } from './Production';
-import { QuoteProvider } from './quote';
+import { QuoteProvider, type OrderFormProps } from './quote';
 import { StockPreview } from './StockPreview';
 import { useOrderActions } from './useOrderActions';
 
-interface FieldsProps {
-  form: UseFormReturn<OrderValues, unknown, OrderDraft>;
+interface FieldsProps extends OrderFormProps {
+  unfolded: boolean;
   saved: SavedOrder | null;
 }
 
-const OrderFields = memo(function OrderFields({ form, saved }: FieldsProps) {
+const OrderFields = memo(function OrderFields({ control, saved, unfolded }: FieldsProps) {
   const { t } = useTranslation();
-  const { control } = form;
-  const unfolded = useUnfolding(0) > 0;
   return (
     <>
       <OrderDetails control={control} />
@@ -58,11 +55,11 @@ const OrderFields = memo(function OrderFields({ form, saved }: FieldsProps) {
 export function OrderEditor({ start, saved }: { start: OrderDraft; saved: SavedOrder | null }) {
   const { t } = useTranslation();
   const { typing } = useFormat();
-  const schema = useMemo(() => orderForm(typing), [typing]);
+  const schema = orderForm(typing);
   const [values] = useState(() => orderValues(start, typing));
   const form = useSchemaForm(schema, values);
   const actions = useOrderActions(form, saved);
-  const unfolded = useUnfolding(0) > 0;
+  const unfolded = useUnfolded();
 
   return (
     <QuoteProvider control={form.control} schema={schema} saved={saved}>
@@ -70,9 +67,9 @@ export function OrderEditor({ start, saved }: { start: OrderDraft; saved: SavedO
         title={t(saved ? 'order.edit' : 'order.new')}
         onCancel={actions.cancel}
         onSave={actions.save}
-        footer={<PriceBar wasDelivered={saved?.status === 'delivered'} />}
+        footer={<PriceBar saved={saved} />}
       >
-        <OrderFields form={form} saved={saved} />
+        <OrderFields control={form.control} saved={saved} unfolded={unfolded} />
         {unfolded && (
           <View style={layout.wrap}>
             <Button

@@ -2,12 +2,19 @@ import { t } from 'i18next';
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { Catalog } from '@/domain/catalog';
+import { costOrder } from '@/domain/costing';
+import { earningsOf } from '@/domain/pricing';
+import type { SavedOrder } from '@/domain/quote';
 import { useCatalog } from '@/hooks/catalog';
 import { useFormat } from '@/hooks/settings';
 import { TIGHT_FONT_SCALE } from '@/theme';
 import { BarFigure, barFigures } from '../../form/BarFigure';
 import { Text } from '../../ui/Text';
-import { useLiveQuote, type TypedQuote } from './quote';
+import { useQuote, useTypedOrder, type TypedQuote } from './quote';
+
+interface Props {
+  saved: SavedOrder | null;
+}
 
 function gapName({ gaps: [gap], order }: TypedQuote, { items, recipes }: Catalog) {
   if (!gap) return undefined;
@@ -24,60 +31,66 @@ function gapName({ gaps: [gap], order }: TypedQuote, { items, recipes }: Catalog
 }
 
 /** What she should know before she quotes or saves, wherever she has scrolled to. */
-function cautions(quote: TypedQuote, catalog: Catalog, wasDelivered: boolean) {
-  const unfinished = gapName(quote, catalog);
-  if (unfinished) return t('cost.unfinished', { name: unfinished });
+function Cautions({ saved }: Props) {
+  const quote = useQuote();
+  const unfinished = gapName(quote, useCatalog());
   const short = quote.stock.filter(({ purchase }) => purchase).length;
   const notes = [
-    wasDelivered && !quote.asDelivered && t('bar.recosted'),
+    saved?.status === 'delivered' && !quote.asDelivered && t('bar.recosted'),
     short > 0 && t('bar.short', { count: short }),
     quote.unpriced.length > 0 && t('bar.unpriced', { count: quote.unpriced.length }),
   ];
-  return notes.filter(Boolean).join(' · ');
+  const text = unfinished
+    ? t('cost.unfinished', { name: unfinished })
+    : notes.filter(Boolean).join(' · ');
+  if (text === '') return null;
+  return (
+    <Text
+      variant="caption"
+      tone="low"
+      maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+      testID="order-caution"
+    >
+      {text}
+    </Text>
+  );
 }
 
-export const PriceBar = memo(function PriceBar({ wasDelivered }: { wasDelivered: boolean }) {
+function Figures({ saved, catalog }: Props & { catalog: Catalog }) {
   const format = useFormat();
-  const quote = useLiveQuote();
-  const caution = cautions(quote, useCatalog(), wasDelivered);
-
-  const isWhole = quote.gaps.length === 0;
-  const margin = isWhole ? quote.margin : null;
-  const isLoss = isWhole && quote.isLoss;
+  const { order, gaps } = useTypedOrder();
+  const total = gaps.length > 0 ? null : costOrder(order, saved, catalog).breakdown.total;
+  const { margin, marginPercent, isLoss } = earningsOf(
+    total ?? 0,
+    total === null ? null : order.salePrice,
+  );
   const gain = margin === null ? 'ink' : 'good';
   const tone = isLoss ? 'bad' : gain;
 
   return (
+    <View style={barFigures.line}>
+      <BarFigure testID="order-total-cost" label={t('cost.total')} value={format.money(total)} />
+      <BarFigure
+        testID="order-margin"
+        label={t(isLoss ? 'bar.loss' : 'cost.margin')}
+        value={format.money(margin)}
+        tone={tone}
+      />
+      <BarFigure
+        testID="order-margin-percent"
+        label={t('earnings.marginPercent')}
+        value={format.percent(marginPercent)}
+        tone={tone}
+      />
+    </View>
+  );
+}
+
+export const PriceBar = memo(function PriceBar({ saved }: Props) {
+  return (
     <>
-      <View style={barFigures.line}>
-        <BarFigure
-          testID="order-total-cost"
-          label={t('cost.total')}
-          value={format.money(isWhole ? quote.breakdown.total : null)}
-        />
-        <BarFigure
-          testID="order-margin"
-          label={t(isLoss ? 'bar.loss' : 'cost.margin')}
-          value={format.money(margin)}
-          tone={tone}
-        />
-        <BarFigure
-          testID="order-margin-percent"
-          label={t('earnings.marginPercent')}
-          value={format.percent(isWhole ? quote.marginPercent : null)}
-          tone={tone}
-        />
-      </View>
-      {caution !== '' && (
-        <Text
-          variant="caption"
-          tone="low"
-          maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-          testID="order-caution"
-        >
-          {caution}
-        </Text>
-      )}
+      <Figures saved={saved} catalog={useCatalog()} />
+      <Cautions saved={saved} />
     </>
   );
 });

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sum } from '@/domain/rounding';
 import type { StockEffect } from '@/domain/stock';
@@ -17,7 +17,6 @@ const ROWS_AT_FIRST = 6;
 
 const StockRow = memo(
   function StockRow({ item, change, after, level, purchase }: StockEffect) {
-    const { t } = useTranslation();
     const format = useFormat();
     const unit = item.baseUnit;
     return (
@@ -47,7 +46,6 @@ const StockRow = memo(
 );
 
 export function StockPreview({ isSaved }: { isSaved: boolean }) {
-  const { t } = useTranslation();
   const format = useFormat();
   const { stock, gaps } = useQuote();
   const [open, setOpen] = useState(false);

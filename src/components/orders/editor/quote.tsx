@@ -1,6 +1,7 @@
 import { createContext, use, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { quoteOrder, type Quote, type SavedOrder } from '@/domain/quote';
+import { useTrailing } from '@/hooks/afterPaint';
 import { provided } from '@/hooks/bakery';
 import { useCatalog } from '@/hooks/catalog';
 import { readUnfinished, type Gap, type OrderForm, type OrderValues } from '@/schemas/forms/order';
@@ -13,14 +14,17 @@ export interface OrderFormProps {
 /** While it has gaps, a quote's totals are not to be shown. */
 export type TypedQuote = Quote & { gaps: Gap[] };
 
-const LiveQuote = createContext<TypedQuote | null>(null);
-const SettledQuote = createContext<TypedQuote | null>(null);
+const TypedOrder = createContext<ReturnType<typeof readUnfinished> | null>(null);
+const TrailingQuote = createContext<TypedQuote | null>(null);
 
-/** Follows each keystroke in the same frame. For the price bar alone. */
-export const useLiveQuote = () => provided(use(LiveQuote));
+/** The order as of the last keystroke, for the price bar's figures. */
+export const useTypedOrder = () => provided(use(TypedOrder));
 
-/** Follows a moment later, so that the details never hold up typing. */
-export const useQuote = () => provided(use(SettledQuote));
+/** Every figure, a paint later, so that the details never hold up typing. */
+export const useQuote = () => provided(use(TrailingQuote));
+
+const outlineOf = ({ cakes, materials }: OrderValues) =>
+  JSON.stringify([cakes.map(({ recipeId, size }) => [recipeId, size]), materials.length]);
 
 interface Props extends OrderFormProps {
   schema: OrderForm;
@@ -31,15 +35,23 @@ interface Props extends OrderFormProps {
 export function QuoteProvider({ control, schema, saved, children }: Props) {
   const catalog = useCatalog();
   const values = useWatch({ control }) as OrderValues;
-  const quote = useMemo(() => {
-    const { order, gaps } = readUnfinished(schema, values);
-    return { ...quoteOrder(order, saved, catalog), gaps };
-  }, [schema, values, saved, catalog]);
+  const typed = useMemo(
+    () => ({ ...readUnfinished(schema, values), outline: outlineOf(values) }),
+    [schema, values],
+  );
+
+  // Lines find their figures by place, so a line added, removed or resized does not wait.
+  const trailing = useTrailing(typed);
+  const { order, gaps } = useDeferredValue(trailing.outline === typed.outline ? trailing : typed);
+  const quote = useMemo(
+    () => ({ ...quoteOrder(order, saved, catalog), gaps }),
+    [order, gaps, saved, catalog],
+  );
 
   return (
-    <LiveQuote value={quote}>
-      <SettledQuote value={useDeferredValue(quote)}>{children}</SettledQuote>
-    </LiveQuote>
+    <TypedOrder value={typed}>
+      <TrailingQuote value={quote}>{children}</TrailingQuote>
+    </TypedOrder>
   );
 }
 

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { t } from 'i18next';
-import type { UseFormReturn } from 'react-hook-form';
 import { dayOf } from '@/domain/days';
 import type { SavedOrder } from '@/domain/quote';
 import type { OrderDraft } from '@/domain/records';
@@ -9,6 +8,7 @@ import { useGenerateTasks } from '@/hooks/tasks';
 import { useWrites, type Release } from '@/hooks/writes';
 import type { OrderValues } from '@/schemas/forms/order';
 import { useEditor } from '../../form/useEditor';
+import type { SchemaForm } from '../../form/useSchemaForm';
 import { ask } from '../../ui/Dialog';
 import { toast } from '../../ui/Toast';
 import { confirmRelease } from './confirmRelease';
@@ -21,7 +21,7 @@ const confirmSave = (label: string) =>
   });
 
 export function useOrderActions(
-  form: UseFormReturn<OrderValues, unknown, OrderDraft>,
+  form: SchemaForm<OrderValues, OrderDraft>,
   saved: SavedOrder | null,
 ) {
   const editor = useEditor(form, '/orders');

@@ -57,9 +57,15 @@ export function encode(value: unknown): SqlValue {
   return typeof value === 'boolean' ? Number(value) : JSON.stringify(value);
 }
 
-export function decodeRows<Row>(table: Table, rows: Record<string, unknown>[]): Row[] {
-  for (const [column, decode] of Object.entries(DECODERS[table] ?? {})) {
-    for (const row of rows) if (row[column] != null) row[column] = decode(row[column] as string);
-  }
-  return rows as Row[];
+export function decodeRows<Row>(table: Table, fields: string[], rows: SqlValue[][]): Row[] {
+  const decoders = fields.map((field) => DECODERS[table]?.[field]);
+  return rows.map((values) => {
+    const row: Record<string, unknown> = {};
+    fields.forEach((field, index) => {
+      const value = values[index];
+      const decode = decoders[index];
+      row[field] = decode && value !== null ? decode(value as string) : value;
+    });
+    return row as Row;
+  });
 }

@@ -1,10 +1,28 @@
 export type SqlValue = string | number | null;
 
+interface PreparedStatement {
+  executeForRawResultAsync(params: SqlValue[]): Promise<{ getAllAsync(): Promise<unknown[]> }>;
+}
+
 /** The part of an expo-sqlite database that the app uses. */
 export interface Connection {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, params: SqlValue[]): Promise<unknown>;
-  getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+  prepareAsync(sql: string): Promise<PreparedStatement>;
+}
+
+/**
+ * Runs statements and gives their rows as lists of values. Each is prepared once and kept, which
+ * halves the trips to SQLite's thread, so the SQL must come from a small fixed set.
+ */
+export function keptStatements(db: Connection) {
+  const prepared = new Map<string, PreparedStatement>();
+  return async <Row extends SqlValue[] = SqlValue[]>(sql: string, params: SqlValue[] = []) => {
+    const statement = prepared.get(sql) ?? (await db.prepareAsync(sql));
+    prepared.set(sql, statement);
+    const result = await statement.executeForRawResultAsync(params);
+    return (await result.getAllAsync()) as Row[];
+  };
 }
 
 export async function inTransaction<Result>(db: Connection, work: () => Promise<Result>) {

@@ -1,6 +1,6 @@
 import type { Rows, Storage, Table } from '../storage';
 import { COLUMNS, decodeRows } from './columns';
-import { inTransaction, type Connection } from './connection';
+import { inTransaction, keptStatements, type Connection } from './connection';
 import { migrate } from './migrations';
 import { insert, select, upsert, whereClause } from './statements';
 
@@ -9,11 +9,17 @@ const BATCH = 1000;
 
 const TABLES = Object.keys(COLUMNS) as Table[];
 
-type RawRow = Record<string, unknown>;
-
 export async function openSqliteStorage(db: Connection): Promise<Storage> {
+  // The web has no shared memory, so it can use a write-ahead log only under an exclusive lock.
+  await db.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA foreign_keys = ON');
   await migrate(db);
-  await db.execAsync('PRAGMA foreign_keys = ON');
+  await db.execAsync(`
+    PRAGMA journal_mode = WAL;
+    PRAGMA synchronous = FULL;
+    PRAGMA journal_size_limit = 8000000;
+    PRAGMA cache_size = -16000;
+  `);
+  const query = keptStatements(db);
 
   async function write<Name extends Table>(
     statement: typeof insert,
@@ -23,7 +29,10 @@ export async function openSqliteStorage(db: Connection): Promise<Storage> {
   ) {
     for (let start = 0; start < rows.length; start += BATCH) {
       const batch = rows.slice(start, start + BATCH);
-      await db.runAsync(...statement(table, batch));
+      const [sql, params] = statement(table, batch);
+      // Only these two sizes of batch recur.
+      const recurs = batch.length === 1 || batch.length === BATCH;
+      await (recurs ? query(sql, params) : db.runAsync(sql, params));
       onRows?.(batch.length);
     }
   }
@@ -31,26 +40,24 @@ export async function openSqliteStorage(db: Connection): Promise<Storage> {
   return {
     transaction: (work) => inTransaction(db, work),
 
-    async find(table, query = {}) {
-      return decodeRows(table, await db.getAllAsync<RawRow>(...select(table, query)));
+    async find(table, wanted = {}) {
+      const fields = wanted.fields?.map(String) ?? COLUMNS[table];
+      return decodeRows(table, fields, await query(...select(table, fields, wanted)));
     },
 
     async count(table, where) {
       const [clause, params] = whereClause(where);
-      const sql = `SELECT count(*) AS count FROM ${table} ${clause}`;
-      const [row] = await db.getAllAsync<{ count: number }>(sql, params);
-      return row?.count ?? 0;
+      const [row] = await query<[number]>(`SELECT count(*) FROM ${table} ${clause}`, params);
+      return row?.[0] ?? 0;
     },
 
     async scan(table, onPage) {
-      const range = `FROM ${table} WHERE seq >= ? AND seq < ? ORDER BY seq`;
-      const next = `SELECT min(seq) AS seq FROM ${table} WHERE seq >= ?`;
-      for (let end = 0; ;) {
-        const [first] = await db.getAllAsync<{ seq: number | null }>(next, [end]);
-        if (!first?.seq) return;
-        end = first.seq + BATCH;
-        const sql = `SELECT ${COLUMNS[table].join()} ${range}`;
-        await onPage(decodeRows(table, await db.getAllAsync<RawRow>(sql, [first.seq, end])));
+      const fields = COLUMNS[table];
+      const sql = `SELECT ${fields.join()}, seq FROM ${table} WHERE seq > ? ORDER BY seq LIMIT ${BATCH}`;
+      for (let page = await query(sql, [0]); page.length > 0;) {
+        const lastSeq = page.at(-1)?.at(-1) ?? null;
+        await onPage(decodeRows(table, fields, page));
+        page = await query(sql, [lastSeq]);
       }
     },
 
@@ -58,19 +65,18 @@ export async function openSqliteStorage(db: Connection): Promise<Storage> {
 
     async remove(table, where) {
       const [clause, params] = whereClause(where);
-      await db.runAsync(`DELETE FROM ${table} ${clause}`, params);
+      await query(`DELETE FROM ${table} ${clause}`, params);
     },
 
     async replaceAll(contents, onRows) {
       // Building an index once is far quicker than keeping it up over rows with random ids.
-      const indexes = await db.getAllAsync<{ name: string; sql: string }>(
+      const indexes = await query<[string, string]>(
         "SELECT name, sql FROM sqlite_master WHERE type = 'index' AND sql IS NOT NULL",
-        [],
       );
-      await db.execAsync(indexes.map(({ name }) => `DROP INDEX ${name}`).join(';'));
       for (const table of [...TABLES].reverse()) await db.execAsync(`DELETE FROM ${table}`);
+      await db.execAsync(indexes.map(([name]) => `DROP INDEX ${name}`).join(';'));
       for (const table of TABLES) await write(insert, table, contents[table], onRows);
-      await db.execAsync(indexes.map(({ sql }) => sql).join(';'));
+      await db.execAsync(indexes.map(([, sql]) => sql).join(';'));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { inTransaction, type Connection } from './connection';
+import { inTransaction, keptStatements, type Connection } from './connection';
 
 /** A database's version is the number of these that it has run. Add to the end; never edit one. */
 export const MIGRATIONS = [
@@ -74,8 +74,8 @@ export class NewerDatabaseError extends Error {}
 
 /** Brings a database up to date in one transaction, or leaves it untouched. */
 export async function migrate(db: Connection, migrations = MIGRATIONS): Promise<void> {
-  const [row] = await db.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
-  const version = row?.user_version ?? 0;
+  const [row] = await keptStatements(db)<[number]>('PRAGMA user_version');
+  const version = row?.[0] ?? 0;
   if (version > migrations.length) throw new NewerDatabaseError(`Database version ${version}`);
   if (version === migrations.length) return;
 

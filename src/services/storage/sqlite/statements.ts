@@ -28,8 +28,12 @@ export function whereClause(where: object = {}): Statement {
   return [tests.length > 0 ? `WHERE ${tests.join(' AND ')}` : '', params];
 }
 
-export function select<Name extends Table>(table: Name, query: Query<Rows[Name]>): Statement {
-  const { fields = COLUMNS[table], orderBy, limit = -1, offset = 0 } = query;
+export function select<Name extends Table>(
+  table: Name,
+  fields: string[],
+  query: Query<Rows[Name]>,
+): Statement {
+  const { orderBy, limit = -1, offset = 0 } = query;
   const [where, params] = whereClause(query.where);
   const direction = query.descending ? 'DESC' : 'ASC';
   const first = orderBy ? `${String(orderBy)} ${direction} NULLS LAST,` : '';
