@@ -15,13 +15,20 @@ export async function newDatabase(bytes) {
 }
 
 /** Real SQLite behind the calls that the app makes of expo-sqlite. */
-export const connectionTo = (database) => ({
-  execAsync: async (sql) => void database.exec(sql),
-  runAsync: async (sql, params) => void database.run(sql, params),
+export const connectionTo = (database, beforeRun = () => {}) => ({
+  async execAsync(sql) {
+    beforeRun(sql);
+    database.exec(sql);
+  },
+  async runAsync(sql, params) {
+    beforeRun(sql);
+    database.run(sql, params);
+  },
   async prepareAsync(sql) {
     const statement = database.prepare(sql);
     return {
       async executeForRawResultAsync(params) {
+        beforeRun(sql);
         const rows = [];
         statement.bind(params);
         while (statement.step()) rows.push(statement.get());

@@ -46,7 +46,7 @@ export function readNumber(text: string, mark: DecimalMark): Reading {
   const sign = /^[-−–]/.test(typed) ? -1 : 1;
   const digits = typed.replace(/^[-−–+] ?/, '');
   const signed = (whole: string, fraction = '') =>
-    sign * Number(`0${whole.replace(/\D/g, '')}.${fraction}`) || 0;
+    sign * Math.min(Number(`0${whole.replace(/\D/g, '')}.${fraction}`), Number.MAX_VALUE) || 0;
 
   const plain = /\d/.test(digits) ? UNGROUPED.exec(digits) : null;
   const grouped = GROUPED.exec(digits);

@@ -39,7 +39,7 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
   }
 
   // A screen stays under the finger while it slides away.
-  const run = (action: () => unknown) => void runOnce(() => hasLeft.current || action());
+  const run = (action: () => unknown) => runOnce(() => hasLeft.current || action());
 
   return {
     isDirty,

@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { colors, space, TIGHT_FONT_SCALE, TOUCH } from '@/theme';
 import { Icon } from '../ui/Icon';
@@ -10,7 +10,7 @@ import { Touchable } from '../ui/Touchable';
 import { useWarmUp } from './useWarmUp';
 
 // Off by default on the web, which leaves hidden tabs within reach of the keyboard.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const TABS = [
   { name: 'inventory', icon: 'basket' },

@@ -3,7 +3,7 @@ import { afterPaint } from '@/hooks/afterPaint';
 import { useFormat } from '@/hooks/settings';
 import { orderForm } from '@/schemas/forms/order';
 import { orderDraft } from '@/schemas/records';
-import { loadAdjustSheet } from '../inventory/useAdjustSheet';
+import { loadAdjustSheet } from '../inventory/loadAdjustSheet';
 
 /**
  * Once the first screen is up, readies what is slow the first time, one step a paint.

@@ -56,7 +56,8 @@ function Cautions({ saved }: Props) {
   );
 }
 
-function Figures({ saved, catalog }: Props & { catalog: Catalog }) {
+function Figures({ saved }: Props) {
+  const catalog = useCatalog();
   const format = useFormat();
   const { order, gaps } = useTypedOrder();
   const total = gaps.length > 0 ? null : costOrder(order, saved, catalog).breakdown.total;
@@ -89,7 +90,7 @@ function Figures({ saved, catalog }: Props & { catalog: Catalog }) {
 export const PriceBar = memo(function PriceBar({ saved }: Props) {
   return (
     <>
-      <Figures saved={saved} catalog={useCatalog()} />
+      <Figures saved={saved} />
       <Cautions saved={saved} />
     </>
   );

@@ -1,0 +1,115 @@
+import { dump, stockOf } from '../support/bakery';
+import { device } from '../support/device';
+import { aMaterial, anItem, anOrder, cake, flourAndSponge } from '../support/drafts';
+import {
+  byId,
+  choose,
+  field,
+  fill,
+  hides,
+  openApp,
+  phoneBakery,
+  press,
+  screen,
+  shows,
+  tap,
+} from '../support/screens';
+
+let bakery;
+beforeEach(async () => {
+  bakery = await phoneBakery();
+});
+
+test('filters and search narrow the list, and the filter outlives a restart', async () => {
+  await bakery.saveItem(null, anItem({ name: 'Crème fraîche' }));
+  await bakery.saveItem(null, aMaterial({ name: '100% {{x}} $t(tab.more)', stock: 0 }));
+  const app = await openApp();
+  await fill('Search the inventory', 'creme');
+  shows('Crème fraîche');
+  await fill('Search the inventory', '%');
+  hides('Crème fraîche');
+  shows('100% {{x}} $t(tab.more)');
+  await tap('Clear the search');
+
+  await choose('Low/Negative');
+  await app.restart();
+  expect(screen.getAllByTestId(/^item-row-/)).toHaveLength(1);
+  await choose('Ingredients');
+  shows('Crème fraîche');
+});
+
+test('an ambiguous number is asked about, and bad text is kept with its message', async () => {
+  await openApp('/item/new');
+  await fill('Name', 'Flour');
+  await fill('Pack size', '1,250');
+  await fill('Pack price', '1.2.3');
+  await tap('Save');
+  shows('1250 or 1.25?');
+  shows('This is not a number. Write it like 2.5.');
+  expect(field('Pack price')).toHaveDisplayValue('1.2.3');
+  expect(await bakery.listItems()).toEqual([]);
+
+  await tap('1250');
+  await fill('Pack price', '$2,50');
+  await tap('Save');
+  expect(await bakery.listItems()).toMatchObject([{ packQty: 1250, packPrice: 2.5 }]);
+});
+
+test('1.005 kg saved, reopened and saved is still 1005 g on a comma phone', async () => {
+  device.locale = { languageTag: 'de-DE', decimalSeparator: ',', currencySymbol: '€' };
+  await openApp('/item/new');
+  await fill('Name', 'Mehl');
+  await fill('Pack size', '1,005');
+  await choose('kg');
+  await fill('Pack price', '2,01');
+  expect(byId('item-unit-cost')).toHaveTextContent('0,002 € per g');
+  await tap('Save');
+
+  await press(screen.getByTestId(/^item-row-/));
+  expect(field('Pack size')).toHaveDisplayValue('1,005');
+  await tap('Save');
+  expect(await dump(bakery)).toMatchObject({ items: [{ packQty: 1005 }], stockMovements: [] });
+});
+
+test('the stock field writes a correction only when it is changed', async () => {
+  const flour = await bakery.saveItem(null, anItem({ stock: 0.12345 }));
+  await openApp(`/item/${flour}`);
+  await fill('Name', 'Plain flour');
+  await tap('Save');
+  expect((await dump(bakery)).stockMovements).toHaveLength(1);
+
+  await press(byId(`item-row-${flour}`));
+  await fill('Current stock', '800');
+  await tap('Save');
+  expect(await stockOf(bakery, flour)).toBe(800);
+});
+
+test('a blocked delete lists what uses the item', async () => {
+  const { flour, sponge } = await flourAndSponge(bakery);
+  await bakery.createOrder(anOrder([cake(sponge)]));
+  await openApp(`/item/${flour}`);
+  await tap('Delete');
+  await tap('Delete');
+  shows('“Flour” cannot be deleted while these use it:');
+  shows('Sponge');
+  shows(/^Birthday, /);
+  expect(await bakery.listItems()).toHaveLength(1);
+});
+
+test('the stock sheet removes stock, and says what the shelf should hold', async () => {
+  const { flour, sponge } = await flourAndSponge(bakery, { stock: 2000 });
+  await bakery.createOrder(anOrder([cake(sponge)]));
+  await bakery.createOrder(anOrder([cake(sponge)], { status: 'ready' }));
+  await openApp(`/item/${flour}`);
+  await tap('Adjust stock');
+  shows(/already taken 500 g from this figure, so the shelf should hold 1500 g/);
+  await choose('Remove');
+  await fill('Quantity', '0,25');
+  await choose('kg');
+  await tap('Apply');
+
+  expect(field('Current stock')).toHaveDisplayValue('750');
+  expect(byId('item-movements')).toHaveTextContent(/^Waste.*−250 g/);
+  await tap('Save');
+  expect(await stockOf(bakery, flour)).toBe(750);
+});

@@ -1,0 +1,68 @@
+import { anItem, aRecipe, line } from '../support/drafts';
+import {
+  byId,
+  choose,
+  fill,
+  hides,
+  openApp,
+  phoneBakery,
+  screen,
+  shows,
+  tap,
+} from '../support/screens';
+
+let bakery;
+async function openCalculator(recipe) {
+  bakery = await phoneBakery();
+  const butter = await bakery.saveItem(
+    null,
+    anItem({ name: 'Butter', packQty: 250, packPrice: 2.6 }),
+  );
+  await bakery.saveRecipe(null, aRecipe([line(butter, 200)], recipe));
+  await openApp('/more');
+  await tap('Cake size calculator');
+}
+
+test('8 to 12 servings gives 300 g at 3.12, and 0.26 a serving before and after', async () => {
+  await openCalculator({ baseServings: 8, panShape: 'none', panA: null, heightCm: null });
+  expect(screen.queryByRole('radio', { name: 'Pan' })).toBeNull();
+  shows('$0.26');
+  await fill('Servings wanted', '12');
+  expect(byId('scale-lines')).toHaveTextContent('Butter$3.12300 g');
+  shows('$0.26');
+});
+
+test('with one height missing, the screen says so and offers to enter it', async () => {
+  await openCalculator({ heightCm: null });
+  await fill('Height (optional)', '10');
+  shows('Height is ignored, because the recipe’s pan has no height.');
+  expect(byId('scale-factor')).toHaveTextContent('×1');
+
+  await fill('How high is the recipe’s pan?', '5');
+  await tap('Add to recipe');
+  hides(/Height is ignored/);
+  expect(byId('scale-factor')).toHaveTextContent('×2');
+
+  await fill('Height (optional)', '');
+  shows('Height is ignored, because the new pan has no height.');
+});
+
+test('a size beyond the allowed range is refused, and a good one saves as a new recipe', async () => {
+  await openCalculator();
+  await fill('Diameter', '200');
+  await tap('Use in order');
+  shows('That is ×100 of the recipe. The factor must be from 0.05 to 50.');
+
+  await choose('Rectangle');
+  await fill('Length', '30');
+  await fill('Width', '20');
+  await tap('Save as new recipe');
+  const [, copy] = await bakery.listRecipes();
+  expect(copy).toMatchObject({
+    name: 'Sponge (Rectangle 30 × 20 cm)',
+    baseServings: 23,
+    panB: 20,
+    heightCm: 7.5,
+  });
+  expect(copy.lines[0].qty).toBeCloseTo((200 * 600) / (Math.PI * 100), 6);
+});

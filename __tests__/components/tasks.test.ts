@@ -1,0 +1,72 @@
+import { dump } from '../support/bakery';
+import { anOrder, aTask, cake, flourAndSponge } from '../support/drafts';
+import {
+  byId,
+  choose,
+  control,
+  field,
+  fill,
+  hides,
+  openApp,
+  phoneBakery,
+  pick,
+  press,
+  shows,
+  tab,
+  tap,
+  tapText,
+} from '../support/screens';
+
+let bakery;
+beforeEach(async () => {
+  bakery = await phoneBakery();
+});
+
+test('a task is written, linked, ticked, filtered and deleted', async () => {
+  const orderId = await bakery.createOrder(anOrder([]));
+  await openApp('/tasks');
+  await tap('Add a task');
+  await fill('Title', 'Box it up');
+  await choose('Packing');
+  await pick('Order: None', 'Birthday');
+  await tap('Save');
+  shows('Today');
+  expect((await dump(bakery)).tasks).toMatchObject([{ category: 'packing', orderId, done: false }]);
+
+  await press(control('checkbox', 'Box it up'));
+  expect(control('checkbox', 'Box it up')).toBeChecked();
+  await choose('Done');
+  await choose('Baking');
+  hides('Box it up');
+  await choose('Packing');
+  await tapText('Box it up');
+  await tap('Delete');
+  await tap('Delete');
+  hides('Box it up');
+  expect((await dump(bakery)).tasks).toEqual([]);
+});
+
+test('an open task from yesterday is overdue, in words too', async () => {
+  const late = await bakery.saveTask(
+    null,
+    aTask({ dueAt: new Date(2027, 1, 28, 23).toISOString() }),
+  );
+  const today = await bakery.saveTask(
+    null,
+    aTask({ dueAt: new Date(2027, 2, 1, 0).toISOString() }),
+  );
+  await openApp('/tasks');
+  expect(byId(`task-row-${late}`)).toHaveTextContent(/Overdue/);
+  expect(byId(`task-row-${today}`)).not.toHaveTextContent(/Overdue/);
+});
+
+test('the shopping task lists the packs to buy', async () => {
+  const { sponge } = await flourAndSponge(bakery, { stock: 0, packQty: 300 });
+  await openApp(`/order/${await bakery.createOrder(anOrder([cake(sponge)]))}`);
+  await tap('Generate tasks');
+  shows('3 tasks added');
+  await tap('Cancel');
+  await tab('Tasks');
+  await tapText('Shop for Birthday');
+  expect(field('Notes')).toHaveDisplayValue('Flour: 2 packs of 300 g, $4.00');
+});

@@ -1,0 +1,92 @@
+import fc from 'fast-check';
+import { readNumber, withoutCurrency, writeNumber } from '@/domain/typedNumbers';
+import { fromBase, toBase } from '@/domain/units';
+
+const number = (value) => ({ kind: 'number', value });
+
+describe.each([
+  ['.', ','],
+  [',', '.'],
+])('where the decimal mark is "%s"', (mark, other) => {
+  test.each([
+    ['2.5', 2.5],
+    ['2,5', 2.5],
+    [' 2,50 ', 2.5],
+    [',5', 0.5],
+    ['2,', 2],
+    ['0,125', 0.125],
+    ['0.125', 0.125],
+    ['1 000', 1000],
+    ['1\u00A0000', 1000],
+    ['1\u202F000,5', 1000.5],
+    ['1’000.50', 1000.5],
+    ['1,234.50', 1234.5],
+    ['1.234,50', 1234.5],
+    ['1,250,000', 1250000],
+    ['1,23,456.5', 123456.5],
+    ['1234,567', 1234.567],
+    ['−200', -200],
+    ['-0', 0],
+    ['١٢٫٥', 12.5],
+    [`1${mark}250`, 1.25],
+  ])('"%s" is %d', (text, value) => expect(readNumber(text, mark)).toEqual(number(value)));
+
+  test('the other mark before three digits is ambiguous', () => {
+    expect(readNumber(`1${other}250`, mark)).toEqual({
+      kind: 'ambiguous',
+      whole: 1250,
+      fraction: 1.25,
+    });
+  });
+
+  test.each([
+    '1.2.3',
+    '2,,3',
+    '1/2',
+    '1 1/2',
+    '1e3',
+    'abc',
+    '2 5',
+    '1,234,5',
+    '1.234.567.8',
+    '.',
+    '--1',
+    '2kg',
+    'Infinity',
+  ])('"%s" is no number', (text) => expect(readNumber(text, mark).kind).toBe('invalid'));
+
+  test('a prefilled field reads back as the same number', () => {
+    fc.assert(
+      fc.property(fc.double({ min: 1e-30, max: 1e9, noNaN: true }), (value) => {
+        expect(readNumber(writeNumber(value, mark), mark)).toEqual(number(value));
+      }),
+      { seed: 1, numRuns: 2000 },
+    );
+  });
+});
+
+test.each([
+  '$2.50',
+  '2,50 €',
+  '£ 2.5',
+  'R$ 2,50',
+  '2,50 zł',
+  'CHF 2.50',
+  'Rs. 2.5',
+  '2.5 KSh',
+  'KSh2.5',
+])('the pasted price "%s" is 2.5', (text) =>
+  expect(readNumber(withoutCurrency(text, 'KSh'), '.')).toEqual(number(2.5)),
+);
+
+test.each(['50¢', '2k', '$$2'])('"%s" is not taken for a price', (text) => {
+  expect(readNumber(withoutCurrency(text, '$'), '.').kind).toBe('invalid');
+});
+
+test.each([
+  [0.004, 4],
+  [1.005, 1005],
+])('%d kg is %d g, there and back', (kg, g) => {
+  expect(toBase(kg, 'kg')).toBe(g);
+  expect(fromBase(g, 'kg')).toBe(kg);
+});

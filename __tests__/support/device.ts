@@ -1,0 +1,13 @@
+/** The state of the phone that the native stand-ins read and write. */
+export const device = {};
+
+export const resetDevice = () =>
+  Object.assign(device, {
+    database: null,
+    /** SQL that matches this fails, as on a full disk. */
+    failOn: null,
+    locale: { languageTag: 'en-US', decimalSeparator: '.', currencySymbol: '$' },
+    files: new Map(),
+    picked: null,
+    shared: [],
+  });

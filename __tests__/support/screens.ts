@@ -1,0 +1,64 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { openSqliteStorage } from '@/services/storage/sqlite';
+import { connectionTo, newDatabase, repositoryOn } from './bakery';
+import { device } from './device';
+
+export { screen };
+
+/** The database that the app will open, for a test to fill beforehand and read afterwards. */
+export async function phoneBakery() {
+  jest.useFakeTimers({ now: new Date(2027, 2, 1, 10) });
+  device.database = await newDatabase();
+  return repositoryOn(await openSqliteStorage(connectionTo(device.database)), () => new Date());
+}
+
+/** Lets reads, writes and whatever trails a paint finish. */
+export async function settle() {
+  for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(70));
+}
+
+export async function openApp(initialUrl = '/') {
+  const app = await renderRouter('./app', { initialUrl });
+  await settle();
+  return { restart: async (url) => (await app.unmount(), openApp(url)) };
+}
+
+export async function go(url) {
+  await act(async () => router.navigate(url));
+  await settle();
+}
+
+export async function press(element) {
+  await fireEvent.press(element);
+  await settle();
+}
+
+/** The last match, because a dialog's buttons come after the screen's. */
+export const control = (role, name) => screen.getAllByRole(role, { name }).at(-1);
+export const tap = (name) => press(control('button', name));
+export const choose = (name) => press(control('radio', name));
+export const tab = (name) => press(control('tab', name));
+export const tapText = (text) => press(screen.getAllByText(text).at(-1));
+
+export const field = (label) => screen.getByLabelText(label);
+
+export async function fill(label, text) {
+  await fireEvent.changeText(field(label), text);
+  await settle();
+}
+
+export const byId = (testID) => screen.getByTestId(testID);
+export const shows = (text) => expect(screen.getAllByText(text).length).toBeGreaterThan(0);
+export const hides = (text) => expect(screen.queryAllByText(text)).toHaveLength(0);
+
+export async function pick(button, name) {
+  await tap(button);
+  await tapText(name);
+}
+
+export async function setStatus(status) {
+  await tap(/^Status/);
+  await choose(status);
+}

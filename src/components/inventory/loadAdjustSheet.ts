@@ -1,0 +1,3 @@
+import { AdjustSheet } from './AdjustSheet';
+
+export const loadAdjustSheet = async () => ({ AdjustSheet });
