@@ -182,6 +182,15 @@ test('Duplicate opens a planned copy at today’s prices', async () => {
   expect(await savedOrders()).toMatchObject([{ id, status: 'delivered' }, { status: 'planned' }]);
 });
 
+test('Duplicate copies changes that were not saved yet', async () => {
+  await openApp(`/order/${await bakery.createOrder(anOrder([cake(sponge)]))}`);
+  await fill('Factor for Sponge', '2');
+  await tap('Duplicate');
+  await tap('Save and duplicate');
+  shows('New order');
+  expect(field('Factor for Sponge')).toHaveDisplayValue('2');
+});
+
 test('the phone’s own pickers set the due day and time', async () => {
   const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   async function pickMoment(label, moment) {

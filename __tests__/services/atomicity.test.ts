@@ -30,6 +30,7 @@ function failing(storage) {
     fuse,
     storage: {
       ...storage,
+      add: wrap('add'),
       put: wrap('put'),
       remove: wrap('remove'),
       replaceAll: wrap('replaceAll'),

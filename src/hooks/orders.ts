@@ -1,4 +1,5 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
+import { useId } from 'react';
 import { lookUp } from '@/domain/catalog';
 import { standingCost } from '@/domain/costing';
 import { dayOf, monthOf, spanOf, type Day, type Span } from '@/domain/days';
@@ -61,12 +62,22 @@ export function useOpenOrders() {
   return useQuery({ queryKey: ['orders', 'open'], queryFn: () => repository.listOpenOrders() });
 }
 
-/** An order as it stood when its editor opened. */
+const openingQuery = ({ repository }: Bakery, id: string) =>
+  queryOptions({ queryKey: ['orders', 'opening', id], queryFn: () => repository.getOrder(id) });
+
+/** Reads an order ahead of its editor, which can then open without a blank frame. */
+export function useReadAhead() {
+  const bakery = useBakery();
+  return (id: string) => bakery.client.prefetchQuery(openingQuery(bakery, id));
+}
+
+/** An order as it stood when this editor opened. */
 export function useSavedOrder(id: string) {
-  const { repository } = useBakery();
+  const bakery = useBakery();
   return useQuery({
-    queryKey: ['savedOrder', id],
-    queryFn: () => repository.getOrder(id),
+    queryKey: ['savedOrder', id, useId()],
+    queryFn: () => bakery.repository.getOrder(id),
+    initialData: () => bakery.client.getQueryData(openingQuery(bakery, id).queryKey),
     gcTime: 0,
   });
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { useCallback } from 'react';
+import { useCallback, useId } from 'react';
 import type { LinkedTask, TaskFilter, TaskWriter } from '@/services/repository/tasks';
 import { useBakery } from './bakery';
 import type { Format } from './format';
@@ -23,7 +23,7 @@ export function useTasks(filter: TaskFilter, limit: number) {
 export function useSavedTask(id: string) {
   const { repository } = useBakery();
   return useQuery({
-    queryKey: ['savedTask', id],
+    queryKey: ['savedTask', id, useId()],
     queryFn: () => repository.getTask(id),
     gcTime: 0,
   });

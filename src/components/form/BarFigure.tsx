@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, TIGHT_FONT_SCALE, type Tone } from '@/theme';
+import { space, type Tone } from '@/theme';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -14,14 +14,10 @@ interface Props {
 export const BarFigure = memo(function BarFigure({ label, value, tone, testID }: Props) {
   return (
     <View>
-      <Text variant="caption" tone="muted" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+      <Text variant="caption" tone="muted" tight>
         {label}
       </Text>
-      <Text
-        variant={value.length > 11 ? 'strong' : 'title'}
-        maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-        {...{ tone, testID }}
-      >
+      <Text variant={value.length > 11 ? 'strong' : 'title'} tight {...{ tone, testID }}>
         {value}
       </Text>
     </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, space, TIGHT_FONT_SCALE } from '@/theme';
+import { colors, space } from '@/theme';
 import { Button } from '../ui/Button';
 import { FormScroll } from '../ui/keyboard';
 import { layout } from '../ui/layout';
@@ -23,27 +23,12 @@ export function EditorScreen({ title, onCancel, onSave, footer, children }: Prop
   return (
     <View style={[layout.page, { paddingTop: top }]}>
       <View style={[layout.row, styles.header]}>
-        <Button
-          kind="plain"
-          label={t('action.cancel')}
-          onPress={onCancel}
-          maxFontScale={TIGHT_FONT_SCALE}
-        />
-        <Text
-          variant="title"
-          role="heading"
-          maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-          style={[layout.fill, layout.centred]}
-        >
+        <Button kind="plain" label={t('action.cancel')} onPress={onCancel} tight />
+        <Text variant="title" role="heading" tight style={[layout.fill, layout.centred]}>
           {title}
         </Text>
         {onSave ? (
-          <Button
-            kind="main"
-            label={t('action.save')}
-            onPress={onSave}
-            maxFontScale={TIGHT_FONT_SCALE}
-          />
+          <Button kind="main" label={t('action.save')} onPress={onSave} tight />
         ) : (
           <View style={styles.balance} />
         )}

@@ -3,6 +3,7 @@ import { space, TOUCH } from '@/theme';
 import { Figure } from '../ui/Figure';
 import { Icon, type IconName } from '../ui/Icon';
 import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 interface Props {
@@ -15,18 +16,30 @@ interface Props {
 
 export function MenuRow({ icon, label, detail, value, onPress }: Props) {
   return (
-    <Touchable
-      aria-label={value ? `${label}: ${value}` : label}
-      onPress={onPress}
-      style={[layout.row, styles.row]}
-    >
-      <Icon name={icon} size={22} />
-      <View style={layout.fill}>
-        <Figure label={label} detail={detail} value={value ?? ''} tone="muted" />
-      </View>
-      <Icon name="chevron-forward" size={18} tone="muted" />
-    </Touchable>
+    <>
+      <Touchable
+        aria-label={value ? `${label}: ${value}` : label}
+        onPress={onPress}
+        style={[layout.row, styles.row]}
+      >
+        <Icon name={icon} size={ICON} />
+        <View style={layout.fill}>
+          <Figure label={label} value={value ?? ''} tone="muted" />
+        </View>
+        <Icon name="chevron-forward" size={18} tone="muted" />
+      </Touchable>
+      {detail && (
+        <Text variant="caption" tone="muted" style={styles.detail}>
+          {detail}
+        </Text>
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: TOUCH, marginVertical: -space.xs } });
+const ICON = 22;
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH, marginVertical: -space.sm },
+  detail: { marginLeft: ICON + space.sm, pointerEvents: 'none' },
+});

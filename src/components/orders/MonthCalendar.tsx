@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { monthOf, weeksOf, type Day } from '@/domain/days';
 import { useDueCounts } from '@/hooks/orders';
 import { useFormat } from '@/hooks/settings';
-import { colors, outline, radii, space, TIGHT_FONT_SCALE, TOUCH } from '@/theme';
+import { colors, outline, radii, space, TOUCH } from '@/theme';
 import { Button, IconButton } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { ReadError } from '../ui/ReadError';
@@ -36,7 +36,7 @@ const DayCell = memo(function DayCell({ day, due, isToday, selected, onSelect }:
       onPress={() => onSelect(day)}
       style={[styles.cell, isToday && styles.today, selected && styles.selected]}
     >
-      <Text tone={tone} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+      <Text tone={tone} tight>
         {Number(day.slice(-2))}
       </Text>
       {due !== undefined && (
@@ -76,17 +76,12 @@ export const MonthCalendar = memo(function MonthCalendar({ selected, today, onSe
 
   return (
     <View style={[layout.card, styles.calendar]}>
-      <View style={[layout.tight, styles.head]}>
+      <View style={[layout.abreast, styles.head]}>
         <Text variant="section" role="heading" style={layout.fill}>
           {format.month(month)}
         </Text>
         {(selected !== today || month !== monthOf(today)) && (
-          <Button
-            kind="plain"
-            label={t('orders.today')}
-            onPress={goToToday}
-            maxFontScale={TIGHT_FONT_SCALE}
-          />
+          <Button kind="plain" label={t('orders.today')} onPress={goToToday} tight />
         )}
         <IconButton
           icon="chevron-back"
@@ -95,15 +90,21 @@ export const MonthCalendar = memo(function MonthCalendar({ selected, today, onSe
         />
         <IconButton icon="chevron-forward" label={t('orders.nextMonth')} onPress={() => turn(1)} />
       </View>
-      <View style={layout.tight} aria-hidden>
+      <View style={layout.abreast} aria-hidden>
         {weeks[0]?.map((day) => (
-          <Text key={day} variant="caption" tone="muted" style={[layout.fill, layout.centred]}>
+          <Text
+            key={day}
+            tight
+            variant="caption"
+            tone="muted"
+            style={[layout.fill, layout.centred]}
+          >
             {format.weekday(day)}
           </Text>
         ))}
       </View>
       {weeks.map((week) => (
-        <View key={week[0]} style={layout.tight}>
+        <View key={week[0]} style={layout.abreast}>
           {week.map((day) =>
             day.slice(0, 7) === month.slice(0, 7) ? (
               <DayCell

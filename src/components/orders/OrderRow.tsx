@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { t } from 'i18next';
 import { memo } from 'react';
 import { View } from 'react-native';
-import type { OrderSummary } from '@/hooks/orders';
+import { useReadAhead, type OrderSummary } from '@/hooks/orders';
 import { useFormat } from '@/hooks/settings';
 import { Figure } from '../ui/Figure';
 import { layout } from '../ui/layout';
@@ -26,6 +26,7 @@ interface Props extends Place {
 
 export const OrderRow = memo(function OrderRow({ order, overdue, ...place }: Props) {
   const format = useFormat();
+  const readAhead = useReadAhead();
   const margin = [format.money(order.margin)];
   if (order.marginPercent !== null) margin.push(`(${format.percent(order.marginPercent)})`);
   const when = `${format.date(order.dueAt)}, ${format.time(order.dueAt)}`;
@@ -33,7 +34,7 @@ export const OrderRow = memo(function OrderRow({ order, overdue, ...place }: Pro
   return (
     <Touchable
       testID={`order-row-${order.id}`}
-      onPress={() => router.navigate(`/order/${order.id}`)}
+      onPress={() => readAhead(order.id).then(() => router.navigate(`/order/${order.id}`))}
       style={[cardRow(place), layout.cell]}
     >
       <View style={layout.row}>

@@ -2,7 +2,7 @@ import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
-import { colors, space, TIGHT_FONT_SCALE, TOUCH } from '@/theme';
+import { colors, space, TOUCH } from '@/theme';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -38,7 +38,7 @@ function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
             style={styles.tab}
           >
             <Icon name={selected ? icon : `${icon}-outline`} size={26} tone={tone} />
-            <Text variant="caption" tone={tone} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+            <Text variant="caption" tone={tone} tight>
               {t(`tab.${name}`)}
             </Text>
           </Touchable>

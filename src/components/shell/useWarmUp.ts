@@ -1,4 +1,7 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { startTransition, useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import uuid from 'react-native-uuid';
 import { afterPaint } from '@/hooks/afterPaint';
 import { useFormat } from '@/hooks/settings';
 import { orderForm } from '@/schemas/forms/order';
@@ -18,6 +21,8 @@ export function useWarmUp(): boolean {
       () => startTransition(() => setDrawTabs(true)),
       () => orderForm(typing).safeParse({}),
       () => orderDraft.safeParse({}),
+      // Naming a module is enough to load it.
+      () => [useForm, zodResolver, uuid],
       () => loadAdjustSheet().catch(() => {}),
     ];
     let cancel = afterPaint(function next() {

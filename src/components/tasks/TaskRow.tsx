@@ -39,7 +39,7 @@ export const TaskRow = memo(function TaskRow({ task, overdue, ...place }: Props)
   const openTone = overdue ? 'bad' : 'ink';
 
   return (
-    <View style={[cardRow(place), layout.tight]} testID={`task-row-${task.id}`}>
+    <View style={[cardRow(place), layout.abreast]} testID={`task-row-${task.id}`}>
       <Touchable
         onPress={() => router.navigate(`/task/${task.id}`)}
         style={[layout.fill, layout.row, styles.words]}

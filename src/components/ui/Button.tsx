@@ -17,30 +17,17 @@ interface Props {
   kind?: ButtonKind;
   icon?: IconName;
   disabled?: boolean;
-  maxFontScale?: number;
+  tight?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
-  label,
-  spoken,
-  kind = 'outlined',
-  icon,
-  maxFontScale,
-  style,
-  ...press
-}: Props) {
+export function Button({ label, spoken, kind = 'outlined', icon, tight, style, ...press }: Props) {
   const tone = TONES[kind];
   const shownIcon = kind === 'add' ? 'add' : icon;
   return (
     <Touchable aria-label={spoken ?? label} style={[styles.button, styles[kind], style]} {...press}>
       {shownIcon && <Icon name={shownIcon} tone={tone} />}
-      <Text
-        variant="strong"
-        tone={tone}
-        maxFontSizeMultiplier={maxFontScale}
-        style={[layout.shrink, layout.centred]}
-      >
+      <Text variant="strong" tone={tone} tight={tight} style={[layout.shrink, layout.centred]}>
         {label}
       </Text>
     </Touchable>

@@ -40,7 +40,7 @@ export const Figure = memo(function Figure(props: Props) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: 0 },
   value: { marginLeft: 'auto', maxWidth: '100%', textAlign: 'right' },
   swatch: { width: 10, height: 10, borderRadius: 5, alignSelf: 'center' },
 });

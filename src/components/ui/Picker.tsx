@@ -33,6 +33,8 @@ export function Picker<Row extends { id: string; name: string }>(props: Props<Ro
       <FlatList
         data={searchByName(rows, search)}
         style={[layout.card, styles.list]}
+        initialNumToRender={8}
+        maxToRenderPerBatch={4}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={

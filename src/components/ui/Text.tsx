@@ -1,13 +1,20 @@
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { colors, type, type Tone } from '@/theme';
+import { colors, TIGHT_FONT_SCALE, type, type Tone } from '@/theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof type;
   tone?: Tone;
+  /** Grows only a little with the phone's text size, where there is no room to scroll. */
+  tight?: boolean;
 }
 
-export function Text({ variant = 'body', tone = 'ink', style, ...props }: Props) {
-  return <NativeText style={[variants[variant], tones[tone], style]} {...props} />;
+// The web ignores the cap, so the browser's layout checks read it from the data attribute.
+const TIGHT = { maxFontSizeMultiplier: TIGHT_FONT_SCALE, dataSet: { maxScale: TIGHT_FONT_SCALE } };
+
+export function Text({ variant = 'body', tone = 'ink', tight, style, ...props }: Props) {
+  return (
+    <NativeText style={[variants[variant], tones[tone], style]} {...(tight && TIGHT)} {...props} />
+  );
 }
 
 const variants = StyleSheet.create(type);

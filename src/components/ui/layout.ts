@@ -3,15 +3,15 @@ import { colors, outline, radii, space } from '@/theme';
 
 export const layout = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.paper },
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
+  grow: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   stack: { gap: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   /** Fields side by side, level at the top whatever message grows beneath one. */
   fields: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-  tight: { flexDirection: 'row' },
+  abreast: { flexDirection: 'row' },
   right: { textAlign: 'right' },
   centred: { textAlign: 'center' },
   pressed: { opacity: 0.6 },

@@ -51,8 +51,8 @@ async function saveOrder(
     { id: orderId, ...fields, extraCost: costing.breakdown.extras, costSheet: costing.sheet },
   ]);
   if (saved) await removeLines(context, orderId);
-  await tables.put('orderCakes', costing.cakes.map(asRow));
-  await tables.put('orderMaterials', costing.materials.map(asRow));
+  await tables.add('orderCakes', costing.cakes.map(asRow));
+  await tables.add('orderMaterials', costing.materials.map(asRow));
   await applyMoves(context, moves, catalog.items, orderId);
   return orderId;
 }

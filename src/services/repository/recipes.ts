@@ -30,7 +30,7 @@ export async function saveRecipe(context: Context, id: string | null, draft: Rec
   const recipeId = id === null ? newId() : existing(await findOne(context, 'recipes', id)).id;
   await tables.put('recipes', [{ id: recipeId, ...fields }]);
   await tables.remove('recipeLines', { recipeId });
-  await tables.put(
+  await tables.add(
     'recipeLines',
     lines.map((line) => ({ id: newId(), recipeId, ...line })),
   );

@@ -20,7 +20,7 @@ export async function applyMoves(
     const item = existing(items.get(itemId));
     return { ...item, stock: addStock(item.stock, delta), updatedAt: at };
   });
-  await tables.put(
+  await tables.add(
     'stockMovements',
     moves.map((move) => ({ id: newId(), ...move, orderId, at })),
   );

@@ -56,6 +56,9 @@ export function createMemoryStorage(): Storage {
     async scan(table, onPage) {
       if (state[table].length > 0) await onPage(rowsOf(table));
     },
+    async add(table, rows) {
+      state = { ...state, [table]: [...rowsOf(table), ...rows] };
+    },
     async put(table, rows) {
       const merged = new Map([...rowsOf(table), ...rows].map((row) => [row.id, row]));
       state = { ...state, [table]: [...merged.values()] };

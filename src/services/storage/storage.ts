@@ -39,8 +39,12 @@ export interface Tables {
     table: Name,
     onPage: (rows: Rows[Name][]) => Promise<void>,
   ): Promise<void>;
-  /** Adds rows, or overwrites those with the same id. */
-  put<Name extends Table>(table: Name, rows: Rows[Name][]): Promise<void>;
+  add<Name extends Table>(table: Name, rows: Rows[Name][]): Promise<void>;
+  /** Adds rows, or overwrites those with the same id. Movements are only ever added. */
+  put<Name extends Exclude<Table, 'stockMovements'>>(
+    table: Name,
+    rows: Rows[Name][],
+  ): Promise<void>;
   remove<Name extends Table>(table: Name, where: Where<Rows[Name]>): Promise<void>;
   replaceAll(contents: Contents, onRows?: (count: number) => void): Promise<void>;
 }

@@ -71,7 +71,7 @@ export const CakeRow = memo(function CakeRow(props: Props) {
   const reusable = size ? [] : sizes.flatMap((other) => scaleTo(recipe, other) ?? []);
   const scaleButton = <ScaleButton index={index} recipe={recipe} onSized={setCake} />;
   const lineButtons = (
-    <View style={layout.tight}>
+    <View style={layout.abreast}>
       <IconButton
         icon={open ? 'chevron-up' : 'chevron-down'}
         label={t('order.ingredientsOf', { name })}

@@ -7,7 +7,6 @@ import { earningsOf } from '@/domain/pricing';
 import type { SavedOrder } from '@/domain/quote';
 import { useCatalog } from '@/hooks/catalog';
 import { useFormat } from '@/hooks/settings';
-import { TIGHT_FONT_SCALE } from '@/theme';
 import { BarFigure, barFigures } from '../../form/BarFigure';
 import { Text } from '../../ui/Text';
 import { useQuote, useTypedOrder, type TypedQuote } from './quote';
@@ -45,12 +44,7 @@ function Cautions({ saved }: Props) {
     : notes.filter(Boolean).join(' · ');
   if (text === '') return null;
   return (
-    <Text
-      variant="caption"
-      tone="low"
-      maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-      testID="order-caution"
-    >
+    <Text variant="caption" tone="low" tight testID="order-caution">
       {text}
     </Text>
   );

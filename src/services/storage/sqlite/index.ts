@@ -20,6 +20,7 @@ export async function openSqliteStorage(db: Connection): Promise<Storage> {
     PRAGMA cache_size = -16000;
   `);
   const query = keptStatements(db);
+  let logIsLarge = false;
 
   async function write<Name extends Table>(
     statement: typeof insert,
@@ -38,7 +39,13 @@ export async function openSqliteStorage(db: Connection): Promise<Storage> {
   }
 
   return {
-    transaction: (work) => inTransaction(db, work),
+    async transaction(work) {
+      const result = await inTransaction(db, work);
+      // Left as it is, the log of a whole import would be read again at every start.
+      if (logIsLarge) await db.execAsync('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => {});
+      logIsLarge = false;
+      return result;
+    },
 
     async find(table, wanted = {}) {
       const fields = wanted.fields?.map(String) ?? COLUMNS[table];
@@ -61,6 +68,7 @@ export async function openSqliteStorage(db: Connection): Promise<Storage> {
       }
     },
 
+    add: (table, rows) => write(insert, table, rows),
     put: (table, rows) => write(upsert, table, rows),
 
     async remove(table, where) {
@@ -69,6 +77,7 @@ export async function openSqliteStorage(db: Connection): Promise<Storage> {
     },
 
     async replaceAll(contents, onRows) {
+      logIsLarge = true;
       // Building an index once is far quicker than keeping it up over rows with random ids.
       const indexes = await query<[string, string]>(
         "SELECT name, sql FROM sqlite_master WHERE type = 'index' AND sql IS NOT NULL",

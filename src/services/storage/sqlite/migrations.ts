@@ -41,7 +41,8 @@ export const MIGRATIONS = [
     orderId TEXT NOT NULL REFERENCES orders (id), itemId TEXT NOT NULL REFERENCES items (id),
     qty REAL NOT NULL
   );
-  -- orderId is no foreign key: a movement outlives its order.
+  -- orderId is no foreign key: a movement outlives its order. Nothing looks a movement up by its
+  -- id, and an index of random ids would cost a page write for each one.
   CREATE TABLE stockMovements (
     seq INTEGER PRIMARY KEY, id TEXT NOT NULL,
     itemId TEXT NOT NULL REFERENCES items (id),
@@ -61,7 +62,6 @@ export const MIGRATIONS = [
   CREATE INDEX orderCakesByRecipe ON orderCakes (recipeId);
   CREATE INDEX orderMaterialsByOrder ON orderMaterials (orderId);
   CREATE INDEX orderMaterialsByItem ON orderMaterials (itemId);
-  CREATE UNIQUE INDEX stockMovementsById ON stockMovements (id);
   CREATE INDEX stockMovementsByItem ON stockMovements (itemId, at);
   CREATE INDEX stockMovementsByOrder ON stockMovements (orderId, itemId);
   CREATE INDEX tasksByDue ON tasks (done, dueAt);

@@ -1,0 +1,90 @@
+import { readFileSync } from 'node:fs';
+import { seededBakery } from '../bench/bakery';
+import { drive, expect, guard, test } from './app';
+
+const FIXTURE = readFileSync('__tests__/fixtures/version-1.json', 'utf8');
+const recordsOf = (text) => ({ ...JSON.parse(text), exportedAt: null });
+
+test('export, wipe, import and export again gives the same records', async ({
+  app,
+  browser,
+  baseURL,
+}) => {
+  await app.importText(FIXTURE);
+  const first = await app.exportText();
+  expect(recordsOf(first)).toEqual(recordsOf(FIXTURE));
+
+  const wiped = await browser.newContext();
+  const faults = await guard(wiped, baseURL);
+  const other = drive(await wiped.newPage());
+  await other.importText(first);
+  expect(recordsOf(await other.exportText())).toEqual(recordsOf(first));
+
+  // Flour has gone up since this order was delivered.
+  await other.page.goto(`/order/${JSON.parse(first).orders[0].id}`);
+  await expect(other.id('order-total-cost')).toHaveText('€183.62');
+  expect(faults).toEqual([]);
+});
+
+test('a malformed file shows its cause and changes nothing', async ({ app }) => {
+  await app.importText(FIXTURE);
+  await app.pickFile(Buffer.from(FIXTURE.slice(0, 5000)));
+  await expect(app.id('import-error')).toContainText('cut short');
+  expect(recordsOf(await app.exportText())).toEqual(recordsOf(FIXTURE));
+});
+
+/** Closes the page as the app sends SQLite its `count`th message from now, and opens another. */
+async function closeMidway(app, count, start) {
+  const { page } = app;
+  await page.exposeFunction('reached', () => page.close());
+  await page.evaluate((left) => {
+    const send = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (...message) {
+      if (left-- > 0) send.apply(this, message);
+      if (left === 0) window.reached();
+    };
+  }, count);
+  await Promise.all([page.waitForEvent('close'), start().catch(() => {})]);
+
+  const reopened = drive(await page.context().newPage());
+  // The closed page's worker lets go of the database a moment later.
+  await expect(async () => {
+    await reopened.page.goto('/more');
+    await reopened.button('Export data').waitFor({ timeout: 3000 });
+  }).toPass();
+  return reopened;
+}
+
+test('a page closed in the middle of a save reopens with all of it or none', async ({ app }) => {
+  await app.importText(FIXTURE);
+  const before = recordsOf(FIXTURE);
+  const { id } = before.orders.find(({ status }) => status === 'planned');
+
+  // Later and later, until the save gets through.
+  for (let count = 24; ; count += 3) {
+    await app.page.goto(`/order/${id}`);
+    await app.fill('Customer', 'Changed');
+    await app.tap('Remove Tray bake');
+    app = await closeMidway(app, count, () => app.tap('Save'));
+    const after = recordsOf(await app.exportText());
+    if (after.stockMovements.length === before.stockMovements.length) {
+      expect(after).toEqual(before);
+      continue;
+    }
+    expect(count).toBeGreaterThan(24);
+    expect(after.orders.find((order) => order.id === id).customerLabel).toBe('Changed');
+    expect(after.orderCakes.filter(({ orderId }) => orderId === id)).toEqual([]);
+    expect(after.items.find(({ baseUnit }) => baseUnit === 'ml').stock).toBe(1000);
+    break;
+  }
+});
+
+test('a page closed in the middle of an import reopens with the old data', async ({ app }) => {
+  test.slow();
+  await app.importText(FIXTURE);
+  // Large enough that SQLite has spilled changes to disk by then.
+  await app.pickFile(Buffer.from((await seededBakery(4000)).text));
+  await app.button('Replace data').waitFor({ timeout: 60_000 });
+  const reopened = await closeMidway(app, 150, () => app.tap('Replace data'));
+  expect(recordsOf(await reopened.exportText())).toEqual(recordsOf(FIXTURE));
+});

@@ -1,0 +1,84 @@
+import { expect, test } from './app';
+
+test('from an empty app to a priced order in at most 15 actions, kept after a reload', async ({
+  app,
+  page,
+}) => {
+  await page.goto('/');
+  await expect(app.text('Add your first ingredient')).toBeVisible();
+
+  const actions = [
+    () => app.tap('Add ingredient'),
+    () => app.fill('Name', 'Flour'),
+    () => app.fill('Pack size', '1000'),
+    () => app.fill('Pack price', '2,00'),
+    () => app.tap('Save'),
+    () => app.tab('Recipes'),
+    () => app.tap('Create a recipe'),
+    () => app.fill('Name', 'Sponge'),
+    () => app.tap('Add ingredient'),
+    () => page.getByRole('dialog').getByText('Flour').click(),
+    () => app.fill('Quantity of Flour', '500'),
+    () => app.tap('Price an order'),
+    () => app.fill('Sale price', '25'),
+  ];
+  for (const action of actions) await action();
+  expect(actions.length).toBeLessThanOrEqual(15);
+  await expect(app.id('order-total-cost')).toHaveText('$1.00');
+  await expect(app.id('order-margin')).toHaveText('$24.00');
+  await expect(app.id('order-margin')).toBeInViewport();
+
+  await app.button('Save').dblclick();
+  await expect(app.text('Order saved')).toBeVisible();
+  await page.goto('/inventory');
+  await expect(app.id(/^item-row-/)).toHaveText(/Flour−500 g.*Negative/);
+
+  await app.id(/^item-row-/).click();
+  await app.tap('Adjust stock');
+  await app.fill('Quantity', '1,5');
+  await app.choose('kg');
+  await app.tap('Apply');
+  await expect(app.field('Current stock')).toHaveValue('1000');
+  await app.tap('Cancel');
+
+  await app.tab('Orders');
+  await app.id(/^order-row-/).click();
+  await app.fill('Factor for Sponge', '2');
+  await app.tap('Save');
+  await expect(app.id(/^order-row-/)).toHaveText(/Cost \$2\.00Margin \$23\.00/);
+  await app.id(/^order-row-/).click();
+  await app.tap('Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(app.text('Deleted')).toBeVisible();
+  await page.goto('/inventory');
+  await expect(app.id(/^item-row-/)).toHaveText(/Flour1500 g/);
+});
+
+test('going back from a changed form asks first', async ({ app, page }) => {
+  await page.goto('/');
+  await app.tap('Add ingredient');
+  await app.fill('Name', 'Flour');
+  await page.evaluate(() => history.back());
+  await app.tap('Keep editing');
+  await expect(app.field('Name')).toHaveValue('Flour');
+});
+
+test.describe('in Los Angeles', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('an order due on the 14th at 18:00 keeps its dot through three saves', async ({
+    app,
+    page,
+  }) => {
+    await page.goto('/order/new');
+    await app.fill('Due date', '2031-03-14');
+    await app.fill('Time', '18:00');
+    await app.tap('Save');
+    for (let save = 0; save < 3; save++) {
+      await app.id(/^order-row-/).click();
+      await app.tap('Save');
+    }
+    await expect(app.id(/^dot-/)).toHaveAttribute('data-testid', 'dot-2031-03-14');
+    await expect(app.id(/^order-row-/)).toContainText('6:00 PM');
+  });
+});
