@@ -24,9 +24,9 @@ test('filters and search narrow the list, and the filter outlives a restart', as
   await bakery.saveItem(null, anItem({ name: 'Crème fraîche' }));
   await bakery.saveItem(null, aMaterial({ name: '100% {{x}} $t(tab.more)', stock: 0 }));
   const app = await openApp();
-  await fill('Search the inventory', 'creme');
+  await fill('Search items', 'creme');
   shows('Crème fraîche');
-  await fill('Search the inventory', '%');
+  await fill('Search items', '%');
   hides('Crème fraîche');
   shows('100% {{x}} $t(tab.more)');
   await tap('Clear the search');

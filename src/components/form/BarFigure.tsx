@@ -29,6 +29,6 @@ export const barFigures = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: space.md,
+    columnGap: space.sm,
   },
 });

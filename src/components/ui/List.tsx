@@ -21,11 +21,13 @@ export function TabScreen({ title, add, aside, controls, children }: TabScreenPr
   return (
     <View style={[layout.page, { paddingTop: top }]}>
       <View style={styles.head}>
-        <View style={[layout.wrap, styles.titleLine]}>
-          <Text variant="screen" role="heading" style={styles.title}>
-            {title}
-          </Text>
-          {aside}
+        <View style={[layout.row, styles.titleLine]}>
+          <View style={[layout.wrap, layout.fill]}>
+            <Text variant="screen" role="heading" style={layout.grow}>
+              {title}
+            </Text>
+            {aside}
+          </View>
           {add && <IconButton filled icon="add" {...add} />}
         </View>
         {controls}
@@ -92,8 +94,7 @@ export const listStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   head: { paddingHorizontal: space.md, paddingVertical: space.sm, gap: space.sm },
-  titleLine: { minHeight: TOUCH, alignContent: 'center' },
-  title: { flexGrow: 1 },
+  titleLine: { minHeight: TOUCH },
   heading: { marginTop: space.md, marginBottom: space.sm },
   row: {
     backgroundColor: colors.card,

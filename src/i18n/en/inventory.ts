@@ -2,7 +2,7 @@ export const inventory = {
   inventory: {
     add: 'Add item',
     addIngredient: 'Add ingredient',
-    search: 'Search the inventory',
+    search: 'Search items',
     emptyTitle: 'Add your first ingredient',
     emptyLine: 'Enter what you pay for a pack, and every recipe is costed from it.',
     filter: { all: 'All', ingredient: 'Ingredients', material: 'Materials', short: 'Low/Negative' },

@@ -128,7 +128,7 @@ export const orders = {
     keep: 'Keep it',
     used: 'Ingredients were used',
     started:
-      'Work on it has started. “Ingredients were used” goes ahead and writes everything below off as waste. Otherwise:',
+      'This returns to stock. If it has already gone into the cake, tap “Ingredients were used” to write it off as waste instead.',
     returns: 'This returns to stock.',
     nothing: 'It holds no stock, so nothing returns.',
   },

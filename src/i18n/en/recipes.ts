@@ -2,7 +2,7 @@ export const recipes = {
   recipes: {
     add: 'Add recipe',
     create: 'Create a recipe',
-    search: 'Search the recipes',
+    search: 'Search recipes',
     emptyTitle: 'Create your first recipe',
     emptyLine: 'List what goes in, and see what the cake costs as you type.',
   },

@@ -27,7 +27,7 @@ export function confirmRelease({ held, status }: SavedOrder, action: 'cancel' | 
   const returns = held.size > 0 ? t('release.returns') : t('release.nothing');
   return ask<Release>({
     title: t(`release.${action}Title`),
-    message: mayBeUsed ? `${t('release.started')} ${returns}` : returns,
+    message: mayBeUsed ? t('release.started') : returns,
     body: <Returning held={held} />,
     choices: [
       { answer: {}, label: t(`release.${action}`), kind: 'danger' },
