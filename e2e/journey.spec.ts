@@ -58,6 +58,8 @@ test('going back from a changed form asks first', async ({ app, page }) => {
   await page.goto('/');
   await app.tap('Add ingredient');
   await app.fill('Name', 'Flour');
+  // The guard is set a moment after the first keystroke.
+  await page.waitForTimeout(500);
   await page.evaluate(() => history.back());
   await app.tap('Keep editing');
   await expect(app.field('Name')).toHaveValue('Flour');

@@ -101,6 +101,13 @@ test('Cancel asks before typing is discarded', async () => {
   shows('Next 14 days');
 });
 
+test('removing a line counts as a change', async () => {
+  await openApp(`/order/${await bakery.createOrder(anOrder([cake(sponge)]))}`);
+  await tap('Remove Sponge');
+  await tap('Cancel');
+  shows('Discard your changes?');
+});
+
 test('a missing recipe, and its missing item, are created without losing the order', async () => {
   await openApp('/order/new');
   await fill('Customer', 'Wedding');

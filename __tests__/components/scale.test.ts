@@ -1,11 +1,14 @@
+import { fireEvent } from '@testing-library/react-native';
 import { anItem, aRecipe, line } from '../support/drafts';
 import {
   byId,
   choose,
   fill,
+  go,
   hides,
   openApp,
   phoneBakery,
+  pick,
   screen,
   shows,
   tap,
@@ -30,6 +33,15 @@ test('8 to 12 servings gives 300 g at 3.12, and 0.26 a serving before and after'
   await fill('Servings wanted', '12');
   expect(byId('scale-lines')).toHaveTextContent('Butter$3.12300 g');
   shows('$0.26');
+});
+
+test('a line added to a recipe is saved on the way to the calculator', async () => {
+  await openCalculator();
+  await go(`/recipe/${(await bakery.listRecipes())[0].id}`);
+  await pick('Add ingredient', 'Butter');
+  await fireEvent.changeText(screen.getAllByLabelText('Quantity of Butter')[1], '50');
+  await tap('Scale');
+  expect(byId('scale-cost')).toHaveTextContent('$2.60');
 });
 
 test('with one height missing, the screen says so and offers to enter it', async () => {

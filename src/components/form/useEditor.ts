@@ -1,11 +1,12 @@
 import { usePreventRemove, type Href } from 'expo-router';
 import { t } from 'i18next';
 import { useRef, useState } from 'react';
-import { useFormState, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { goBack } from '../shell/navigation';
 import { ask } from '../ui/Dialog';
 import { toast } from '../ui/Toast';
 import { useAction } from './useAction';
+import { useDirty } from './useDirty';
 import type { SchemaForm } from './useSchemaForm';
 
 /** What every editor does: save once, report a failure, and ask before typing is thrown away. */
@@ -13,7 +14,7 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
   form: SchemaForm<Values, Output>,
   home: Href,
 ) {
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, wasDirty } = useDirty(form.subscribe);
   const [unguarded, setUnguarded] = useState(false);
   const hasLeft = useRef(false);
   const runOnce = useAction();
@@ -27,7 +28,7 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
     });
   }
 
-  const allowLeaving = usePreventRemove(isDirty && !unguarded, async ({ repeat }) => {
+  const allowLeaving = usePreventRemove(wasDirty && !unguarded, async ({ repeat }) => {
     if (await confirmDiscard()) leave(repeat);
   });
 
@@ -45,7 +46,7 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
     isDirty,
     leave,
     run,
-    cancel: () => run(async () => (!isDirty || (await confirmDiscard())) && leave()),
+    cancel: () => run(async () => (!isDirty() || (await confirmDiscard())) && leave()),
     submit: (save: (values: Output) => unknown) =>
       run(async () => {
         const values = await form.read();

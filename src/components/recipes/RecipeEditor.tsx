@@ -43,7 +43,7 @@ export function RecipeEditor({ id, start, onCreated }: Props) {
   /** The next screen takes this one's place, so no editor is left holding an older recipe. */
   const saveThen = (next?: (cake: CakeLine) => Href) =>
     editor.submit(async ({ pan, ...fields }) => {
-      const unchanged = next && id !== null && !editor.isDirty;
+      const unchanged = next && id !== null && !editor.isDirty();
       const recipeId = unchanged ? id : await writes.saveRecipe(id, { ...fields, ...pan });
       onCreated?.(recipeId);
       editor.leave(next && (() => router.replace(next({ recipeId, factor: 1, size: null }))));

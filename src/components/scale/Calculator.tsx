@@ -7,6 +7,7 @@ import { linesCost, priceIngredients } from '@/domain/costing';
 import { share } from '@/domain/pricing';
 import { PAN_SHAPES, type CakeLine, type FullRecipe } from '@/domain/records';
 import { panOf, scaleRecipe, servingsAt, type Scale } from '@/domain/scaling';
+import { useTrailing } from '@/hooks/afterPaint';
 import { useCatalog } from '@/hooks/catalog';
 import { NO_FIGURE } from '@/hooks/format';
 import { useFormat } from '@/hooks/settings';
@@ -55,8 +56,8 @@ export function Calculator({ recipe, start, onPickRecipe, onUse }: Props) {
 
   const basePan = panOf(recipe);
   const targetPan = scale?.size?.by === 'pan' ? scale.size : null;
-  const lines = scale && priceIngredients(recipe.lines, items, scale.factor);
-  const cost = lines ? linesCost(lines) : null;
+  const cost = scale ? linesCost(priceIngredients(recipe.lines, items, scale.factor)) : null;
+  const listedFactor = useTrailing(scale?.factor ?? 0, 0);
   const servings = scale ? servingsAt(recipe, scale.factor) : null;
   const newName =
     scale &&
@@ -131,7 +132,7 @@ export function Calculator({ recipe, start, onPickRecipe, onUse }: Props) {
           <PanPreview base={basePan} target={targetPan} />
         </>
       )}
-      {lines && servings && <ScaledIngredients lines={lines} servings={servings} />}
+      {listedFactor > 0 && <ScaledIngredients recipe={recipe} factor={listedFactor} />}
       <Button
         label={t('scale.saveAsRecipe')}
         disabled={newName !== undefined && newName === savedName}

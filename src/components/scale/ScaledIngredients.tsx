@@ -1,16 +1,24 @@
-import { useTranslation } from 'react-i18next';
-import { lineCost } from '@/domain/costing';
-import type { CostLine } from '@/domain/records';
+import { t } from 'i18next';
+import { memo } from 'react';
+import { lineCost, priceIngredients } from '@/domain/costing';
+import type { FullRecipe } from '@/domain/records';
+import { servingsAt } from '@/domain/scaling';
+import { useCatalog } from '@/hooks/catalog';
 import { useFormat } from '@/hooks/settings';
 import { RoundingNote } from '../recipes/CostLines';
 import { Card, Section } from '../ui/Card';
 import { Figure } from '../ui/Figure';
 
-export function ScaledIngredients({ lines, servings }: { lines: CostLine[]; servings: number }) {
-  const { t } = useTranslation();
+interface Props {
+  recipe: FullRecipe;
+  factor: number;
+}
+
+export const ScaledIngredients = memo(function ScaledIngredients({ recipe, factor }: Props) {
   const format = useFormat();
+  const lines = priceIngredients(recipe.lines, useCatalog().items, factor);
   return (
-    <Section title={t('scale.result', { count: servings })}>
+    <Section title={t('scale.result', { count: servingsAt(recipe, factor) })}>
       <Card testID="scale-lines">
         {lines.map((line, index) => (
           <Figure
@@ -24,4 +32,4 @@ export function ScaledIngredients({ lines, servings }: { lines: CostLine[]; serv
       <RoundingNote parts={lines.map(lineCost)} />
     </Section>
   );
-}
+});

@@ -28,7 +28,6 @@ export function useOrderActions(
   const writes = useWrites();
   const generateTasks = useGenerateTasks();
   const showDay = useRemember('calendarDay');
-  const unchanged = editor.isDirty ? null : saved;
 
   function write(draft: OrderDraft, release: Release) {
     if (!saved) return writes.createOrder(draft);
@@ -79,7 +78,7 @@ export function useOrderActions(
       }),
 
     generateTasks() {
-      if (unchanged) return editor.run(() => addTasks(unchanged.id));
+      if (saved && !editor.isDirty()) return editor.run(() => addTasks(saved.id));
       afterSaving(t('order.saveAndGenerate'), (id) => {
         editor.leave();
         return addTasks(id);
@@ -87,7 +86,7 @@ export function useOrderActions(
     },
 
     duplicate() {
-      if (unchanged) editor.run(() => openCopy(unchanged.id));
+      if (saved && !editor.isDirty()) editor.run(() => openCopy(saved.id));
       else afterSaving(t('order.saveAndDuplicate'), openCopy);
     },
 
