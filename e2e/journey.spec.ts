@@ -18,7 +18,10 @@ test('from an empty app to a priced order in at most 15 actions, kept after a re
     () => app.fill('Name', 'Sponge'),
     () => app.tap('Add ingredient'),
     () => page.getByRole('dialog').getByText('Flour').click(),
-    () => app.fill('Quantity of Flour', '500'),
+    () =>
+      expect(app.field('Quantity of Flour'))
+        .toBeFocused()
+        .then(() => page.keyboard.type('500')),
     () => app.tap('Price an order'),
     () => app.fill('Sale price', '25'),
   ];

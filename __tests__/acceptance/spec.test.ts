@@ -9,6 +9,7 @@ import {
   hides,
   openApp,
   phoneBakery,
+  pickFileToImport,
   pick,
   press,
   screen,
@@ -97,7 +98,7 @@ test('7. low stock goes negative after a warning', async () => {
   await go('/order/new');
   await pick('Add cake', 'Sponge');
   expect(byId(`stock-row-${flour}`)).toHaveTextContent(/after −200 gNegative/);
-  expect(byId('order-caution')).toHaveTextContent('1 item will be short');
+  expect(byId('order-caution')).toHaveTextContent('Short of 1 item');
   await tap('Save');
   expect(byId(`item-row-${flour}`)).toHaveTextContent(/−200 g.*Negative$/);
 });
@@ -170,7 +171,7 @@ test('12. a malformed file shows an error and changes nothing', async () => {
     (device.picked = 'file:///picked'),
     '{"format":"bakery-cost-planner","items":[{',
   );
-  await tap('Import data');
+  await pickFileToImport();
 
   expect(byId('import-error')).toHaveTextContent(/cut short or damaged/);
   expect(await dump(bakery)).toMatchObject(before);

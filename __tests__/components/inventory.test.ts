@@ -71,6 +71,16 @@ test('1.005 kg saved, reopened and saved is still 1005 g on a comma phone', asyn
   expect(await dump(bakery)).toMatchObject({ items: [{ packQty: 1005 }], stockMovements: [] });
 });
 
+test('a slip to another base unit and back leaves a pack in kg', async () => {
+  await openApp(`/item/${await bakery.saveItem(null, anItem({ packUnit: 'kg' }))}`);
+  await choose('ml');
+  expect(byId('item-unit-cost')).toHaveTextContent('$0.002 per ml');
+  await choose('pcs');
+  await choose('g');
+  await tap('Save');
+  expect(await bakery.listItems()).toMatchObject([{ packQty: 1000, packUnit: 'kg' }]);
+});
+
 test('the stock field writes a correction only when it is changed', async () => {
   const flour = await bakery.saveItem(null, anItem({ stock: 0.12345 }));
   await openApp(`/item/${flour}`);

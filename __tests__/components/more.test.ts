@@ -1,7 +1,18 @@
 import { dump } from '../support/bakery';
 import { device } from '../support/device';
 import { anItem } from '../support/drafts';
-import { byId, field, fill, go, openApp, phoneBakery, shows, tab, tap } from '../support/screens';
+import {
+  byId,
+  field,
+  fill,
+  go,
+  openApp,
+  phoneBakery,
+  pickFileToImport,
+  shows,
+  tab,
+  tap,
+} from '../support/screens';
 
 let bakery;
 beforeEach(async () => {
@@ -39,13 +50,13 @@ test('the shared file imports again, after a confirmation with both counts', asy
     device.picked,
     device.files.get(device.picked).replace('"stock":1000', '"stock":5'),
   );
-  await tap('Import data');
+  await pickFileToImport();
   shows('2 now, 1 in the file');
   shows(/The stock of Flour differs from the sum of its movements/);
   await tap('Cancel');
   expect((await dump(bakery)).items).toHaveLength(2);
 
-  await tap('Import data');
+  await pickFileToImport();
   await tap('Replace data');
   expect(byId('import-done')).toBeOnTheScreen();
   await tab('Inventory');

@@ -35,12 +35,14 @@ test('8 to 12 servings gives 300 g at 3.12, and 0.26 a serving before and after'
   shows('$0.26');
 });
 
-test('a line added to a recipe is saved on the way to the calculator', async () => {
+test('a line added to a recipe is saved, after asking, on the way to the calculator', async () => {
   await openCalculator();
   await go(`/recipe/${(await bakery.listRecipes())[0].id}`);
   await pick('Add ingredient', 'Butter');
   await fireEvent.changeText(screen.getAllByLabelText('Quantity of Butter')[1], '50');
   await tap('Scale');
+  expect((await bakery.listRecipes())[0].lines).toHaveLength(1);
+  await tap('Save and go on');
   expect(byId('scale-cost')).toHaveTextContent('$2.60');
 });
 

@@ -1,5 +1,5 @@
 import { dump } from '../support/bakery';
-import { anOrder, aTask, cake, flourAndSponge } from '../support/drafts';
+import { anOrder, aRecipe, aTask, cake, flourAndSponge, line } from '../support/drafts';
 import {
   byId,
   choose,
@@ -64,9 +64,19 @@ test('the shopping task lists the packs to buy', async () => {
   const { sponge } = await flourAndSponge(bakery, { stock: 0, packQty: 300 });
   await openApp(`/order/${await bakery.createOrder(anOrder([cake(sponge)]))}`);
   await tap('Generate tasks');
-  shows('3 tasks added');
+  shows('3 tasks planned');
   await tap('Cancel');
   await tab('Tasks');
   await tapText('Shop for Birthday');
   expect(field('Notes')).toHaveDisplayValue('Flour: 2 packs of 300 g, $4.00');
+});
+
+test('a shortage from an edited recipe is saved first, so that it reaches the shopping task', async () => {
+  const { flour, sponge } = await flourAndSponge(bakery, { stock: 600 });
+  const id = await bakery.createOrder(anOrder([cake(sponge)]));
+  await bakery.saveRecipe(sponge, aRecipe([line(flour, 800)]));
+  await openApp(`/order/${id}`);
+  await tap('Generate tasks');
+  await tap('Save and add tasks');
+  shows('3 tasks planned');
 });

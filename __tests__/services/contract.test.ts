@@ -224,6 +224,15 @@ describe.each(Object.keys(STORAGES))('on %s storage', (kind) => {
       expect(await titles()).toEqual(['shopping', 'baking', 'decorating']);
     });
 
+    test('generating again moves the tasks that an earlier due date left behind', async () => {
+      const id = await order({ dueAt: '2027-03-20T12:00:00.000Z' });
+      await generate(id);
+      await edit(id, { dueAt: '2027-03-14T12:00:00.000Z' });
+      expect([await generate(id), await generate(id)]).toEqual([2, 0]);
+      const { tasks } = await dump(bakery);
+      expect(tasks.map(({ dueAt }) => dueAt.slice(0, 10))).toEqual(['2027-03-12', '2027-03-13']);
+    });
+
     test('open tasks come soonest first, done ones latest first, undated ones last', async () => {
       for (const done of [false, true]) {
         for (const [title, dueAt] of [

@@ -58,6 +58,11 @@ export async function pick(button, name) {
   await tapText(name);
 }
 
+export async function pickFileToImport() {
+  await tap('Import data');
+  await settle();
+}
+
 export async function setStatus(status) {
   await tap(/^Status/);
   await choose(status);

@@ -23,19 +23,32 @@ const DAYS_AHEAD = { shopping: 3, baking: 2, decorating: 1 } as const;
 
 interface TaskPlanInput {
   dueAt: string;
-  existing: Pick<Task, 'category'>[];
+  existing: Task[];
   isShort: boolean;
   now: Date;
 }
 
-/** The tasks that an order still lacks, each dated ahead of it and never in the past. */
+/**
+ * The tasks that an order still lacks, and the open ones left behind it since it was brought
+ * forward. Each is dated ahead of the order and never in the past.
+ */
 export function planTasks({ dueAt, existing, isShort, now }: TaskPlanInput) {
   const today = dayOf(now);
-  return (['shopping', 'baking', 'decorating'] as const)
-    .filter((category) => category !== 'shopping' || isShort)
-    .filter((category) => !existing.some((task) => task.category === category))
-    .map((category) => {
-      const ahead = daysAfter(dayOf(dueAt), -DAYS_AHEAD[category]);
-      return { category, dueAt: momentOf(ahead < today ? today : ahead).toISOString() };
-    });
+  const dueDay = dayOf(dueAt);
+  const isTooLate = (task: Task) =>
+    !task.done && task.dueAt !== null && dayOf(task.dueAt) > dueDay && dayOf(task.dueAt) > today;
+
+  const steps = (['shopping', 'baking', 'decorating'] as const).map((category) => {
+    const ahead = daysAfter(dueDay, -DAYS_AHEAD[category]);
+    const tasks = existing.filter((task) => task.category === category);
+    return { category, tasks, dueAt: momentOf(ahead < today ? today : ahead).toISOString() };
+  });
+  return {
+    missing: steps
+      .filter(({ category, tasks }) => tasks.length === 0 && (category !== 'shopping' || isShort))
+      .map(({ category, dueAt }) => ({ category, dueAt })),
+    moved: steps.flatMap(({ tasks, dueAt }) =>
+      tasks.filter(isTooLate).map((task) => ({ ...task, dueAt })),
+    ),
+  };
 }

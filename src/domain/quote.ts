@@ -28,6 +28,7 @@ export function quoteOrder(order: Quotable, saved: SavedOrder | null, catalog: C
     pricePerServing: share(order.salePrice, servings),
     earnedPerHour: earnedPerHour(costing.breakdown, earnings.margin, order.labourHours),
     unpriced: unpricedNames(costing.sheet),
+    movesStock: moves.length > 0,
     stock: costing.asDelivered ? [] : previewStock(moves, held, catalog.items),
   };
 }

@@ -16,6 +16,10 @@ export const unitsOf = (base: BaseUnit) => UNITS.filter((unit) => convertsTo(uni
 /** The unit that shops compare prices in: kg or l. Pieces have none. */
 export const bulkUnitOf = (base: BaseUnit) => unitsOf(base).find((unit) => unit !== base);
 
+/** The unit of another measure that is of the same size: l for kg, ml for g. */
+export const likeUnit = (unit: Unit, base: BaseUnit) =>
+  (unit !== baseUnitOf(unit) && bulkUnitOf(base)) || base;
+
 export function toBase(qty: number, unit: Unit): number {
   const { times } = CONVERSIONS[unit];
   return times === 1 ? qty : tidy(qty * times);

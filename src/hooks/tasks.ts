@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { hashKey, useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useCallback, useId } from 'react';
 import type { LinkedTask, TaskFilter, TaskWriter } from '@/services/repository/tasks';
@@ -14,7 +14,8 @@ export function useTasks(filter: TaskFilter, limit: number) {
   return useQuery({
     queryKey: ['tasks', filter, limit],
     queryFn: () => repository.listTasks(filter, limit),
-    placeholderData: (shown, query) => (query?.queryKey[1] === filter ? shown : undefined),
+    placeholderData: (shown, query) =>
+      hashKey([query?.queryKey[1]]) === hashKey([filter]) ? shown : undefined,
     gcTime: 0,
   });
 }

@@ -9,6 +9,14 @@ import { useAction } from './useAction';
 import { useDirty } from './useDirty';
 import type { SchemaForm } from './useSchemaForm';
 
+/** For a button that is not Save, but has to save before it can go on. */
+export const confirmSave = (label: string) =>
+  ask({
+    title: t('editor.saveFirstTitle'),
+    message: t('editor.saveFirst'),
+    choices: [{ answer: true, label, kind: 'main' }],
+  });
+
 /** What every editor does: save once, report a failure, and ask before typing is thrown away. */
 export function useEditor<Values extends FieldValues, Output extends FieldValues>(
   form: SchemaForm<Values, Output>,

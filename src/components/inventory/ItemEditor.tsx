@@ -21,6 +21,7 @@ import { toast } from '../ui/Toast';
 import { PlannedShare, StockMovements } from './StockHistory';
 import { UnitCost } from './UnitCost';
 import { useAdjustSheet } from './useAdjustSheet';
+import { usePackUnits } from './usePackUnits';
 
 interface Props {
   start: ItemStart;
@@ -38,6 +39,7 @@ export function ItemEditor({ start, saved, onCreated }: Props) {
   const editor = useEditor(form, '/inventory');
   const baseUnit = useWatch({ control, name: 'baseUnit' });
   const unit = t(`unit.${baseUnit}`);
+  const packUnitFor = usePackUnits();
   const { AdjustSheet, openSheet, closeSheet } = useAdjustSheet();
 
   const { resetField } = form;
@@ -82,7 +84,9 @@ export function ItemEditor({ start, saved, onCreated }: Props) {
             label={t('item.baseUnit')}
             options={BASE_UNITS}
             labelOf={(option) => t(`unit.${option}`)}
-            onChoose={(chosen) => chosen !== baseUnit && form.setValue('pack.packUnit', chosen)}
+            onChoose={(chosen) =>
+              form.setValue('pack.packUnit', packUnitFor(form.getValues('pack.packUnit'), chosen))
+            }
           />
           <NumberField control={control} name="pack.packQty" label={t('item.packSize')}>
             <ChoiceField

@@ -10,7 +10,7 @@ import { recipeForm, recipeValues } from '@/schemas/forms/recipe';
 import { EditorScreen } from '../form/EditorScreen';
 import { NumberField } from '../form/NumberField';
 import { TextField } from '../form/TextField';
-import { useEditor } from '../form/useEditor';
+import { confirmSave, useEditor } from '../form/useEditor';
 import { useSchemaForm } from '../form/useSchemaForm';
 import { calculatorFor, newOrderWith } from '../shell/navigation';
 import { Button } from '../ui/Button';
@@ -44,6 +44,8 @@ export function RecipeEditor({ id, start, onCreated }: Props) {
   const saveThen = (next?: (cake: CakeLine) => Href) =>
     editor.submit(async ({ pan, ...fields }) => {
       const unchanged = next && id !== null && !editor.isDirty();
+      const overwrites = next && id !== null && !unchanged;
+      if (overwrites && !(await confirmSave(t('editor.saveAndGoOn')))) return;
       const recipeId = unchanged ? id : await writes.saveRecipe(id, { ...fields, ...pan });
       onCreated?.(recipeId);
       editor.leave(next && (() => router.replace(next({ recipeId, factor: 1, size: null }))));

@@ -47,7 +47,8 @@ export function Picker<Row extends { id: string; name: string }>(props: Props<Ro
             style={[layout.cell, styles.row, index > 0 && layout.divided]}
             onPress={() => {
               onClose();
-              onPick(row);
+              // A closing sheet hands the focus back, and would take it from the new line's field.
+              setTimeout(() => onPick(row));
             }}
           >
             <Figure label={row.name} value={figureOf(row)} tone="muted" />

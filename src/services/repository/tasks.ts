@@ -49,25 +49,26 @@ export async function saveTask(context: Context, id: string | null, draft: TaskD
 export const deleteTask = ({ tables }: Context, id: string) => tables.remove('tasks', { id });
 
 export type TaskWriter = (
-  category: ReturnType<typeof planTasks>[number]['category'],
+  category: ReturnType<typeof planTasks>['missing'][number]['category'],
   order: Order,
   shortfalls: StockEffect[],
 ) => Pick<Task, 'title' | 'notes'>;
 
-/** Adds the tasks that an order lacks, in the words of `write`. Returns how many. */
+/** Adds the tasks that an order lacks, in the words of `write`. Returns how many it added or moved. */
 export async function generateTasks(context: Context, orderId: string, write: TaskWriter) {
   const order = existing(await getOrder(context, orderId));
   // The order has taken its stock already, so the shelf is judged with no further moves.
   const shortfalls = previewStock([], order.held, await findItems(context, [...order.held.keys()]));
-  const plan = planTasks({
+  const { missing, moved } = planTasks({
     dueAt: order.dueAt,
     existing: await context.tables.find('tasks', { where: { orderId } }),
     isShort: shortfalls.length > 0,
     now: context.now,
   });
-  for (const task of plan) {
+  for (const task of missing) {
     const words = write(task.category, order, shortfalls);
     await saveTask(context, null, { ...task, ...words, orderId, done: false });
   }
-  return plan.length;
+  await context.tables.put('tasks', moved);
+  return missing.length + moved.length;
 }

@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isOpen } from '@/domain/planning';
 import type { SavedOrder } from '@/domain/quote';
 import type { OrderDraft } from '@/domain/records';
 import { useUnfolded } from '@/hooks/afterPaint';
@@ -72,11 +73,13 @@ export function OrderEditor({ start, saved }: { start: OrderDraft; saved: SavedO
         <OrderFields control={form.control} saved={saved} unfolded={unfolded} />
         {unfolded && (
           <View style={layout.wrap}>
-            <Button
-              label={t('order.generateTasks')}
-              onPress={actions.generateTasks}
-              style={layout.grow}
-            />
+            {isOpen(start.status) && (
+              <Button
+                label={t('order.generateTasks')}
+                onPress={actions.generateTasks}
+                style={layout.grow}
+              />
+            )}
             {saved && (
               <Button
                 label={t('order.duplicate')}

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { sum } from '@/domain/rounding';
-import type { StockEffect } from '@/domain/stock';
+import { shownStock, type StockEffect } from '@/domain/stock';
 import { useFormat } from '@/hooks/settings';
 import { LevelBadge } from '../../inventory/LevelBadge';
 import { Card, Section } from '../../ui/Card';
@@ -19,12 +19,16 @@ const StockRow = memo(
   function StockRow({ item, change, after, level, purchase }: StockEffect) {
     const format = useFormat();
     const unit = item.baseUnit;
+    const isTaken = shownStock(change) === 0;
     return (
       <View testID={`stock-row-${item.id}`}>
-        <Figure label={item.name} value={format.change(change, unit)} />
+        <Figure
+          label={item.name}
+          value={isTaken ? t('stock.taken') : format.change(change, unit)}
+        />
         <View style={layout.row}>
           <Text variant="small" tone="muted" style={layout.fill}>
-            {t('stock.nowAfter', {
+            {t(isTaken ? 'stock.now' : 'stock.nowAfter', {
               now: format.stock(item.stock, unit),
               after: format.stock(after, unit),
             })}

@@ -1,30 +1,24 @@
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import { dayOf } from '@/domain/days';
-import type { SavedOrder } from '@/domain/quote';
+import { quoteOrder, type SavedOrder } from '@/domain/quote';
 import type { OrderDraft } from '@/domain/records';
+import { useCatalog } from '@/hooks/catalog';
 import { useRemember } from '@/hooks/remembered';
 import { useGenerateTasks } from '@/hooks/tasks';
 import { useWrites, type Release } from '@/hooks/writes';
 import type { OrderValues } from '@/schemas/forms/order';
-import { useEditor } from '../../form/useEditor';
+import { confirmSave, useEditor } from '../../form/useEditor';
 import type { SchemaForm } from '../../form/useSchemaForm';
-import { ask } from '../../ui/Dialog';
 import { toast } from '../../ui/Toast';
 import { confirmRelease } from './confirmRelease';
-
-const confirmSave = (label: string) =>
-  ask({
-    title: t('order.saveFirstTitle'),
-    message: t('order.saveFirst'),
-    choices: [{ answer: true, label, kind: 'main' }],
-  });
 
 export function useOrderActions(
   form: SchemaForm<OrderValues, OrderDraft>,
   saved: SavedOrder | null,
 ) {
   const editor = useEditor(form, '/orders');
+  const catalog = useCatalog();
   const writes = useWrites();
   const generateTasks = useGenerateTasks();
   const showDay = useRemember('calendarDay');
@@ -78,7 +72,9 @@ export function useOrderActions(
       }),
 
     generateTasks() {
-      if (saved && !editor.isDirty()) return editor.run(() => addTasks(saved.id));
+      // An edited recipe leaves stock to apply, and the shopping list depends on it.
+      const isSettled = saved && !editor.isDirty() && !quoteOrder(saved, saved, catalog).movesStock;
+      if (isSettled) return editor.run(() => addTasks(saved.id));
       afterSaving(t('order.saveAndGenerate'), (id) => {
         editor.leave();
         return addTasks(id);
