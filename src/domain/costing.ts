@@ -22,18 +22,18 @@ export const lineCost = (line: CostLine) => line.qty * line.unitCost;
 export const linesCost = (lines: CostLine[]) => sum(lines.map(lineCost));
 
 /** A quantity of an item, in its base unit. */
-export interface Need {
+interface Need {
   itemId: string;
   qty: number;
 }
 
-export const ingredientNeeds = (lines: Ingredient[], factor = 1): Need[] =>
+const ingredientNeeds = (lines: Ingredient[], factor = 1): Need[] =>
   lines.map(({ itemId, qty, unit }) => ({ itemId, qty: toBase(qty, unit) * factor }));
 
 export const cakeNeeds = (cake: CakeLine, catalog: Catalog) =>
   ingredientNeeds(lookUp(catalog.recipes, cake.recipeId).lines, cake.factor);
 
-export const priceNeeds = (needs: Need[], items: Catalog['items']): CostLine[] =>
+const priceNeeds = (needs: Need[], items: Catalog['items']): CostLine[] =>
   needs.map(({ itemId, qty }) => {
     const item = lookUp(items, itemId);
     return { name: item.name, unit: item.baseUnit, qty, unitCost: unitCostOf(item) };

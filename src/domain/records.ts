@@ -19,7 +19,7 @@ export const TASK_CATEGORIES = [
 export type BaseUnit = (typeof BASE_UNITS)[number];
 export type Unit = (typeof UNITS)[number];
 export type AdjustReason = (typeof ADJUST_REASONS)[number];
-export type PanShape = (typeof PAN_SHAPES)[number];
+type PanShape = (typeof PAN_SHAPES)[number];
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 export type TaskCategory = (typeof TASK_CATEGORIES)[number];
 

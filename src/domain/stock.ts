@@ -84,7 +84,7 @@ export interface Purchase {
 }
 
 /** The whole packs that bring a stock back to zero or above. */
-export function purchaseFor(item: Item, stock: number): Purchase | null {
+function purchaseFor(item: Item, stock: number): Purchase | null {
   const short = -shownStock(stock);
   if (short <= 0) return null;
   const packs = stepsToCover(short, item.packQty);

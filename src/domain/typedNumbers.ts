@@ -2,7 +2,7 @@ export const MAX_TYPED = 1_000_000_000;
 
 export type DecimalMark = '.' | ',';
 
-export type Reading =
+type Reading =
   | { kind: 'blank' | 'invalid' }
   | { kind: 'number'; value: number }
   | { kind: 'ambiguous'; whole: number; fraction: number };

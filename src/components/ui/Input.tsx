@@ -51,7 +51,7 @@ export function FieldFrame({ label, bare, hint, error, style, children }: FrameP
   );
 }
 
-export type InputRef = Ref<{ focus(): void }>;
+type InputRef = Ref<{ focus(): void }>;
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   label: string;

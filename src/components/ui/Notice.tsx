@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
 
-export type Meaning = keyof typeof tints;
+type Meaning = keyof typeof tints;
 
 const ICONS = {
   good: 'checkmark-circle-outline',

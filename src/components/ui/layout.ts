@@ -12,7 +12,6 @@ export const layout = StyleSheet.create({
   /** Fields side by side, level at the top whatever message grows beneath one. */
   fields: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   abreast: { flexDirection: 'row' },
-  right: { textAlign: 'right' },
   centred: { textAlign: 'center' },
   pressed: { opacity: 0.6 },
   card: { ...outline, borderRadius: radii.lg, backgroundColor: colors.card },

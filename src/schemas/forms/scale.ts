@@ -72,7 +72,7 @@ export function scaleForm(typing: Typing, recipe: Recipe) {
     });
 }
 
-export type ScaleForm = ReturnType<typeof scaleForm>;
+type ScaleForm = ReturnType<typeof scaleForm>;
 
 export function scaleValues(recipe: Recipe, scale: Scale, typing: Typing): z.input<ScaleForm> {
   const { size, factor } = scale;

@@ -6,7 +6,7 @@ export interface Rows extends Records {
 
 export type Table = keyof Rows;
 
-export interface Range {
+interface Range {
   from?: string;
   before?: string;
 }

@@ -4,7 +4,7 @@ import type { SqlValue } from './connection';
 
 // Table and column names come from the code. Whatever the baker wrote travels as a parameter.
 
-export type Statement = [sql: string, params: SqlValue[]];
+type Statement = [sql: string, params: SqlValue[]];
 
 export function whereClause(where: object = {}): Statement {
   const tests: string[] = [];
