@@ -37,13 +37,13 @@ function createWrites(bakery: Bakery) {
     <Args extends unknown[], Result>(
       call: (...args: Args) => Promise<Result>,
       topics: string[],
-      catchUp?: (result: Result) => Promise<unknown>,
+      catchUp?: () => Promise<unknown>,
     ) =>
     async (...args: Args) => {
       const result = await call(...args);
       await markStale(topics);
       // The write stands even if this read fails, and must not be reported as undone.
-      await catchUp?.(result).catch(() => {});
+      await catchUp?.().catch(() => {});
       return result;
     };
 
