@@ -1,24 +1,40 @@
 import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
 import { byId } from '@/domain/catalog';
+import type { Repository } from '@/services/repository';
 import { useBakery, type Bakery } from './bakery';
 
 const collator = new Intl.Collator();
 const byName = <Row extends { name: string }>(rows: Row[]) =>
   rows.sort((a, b) => collator.compare(a.name, b.name));
 
-const itemsQuery = ({ repository }: Bakery) =>
-  queryOptions({
-    queryKey: ['items'],
-    queryFn: async () => byName(await repository.listItems()),
-    gcTime: Infinity,
-  });
+/** A table that is held in memory, in the order of its names. */
+function heldList<Row extends { id: string; name: string }>(
+  topic: string,
+  read: (repository: Repository, ids?: string[]) => Promise<Row[]>,
+) {
+  const queryKey = [topic];
 
-const recipesQuery = ({ repository }: Bakery) =>
-  queryOptions({
-    queryKey: ['recipes'],
-    queryFn: async () => byName(await repository.listRecipes()),
-    gcTime: Infinity,
-  });
+  async function load({ client, repository }: Bakery) {
+    const queryFn = async () => byName(await read(repository));
+    const rows = await client.fetchQuery({ queryKey, queryFn, gcTime: Infinity });
+    // In the cache's copy an unchanged row is the same object, so its line is not redrawn.
+    return client.getQueryData<Row[]>(queryKey) ?? rows;
+  }
+
+  /** Reads one row again, which is far quicker than reading them all. */
+  async function reload(bakery: Bakery, id: string) {
+    const others = (await load(bakery)).filter((row) => row.id !== id);
+    const stored = await read(bakery.repository, [id]);
+    bakery.client.setQueryData(queryKey, byName([...others, ...stored]));
+  }
+
+  return { topic, load, reload };
+}
+
+export type HeldList = Pick<ReturnType<typeof heldList>, 'topic' | 'reload'>;
+
+export const heldItems = heldList('items', (repository, ids) => repository.listItems(ids));
+export const heldRecipes = heldList('recipes', (repository, ids) => repository.listRecipes(ids));
 
 /** Items and recipes reach the screens together, so a recipe never names an unknown item. */
 export const catalogQuery = (bakery: Bakery) =>
@@ -26,22 +42,14 @@ export const catalogQuery = (bakery: Bakery) =>
     queryKey: ['catalog'],
     async queryFn() {
       const [recipeList, itemList] = await Promise.all([
-        bakery.client.fetchQuery(recipesQuery(bakery)),
-        bakery.client.fetchQuery(itemsQuery(bakery)),
+        heldRecipes.load(bakery),
+        heldItems.load(bakery),
       ]);
       return { itemList, recipeList, items: byId(itemList), recipes: byId(recipeList) };
     },
     structuralSharing: false,
     gcTime: Infinity,
   });
-
-/** Reads one recipe again, which is far quicker than reading the lines of them all. */
-export async function reloadRecipe(bakery: Bakery, id: string) {
-  const query = recipesQuery(bakery);
-  const others = (await bakery.client.fetchQuery(query)).filter((recipe) => recipe.id !== id);
-  const stored = await bakery.repository.listRecipes([id]);
-  bakery.client.setQueryData(query.queryKey, byName([...others, ...stored]));
-}
 
 /** Loaded before the first screen shows, so it never suspends. */
 export const useCatalog = () => useSuspenseQuery(catalogQuery(useBakery())).data;

@@ -2,16 +2,16 @@ import type { Query } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { afterPaint } from './afterPaint';
 import { useBakery, type Bakery } from './bakery';
-import { catalogQuery, reloadRecipe } from './catalog';
+import { catalogQuery, heldItems, heldRecipes, type HeldList } from './catalog';
 import { settingsQuery } from './settings';
 
 export { InUse, type OrderName, type Users } from '@/services/repository/users';
 export type { Release } from '@/services/repository/orders';
 
-const STOCK = ['items', 'catalog', 'stockHistory'];
-const ORDERS = [...STOCK, 'orders', 'tasks'];
+const STOCK = ['catalog', 'stockHistory'];
 const PRICES = [...STOCK, 'orders'];
 const RECIPES = ['catalog', 'orders'];
+const ORDERS = [...PRICES, 'items', 'tasks'];
 const EVERYTHING = [...ORDERS, 'recipes', 'settings'];
 
 function createWrites(bakery: Bakery) {
@@ -50,21 +50,30 @@ function createWrites(bakery: Bakery) {
   const loadCatalog = () => client.fetchQuery(catalogQuery(bakery));
   const loadSettings = () => client.fetchQuery(settingsQuery(bakery));
 
-  async function saveRecipe(...args: Parameters<typeof repository.saveRecipe>) {
-    const id = await repository.saveRecipe(...args);
-    await reloadRecipe(bakery, id).catch(() => markStale(['recipes']));
-    return id;
-  }
+  /** A write to one row of a held list: the row whose id it is given or, for a new one, returns. */
+  const writeRow = <Args extends [string | null, ...unknown[]], Result extends string | void>(
+    list: HeldList,
+    call: (...args: Args) => Promise<Result>,
+    topics: string[],
+  ) =>
+    write(
+      async (...args: Args) => {
+        const result = await call(...args);
+        await list.reload(bakery, String(args[0] ?? result)).catch(() => markStale([list.topic]));
+        return result;
+      },
+      topics,
+      loadCatalog,
+    );
 
   return {
-    saveItem: write(repository.saveItem, PRICES, loadCatalog),
-    deleteItem: write(repository.deleteItem, STOCK, loadCatalog),
-    adjustStock: write(repository.adjustStock, STOCK, loadCatalog),
-    saveRecipe: write(saveRecipe, RECIPES, loadCatalog),
-    deleteRecipe: write(repository.deleteRecipe, [...RECIPES, 'recipes'], loadCatalog),
+    saveItem: writeRow(heldItems, repository.saveItem, PRICES),
+    deleteItem: writeRow(heldItems, repository.deleteItem, STOCK),
+    adjustStock: writeRow(heldItems, repository.adjustStock, STOCK),
+    saveRecipe: writeRow(heldRecipes, repository.saveRecipe, RECIPES),
+    deleteRecipe: writeRow(heldRecipes, repository.deleteRecipe, RECIPES),
     createOrder: write(repository.createOrder, ORDERS),
     updateOrder: write(repository.updateOrder, ORDERS),
-    setStatus: write(repository.setStatus, ORDERS),
     deleteOrder: write(repository.deleteOrder, ORDERS),
     saveTask: write(repository.saveTask, ['tasks']),
     deleteTask: write(repository.deleteTask, ['tasks']),

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { RECORD_TABLES, type RecordTable } from '@/domain/records';
 import { sum } from '@/domain/rounding';
 import { fileRecords, settings } from '../records';
@@ -46,9 +46,10 @@ export async function checkBackup(
 
   async function checked<Table extends RecordTable>(table: Table) {
     const list = listOf(table);
+    const schema = z.compile(schemas[table]);
     const records: FileRecords[Table][] = [];
     for (const [index, record] of list.entries()) {
-      records.push(accept(schemas[table], record, () => nameRecord(table, index, record)));
+      records.push(accept(schema, record, () => nameRecord(table, index, record)));
       // A large file is not held twice over.
       list[index] = null;
       if (++done % 100 === 0 && Date.now() - paintedAt > WORK_BETWEEN_PAINTS_MS) {

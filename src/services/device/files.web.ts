@@ -2,9 +2,8 @@ import type { DocumentPickerAsset } from 'expo-document-picker';
 import type { Fill } from './files';
 
 export async function shareFile(name: string, fill: Fill): Promise<void> {
-  const encoder = new TextEncoder();
   const pieces: BlobPart[] = [];
-  await fill((piece) => void pieces.push(encoder.encode(piece)));
+  await fill((piece) => void pieces.push(piece));
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob(pieces, { type: 'application/json' }));
   link.download = name;

@@ -14,6 +14,12 @@ export async function findOne<Name extends Table>({ tables }: Context, table: Na
   return (row ?? null) as Rows[Name] | null;
 }
 
+/** Reads different tables at once. All have ended before a failure is passed on. */
+export async function together<const Reads extends Promise<unknown>[]>(...reads: Reads) {
+  await Promise.allSettled(reads);
+  return Promise.all(reads);
+}
+
 export function existing<Row>(row: Row | null | undefined): Row {
   if (!row) throw new Refusal(t('refusal.gone'));
   return row;

@@ -8,10 +8,12 @@ import { existing, findOne, type Context } from './context';
 import { applyMoves } from './stock';
 import { refuseIfItemUsed } from './users';
 
-export const listItems = ({ tables }: Context): Promise<Item[]> => tables.find('items');
+/** Every item, or those with the given ids. */
+export const listItems = ({ tables }: Context, ids?: string[]): Promise<Item[]> =>
+  tables.find('items', { where: { id: ids } });
 
-export const findItems = async ({ tables }: Context, id: string[]) =>
-  byId<Item>(await tables.find('items', { where: { id } }));
+export const findItems = async (context: Context, ids: string[]) =>
+  byId(await listItems(context, ids));
 
 /** Creates the item where `id` is null. Returns its id. */
 export async function saveItem(context: Context, id: string | null, draft: ItemDraft) {

@@ -4,28 +4,39 @@ import type { SavedOrder } from '@/domain/quote';
 import { OPEN_STATUSES, type FullOrder, type Order } from '@/domain/records';
 import { holdingsOf } from '@/domain/stock';
 import type { Query } from '../storage/storage';
-import type { Context } from './context';
+import { findOne, together, type Context } from './context';
 import type { OrderName } from './users';
 
-async function findOrders({ tables }: Context, query: Query<Order>): Promise<FullOrder[]> {
-  const orders = await tables.find('orders', query);
+async function findLines({ tables }: Context, orderId: string[]) {
+  const where = { orderId };
+  return linesByOrder(
+    ...(await together(
+      tables.find('orderCakes', { where }),
+      tables.find('orderMaterials', { where }),
+    )),
+  );
+}
+
+async function findOrders(context: Context, query: Query<Order>): Promise<FullOrder[]> {
+  const orders = await context.tables.find('orders', query);
   if (orders.length === 0) return [];
-  const where = { orderId: orders.map(({ id }) => id) };
-  const linesOf = linesByOrder(
-    await tables.find('orderCakes', { where }),
-    await tables.find('orderMaterials', { where }),
+  const linesOf = await findLines(
+    context,
+    orders.map(({ id }) => id),
   );
   return orders.map((order) => ({ ...order, ...linesOf(order.id) }));
 }
 
 export async function getOrder(context: Context, id: string): Promise<SavedOrder | null> {
-  const [order] = await findOrders(context, { where: { id } });
-  if (!order) return null;
-  const movements = await context.tables.find('stockMovements', {
-    where: { orderId: id },
-    fields: ['itemId', 'delta', 'reason'],
-  });
-  return { ...order, held: holdingsOf(movements) };
+  const [order, linesOf, movements] = await together(
+    findOne(context, 'orders', id),
+    findLines(context, [id]),
+    context.tables.find('stockMovements', {
+      where: { orderId: id },
+      fields: ['itemId', 'delta', 'reason'],
+    }),
+  );
+  return order && { ...order, ...linesOf(id), held: holdingsOf(movements) };
 }
 
 export const listOrders = (context: Context, dueAt: Span) =>

@@ -3,15 +3,17 @@ import { withIngredients } from '@/domain/assemble';
 import type { RecipeDraft } from '@/domain/records';
 import { recipeDraft, unitProblem } from '@/schemas/records';
 import { accept, Refusal } from '@/schemas/refusal';
-import { existing, findOne, type Context } from './context';
+import { existing, findOne, together, type Context } from './context';
 import { findItems } from './items';
 import { refuseIfRecipeUsed } from './users';
 
 /** Every recipe, or those with the given ids. */
 export const listRecipes = async ({ tables }: Context, ids?: string[]) =>
   withIngredients(
-    await tables.find('recipes', { where: { id: ids } }),
-    await tables.find('recipeLines', { where: { recipeId: ids } }),
+    ...(await together(
+      tables.find('recipes', { where: { id: ids } }),
+      tables.find('recipeLines', { where: { recipeId: ids } }),
+    )),
   );
 
 /** Creates the recipe where `id` is null. Returns its id. */

@@ -16,9 +16,9 @@ export async function applyMoves(
   orderId: string | null = null,
 ) {
   const at = now.toISOString();
-  const moved = [...netByItem(moves)].map(([itemId, delta]) => {
+  const moved = [...netByItem(moves)].flatMap(([itemId, delta]) => {
     const item = existing(items.get(itemId));
-    return { ...item, stock: addStock(item.stock, delta), updatedAt: at };
+    return delta === 0 ? [] : { ...item, stock: addStock(item.stock, delta), updatedAt: at };
   });
   await tables.add(
     'stockMovements',

@@ -49,7 +49,7 @@ export interface Tables {
   replaceAll(contents: Contents, onRows?: (count: number) => void): Promise<void>;
 }
 
-/** The caller runs one call at a time. */
+/** The caller runs one call at a time, except that reads of different tables may overlap. */
 export interface Storage extends Tables {
   /** Keeps all of the work's writes, or none if it throws. */
   transaction<Result>(work: () => Promise<Result>): Promise<Result>;

@@ -61,11 +61,12 @@ export function decodeRows<Row>(table: Table, fields: string[], rows: SqlValue[]
   const decoders = fields.map((field) => DECODERS[table]?.[field]);
   return rows.map((values) => {
     const row: Record<string, unknown> = {};
-    fields.forEach((field, index) => {
-      const value = values[index];
+    let index = 0;
+    for (const field of fields) {
       const decode = decoders[index];
+      const value = values[index++];
       row[field] = decode && value !== null ? decode(value as string) : value;
-    });
+    }
     return row as Row;
   });
 }

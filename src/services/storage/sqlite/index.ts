@@ -6,6 +6,8 @@ import { insert, select, upsert, whereClause } from './statements';
 
 // 12 columns at most, so a batch stays well under SQLite's 32,766 parameters.
 const BATCH = 1000;
+// Statements for this few rows, or for a full batch, recur and are worth keeping prepared.
+const FEW = 20;
 
 const TABLES = Object.keys(COLUMNS) as Table[];
 
@@ -31,8 +33,7 @@ export async function openSqliteStorage(db: Connection): Promise<Storage> {
     for (let start = 0; start < rows.length; start += BATCH) {
       const batch = rows.slice(start, start + BATCH);
       const [sql, params] = statement(table, batch);
-      // Only these two sizes of batch recur.
-      const recurs = batch.length === 1 || batch.length === BATCH;
+      const recurs = batch.length <= FEW || batch.length === BATCH;
       await (recurs ? query(sql, params) : db.runAsync(sql, params));
       onRows?.(batch.length);
     }
