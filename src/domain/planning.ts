@@ -1,5 +1,5 @@
 import { daysAfter, dayOf, momentOf, spanOf, type Day } from './days';
-import { OPEN_STATUSES, type Order, type OrderStatus, type Task } from './records';
+import { OPEN_STATUSES, type Order, type OrderDraft, type OrderStatus, type Task } from './records';
 
 export const AGENDA_DAYS = 14;
 
@@ -18,6 +18,20 @@ export function defaultDueAt(day: Day | undefined, now: Date): Date {
   const noon = momentOf(day ?? daysAfter(dayOf(now), 1));
   return day === dayOf(now) && noon <= now ? momentOf(day, '23:59') : noon;
 }
+
+export const blankOrder = (dueAt: Date, hourlyRate: number): OrderDraft => ({
+  customerLabel: '',
+  dueAt: dueAt.toISOString(),
+  status: 'planned',
+  cakes: [],
+  materials: [],
+  labourHours: 0,
+  hourlyRate,
+  extras: [],
+  salePrice: null,
+  servings: null,
+  notes: '',
+});
 
 const DAYS_AHEAD = { shopping: 3, baking: 2, decorating: 1 } as const;
 

@@ -7,6 +7,8 @@ export const MAX_FACTOR = 50;
 type Yield = Pick<Recipe, 'baseServings' | 'panShape' | 'panA' | 'panB' | 'heightCm'>;
 export type Scale = Pick<CakeLine, 'factor' | 'size'>;
 
+export const unscaledCake = (recipeId: string): CakeLine => ({ recipeId, factor: 1, size: null });
+
 export const isAllowedFactor = (factor: number) => factor >= MIN_FACTOR && factor <= MAX_FACTOR;
 
 export function panOf({ panShape, panA, panB, heightCm }: Omit<Yield, 'baseServings'>): Pan | null {

@@ -22,10 +22,15 @@ export function useTasks(filter: TaskFilter, limit: number) {
 
 /** A task as it stood when its editor opened. */
 export function useSavedTask(id: string) {
-  const { repository } = useBakery();
+  const { client, repository } = useBakery();
   return useQuery({
     queryKey: ['savedTask', id, useId()],
     queryFn: () => repository.getTask(id),
+    initialData: () =>
+      client
+        .getQueriesData<LinkedTask[]>({ queryKey: ['tasks'], stale: false })
+        .flatMap(([, tasks = []]) => tasks)
+        .find((task) => task.id === id),
     gcTime: 0,
   });
 }

@@ -25,6 +25,7 @@ export const shareColors = {
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export const radii = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 } as const;
+export const iconSizes = { small: 18, usual: 22, large: 26, picture: 56 } as const;
 export const TOUCH = 44;
 
 export const fonts = { title: 'Overlock_900Black', text: 'Shanti_400Regular' } as const;

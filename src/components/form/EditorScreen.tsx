@@ -14,10 +14,11 @@ interface Props {
   onSave?: () => void;
   /** Stays in view, above the keyboard too. */
   footer?: ReactNode;
+  guard?: ReactNode;
   children: ReactNode;
 }
 
-export function EditorScreen({ title, onCancel, onSave, footer, children }: Props) {
+export function EditorScreen({ title, onCancel, onSave, footer, guard, children }: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -44,6 +45,7 @@ export function EditorScreen({ title, onCancel, onSave, footer, children }: Prop
           {children}
         </View>
       </FormScroll>
+      {guard}
     </View>
   );
 }

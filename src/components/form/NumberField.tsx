@@ -62,29 +62,29 @@ export function NumberField<Values extends FieldValues, Output>(props: Props<Val
       onChangeText={onChange}
       onFocusChange={setFocused}
       invalid={error !== undefined}
+      style={children ? styles.beside : undefined}
     />
   );
 
-  return (
-    <View style={[layout.stack, style]}>
-      <FieldFrame {...{ label, bare, hint, error }}>
-        {children ? (
-          <View style={layout.wrap}>
-            <View style={styles.beside}>{box}</View>
-            {children}
-          </View>
-        ) : (
-          box
-        )}
-      </FieldFrame>
-      {readings && (
-        <View style={layout.wrap}>
-          {Object.values(readings).map((option) => (
-            <Chip key={option} label={option} onPress={() => onChange(option)} />
-          ))}
-        </View>
-      )}
+  const choices = readings && (
+    <View style={layout.wrap}>
+      {Object.values(readings).map((option) => (
+        <Chip key={option} label={option} onPress={() => onChange(option)} />
+      ))}
     </View>
+  );
+
+  return (
+    <FieldFrame {...{ label, bare, hint, error, style }} after={choices}>
+      {children ? (
+        <View style={layout.wrap}>
+          {box}
+          {children}
+        </View>
+      ) : (
+        box
+      )}
+    </FieldFrame>
   );
 }
 

@@ -1,12 +1,12 @@
-import { usePreventRemove, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import { t } from 'i18next';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { goBack } from '../shell/navigation';
+import { useGoBack } from '../shell/navigation';
 import { ask } from '../ui/Dialog';
 import { toast } from '../ui/Toast';
+import { LeaveGuard, type Guard } from './LeaveGuard';
 import { useAction } from './useAction';
-import { useDirty } from './useDirty';
 import type { SchemaForm } from './useSchemaForm';
 
 /** For a button that is not Save, but has to save before it can go on. */
@@ -17,35 +17,32 @@ export const confirmSave = (label: string) =>
     choices: [{ answer: true, label, kind: 'main' }],
   });
 
+const confirmDiscard = () =>
+  ask({
+    title: t('editor.discardTitle'),
+    message: t('editor.discardMessage'),
+    choices: [{ answer: true, label: t('editor.discard'), kind: 'danger' }],
+    dismiss: t('editor.keepEditing'),
+  });
+
 /** What every editor does: save once, report a failure, and ask before typing is thrown away. */
 export function useEditor<Values extends FieldValues, Output extends FieldValues>(
   form: SchemaForm<Values, Output>,
   home: Href,
 ) {
-  const { isDirty, wasDirty } = useDirty(form.subscribe);
-  const [unguarded, setUnguarded] = useState(false);
+  const guard = useRef<Guard>(null);
   const hasLeft = useRef(false);
   const runOnce = useAction();
+  const goBack = useGoBack(home);
+  const isDirty = () => guard.current?.isDirty() ?? false;
 
-  async function confirmDiscard() {
-    return ask({
-      title: t('editor.discardTitle'),
-      message: t('editor.discardMessage'),
-      choices: [{ answer: true, label: t('editor.discard'), kind: 'danger' }],
-      dismiss: t('editor.keepEditing'),
-    });
-  }
-
-  const allowLeaving = usePreventRemove(wasDirty && !unguarded, async ({ repeat }) => {
-    if (await confirmDiscard()) leave(repeat);
-  });
-
-  function leave(go = () => goBack(home)) {
+  function leave(go = goBack) {
     hasLeft.current = true;
-    setUnguarded(true);
-    allowLeaving();
+    guard.current?.lift();
     go();
   }
+
+  const discard = async (go?: () => void) => (!isDirty() || (await confirmDiscard())) && leave(go);
 
   // A screen stays under the finger while it slides away.
   const run = (action: () => unknown) => runOnce(() => hasLeft.current || action());
@@ -54,7 +51,11 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
     isDirty,
     leave,
     run,
-    cancel: () => run(async () => (!isDirty() || (await confirmDiscard())) && leave()),
+    /** The editor's part of an EditorScreen's props. */
+    frame: {
+      onCancel: () => run(() => discard()),
+      guard: <LeaveGuard ref={guard} subscribe={form.subscribe} onBlocked={discard} />,
+    },
     submit: (save: (values: Output) => unknown) =>
       run(async () => {
         const values = await form.read();

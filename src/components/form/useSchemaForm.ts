@@ -1,29 +1,63 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import {
+  createFormControl,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
 import type { z } from 'zod';
+import { afterPaint } from '@/hooks/afterPaint';
 
-export function useSchemaForm<Values extends FieldValues, Output extends FieldValues>(
+function createSchemaForm<Values extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Values>,
-  values: NoInfer<Values>,
+  values: Values,
 ) {
-  const form = useForm<Values, unknown, Output>({
-    resolver: zodResolver(schema),
+  const { formControl } = createFormControl<Values, unknown, Output>({
     defaultValues: values as DefaultValues<Values>,
-    mode: 'onChange',
+    resolver: (...args) => zodResolver(schema)(...args),
   });
 
-  /** The form's values, or null once its faults are marked and the first has the focus. */
-  async function read(): Promise<Output | null> {
-    const result = schema.safeParse(form.getValues());
-    if (result.success) return result.data;
-    // Kept for faults, because handleSubmit redraws every field.
-    await form.handleSubmit(() => {})();
-    return null;
-  }
-
-  return { ...form, read };
+  return {
+    ...formControl,
+    setSchema: (latest: typeof schema) => void (schema = latest),
+    /** The form's values, or null once its faults are marked and the first has the focus. */
+    async read(): Promise<Output | null> {
+      const result = schema.safeParse(formControl.getValues());
+      if (result.success) return result.data;
+      // Kept for faults, because handleSubmit redraws every field.
+      await formControl.handleSubmit(() => {})();
+      return null;
+    },
+  };
 }
 
 export type SchemaForm<Values extends FieldValues, Output extends FieldValues> = ReturnType<
-  typeof useSchemaForm<Values, Output>
+  typeof createSchemaForm<Values, Output>
 >;
+
+export type FormOf<Schema extends z.ZodType<FieldValues, FieldValues>> = SchemaForm<
+  z.input<Schema>,
+  z.output<Schema>
+>;
+
+/** Unlike useForm, this never redraws its screen: each field listens for its own state. */
+export function useSchemaForm<Values extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Values>,
+  values: NoInfer<Values>,
+): SchemaForm<Values, Output> {
+  const [form] = useState(() => createSchemaForm(schema, values));
+  useEffect(() => form.setSchema(schema), [form, schema]);
+  // Checking a field runs the whole schema, so the keystroke and its total are drawn first.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ name, type }) {
+          if (type === 'change') afterPaint(() => form.trigger(name as FieldPath<Values>));
+        },
+      }),
+    [form],
+  );
+  return form;
+}

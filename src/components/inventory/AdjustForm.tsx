@@ -40,11 +40,13 @@ export function AdjustForm({ item, onClose }: AdjustProps) {
   const { control } = form;
   const typed = schema.safeParse(useWatch({ control })).data;
 
-  const apply = form.handleSubmit(async ({ delta, reason }) => {
-    await adjustStock(item.id, delta, reason);
+  async function apply() {
+    const adjustment = await form.read();
+    if (!adjustment) return;
+    await adjustStock(item.id, adjustment.delta, adjustment.reason);
     onClose();
     toast.success(t('adjust.done'));
-  });
+  }
 
   return (
     <>

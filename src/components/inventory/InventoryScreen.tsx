@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { t } from 'i18next';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { levelOf } from '@/domain/stock';
 import { useCatalog } from '@/hooks/catalog';
 import { useRemember, useRemembered } from '@/hooks/remembered';
 import { useFormat } from '@/hooks/settings';
+import { NEW, useShow } from '../shell/navigation';
 import { Chips } from '../ui/Chips';
 import { EmptyState, NoMatch } from '../ui/EmptyState';
 import { Figure } from '../ui/Figure';
@@ -28,6 +28,7 @@ function passes(item: Item, filter: (typeof FILTERS)[number]) {
 
 const ItemRow = memo(function ItemRow({ item, ...place }: { item: Item } & Place) {
   const format = useFormat();
+  const show = useShow();
   const cost = unitCostOf(item);
   const facts = [
     t(`kind.${item.kind}`),
@@ -37,7 +38,7 @@ const ItemRow = memo(function ItemRow({ item, ...place }: { item: Item } & Place
   return (
     <Touchable
       testID={`item-row-${item.id}`}
-      onPress={() => router.navigate(`/item/${item.id}`)}
+      onPress={() => show('item/[id]', { id: item.id })}
       style={[cardRow(place), layout.cell]}
     >
       <Figure label={item.name} value={format.stock(item.stock, item.baseUnit)} />
@@ -52,6 +53,7 @@ const ItemRow = memo(function ItemRow({ item, ...place }: { item: Item } & Place
 });
 
 export function InventoryScreen() {
+  const show = useShow();
   const { itemList } = useCatalog();
   const [search, setSearch] = useState('');
   const remembered = useRemembered('inventoryFilter');
@@ -60,7 +62,7 @@ export function InventoryScreen() {
   const items = searchByName(itemList, search).filter((item) => passes(item, filter));
 
   const addItem = () =>
-    router.navigate(filter === 'material' ? '/item/new?kind=material' : '/item/new');
+    show('item/[id]', { id: NEW, ...(filter === 'material' && { kind: filter }) });
 
   function showAll() {
     setSearch('');
@@ -89,6 +91,7 @@ export function InventoryScreen() {
       }
     >
       <List
+        key={filter + search}
         data={items}
         renderItem={({ item, index }) => <ItemRow item={item} {...placeIn(items, index)} />}
         ListEmptyComponent={

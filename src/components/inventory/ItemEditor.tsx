@@ -1,13 +1,11 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BASE_UNITS, ITEM_KINDS, type Item } from '@/domain/records';
-import { unitsOf } from '@/domain/units';
+import type { Item } from '@/domain/records';
 import { useFormat } from '@/hooks/settings';
 import { useWrites } from '@/hooks/writes';
 import { itemForm, itemValues, stockText, type ItemStart } from '@/schemas/forms/item';
-import { ChoiceField } from '../form/ChoiceField';
 import { EditorScreen } from '../form/EditorScreen';
 import { NumberField } from '../form/NumberField';
 import { TextField } from '../form/TextField';
@@ -18,10 +16,9 @@ import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { toast } from '../ui/Toast';
+import { PackFields } from './PackFields';
 import { PlannedShare, StockMovements } from './StockHistory';
-import { UnitCost } from './UnitCost';
 import { useAdjustSheet } from './useAdjustSheet';
-import { usePackUnits } from './usePackUnits';
 
 interface Props {
   start: ItemStart;
@@ -39,14 +36,15 @@ export function ItemEditor({ start, saved, onCreated }: Props) {
   const editor = useEditor(form, '/inventory');
   const baseUnit = useWatch({ control, name: 'baseUnit' });
   const unit = t(`unit.${baseUnit}`);
-  const packUnitFor = usePackUnits();
   const { AdjustSheet, openSheet, closeSheet } = useAdjustSheet();
 
-  const { resetField } = form;
   const storedStock = saved && stockText(saved.stock, typing);
+  const shownStock = useRef(storedStock);
   useEffect(() => {
-    if (storedStock !== undefined) resetField('stock', { defaultValue: storedStock });
-  }, [storedStock, resetField]);
+    if (storedStock === undefined || storedStock === shownStock.current) return;
+    shownStock.current = storedStock;
+    form.resetField('stock', { defaultValue: storedStock });
+  }, [storedStock, form]);
 
   const save = () =>
     editor.submit(async ({ pack, stock, ...fields }) => {
@@ -60,51 +58,14 @@ export function ItemEditor({ start, saved, onCreated }: Props) {
   return (
     <>
       <View style={layout.fill} aria-hidden={!!AdjustSheet}>
-        <EditorScreen
-          title={t(saved ? 'item.edit' : 'item.new')}
-          onCancel={editor.cancel}
-          onSave={save}
-        >
+        <EditorScreen title={t(saved ? 'item.edit' : 'item.new')} {...editor.frame} onSave={save}>
           <TextField
             control={control}
             name="name"
             label={t('field.name')}
             autoFocus={!saved && !start.name}
           />
-          <ChoiceField
-            control={control}
-            name="kind"
-            label={t('item.kind')}
-            options={ITEM_KINDS}
-            labelOf={(kind) => t(`kind.${kind}`)}
-          />
-          <ChoiceField
-            control={control}
-            name="baseUnit"
-            label={t('item.baseUnit')}
-            options={BASE_UNITS}
-            labelOf={(option) => t(`unit.${option}`)}
-            onChoose={(chosen) =>
-              form.setValue('pack.packUnit', packUnitFor(form.getValues('pack.packUnit'), chosen))
-            }
-          />
-          <NumberField control={control} name="pack.packQty" label={t('item.packSize')}>
-            <ChoiceField
-              bare
-              control={control}
-              name="pack.packUnit"
-              label={t('item.packUnit')}
-              options={unitsOf(baseUnit)}
-              labelOf={(option) => t(`unit.${option}`)}
-            />
-          </NumberField>
-          <NumberField
-            control={control}
-            name="pack.packPrice"
-            label={t('item.packPrice')}
-            measure="money"
-          />
-          <UnitCost control={control} schema={schema} baseUnit={baseUnit} />
+          <PackFields form={form} schema={schema} />
 
           <Section title={t('item.stockTitle')}>
             <View style={layout.fields}>

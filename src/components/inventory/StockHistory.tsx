@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Item } from '@/domain/records';
 import { addStock } from '@/domain/stock';
@@ -22,7 +23,7 @@ export function PlannedShare({ item }: { item: Item }) {
   return <Notice meaning="info" text={text} />;
 }
 
-export function StockMovements({ item }: { item: Item }) {
+export const StockMovements = memo(function StockMovements({ item }: { item: Item }) {
   const { t } = useTranslation();
   const format = useFormat();
   const history = useStockHistory(item.id);
@@ -41,4 +42,4 @@ export function StockMovements({ item }: { item: Item }) {
       </Card>
     </Section>
   );
-}
+});

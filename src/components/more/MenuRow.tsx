@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space, TOUCH } from '@/theme';
+import { iconSizes, space, TOUCH } from '@/theme';
 import { Figure } from '../ui/Figure';
 import { Icon, type IconName } from '../ui/Icon';
 import { layout } from '../ui/layout';
@@ -22,11 +22,11 @@ export function MenuRow({ icon, label, detail, value, onPress }: Props) {
         onPress={onPress}
         style={[layout.row, styles.row]}
       >
-        <Icon name={icon} size={ICON} />
+        <Icon name={icon} />
         <View style={layout.fill}>
           <Figure label={label} value={value ?? ''} tone="muted" />
         </View>
-        <Icon name="chevron-forward" size={18} tone="muted" />
+        <Icon name="chevron-forward" size="small" tone="muted" />
       </Touchable>
       {detail && (
         <Text variant="caption" tone="muted" style={styles.detail}>
@@ -37,9 +37,7 @@ export function MenuRow({ icon, label, detail, value, onPress }: Props) {
   );
 }
 
-const ICON = 22;
-
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH, marginVertical: -space.sm },
-  detail: { marginLeft: ICON + space.sm, pointerEvents: 'none' },
+  detail: { marginLeft: iconSizes.usual + space.sm, pointerEvents: 'none' },
 });

@@ -34,7 +34,7 @@ export function SettingsScreen() {
     });
 
   return (
-    <EditorScreen title={t('settings.title')} onCancel={editor.cancel} onSave={save}>
+    <EditorScreen title={t('settings.title')} {...editor.frame} onSave={save}>
       <TextField {...field('currency')} autoCapitalize="none" />
       <NumberField {...field('defaultHourlyRate')} measure="money" />
       <NumberField {...field('defaultLowThreshold')} />

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { t } from 'i18next';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useReadAhead, type OrderSummary } from '@/hooks/orders';
 import { useFormat } from '@/hooks/settings';
+import { useShow } from '../shell/navigation';
 import { Figure } from '../ui/Figure';
 import { layout } from '../ui/layout';
 import { cardRow, type Place } from '../ui/List';
@@ -26,6 +26,7 @@ interface Props extends Place {
 
 export const OrderRow = memo(function OrderRow({ order, overdue, ...place }: Props) {
   const format = useFormat();
+  const show = useShow();
   const readAhead = useReadAhead();
   const margin = [format.money(order.margin)];
   if (order.marginPercent !== null) margin.push(`(${format.percent(order.marginPercent)})`);
@@ -34,7 +35,7 @@ export const OrderRow = memo(function OrderRow({ order, overdue, ...place }: Pro
   return (
     <Touchable
       testID={`order-row-${order.id}`}
-      onPress={() => readAhead(order.id).then(() => router.navigate(`/order/${order.id}`))}
+      onPress={() => readAhead(order.id).then(() => show('order/[id]', { id: order.id }))}
       style={[cardRow(place), layout.cell]}
     >
       <View style={layout.row}>

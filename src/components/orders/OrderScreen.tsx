@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { costOrder } from '@/domain/costing';
 import { isDay } from '@/domain/days';
-import { defaultDueAt } from '@/domain/planning';
+import { blankOrder, defaultDueAt } from '@/domain/planning';
 import type { OrderDraft } from '@/domain/records';
 import { useCatalog } from '@/hooks/catalog';
 import { useSavedOrder } from '@/hooks/orders';
@@ -18,19 +18,9 @@ function NewOrder({ day, cake: cakeParam }: Params) {
   const { defaultHourlyRate } = useSettings();
   const [start] = useState((): OrderDraft => {
     const cake = readCakeParam(cakeParam);
-    return {
-      customerLabel: '',
-      dueAt: defaultDueAt(isDay(day) ? day : undefined, new Date()).toISOString(),
-      status: 'planned',
-      cakes: cake && recipes.has(cake.recipeId) ? [cake] : [],
-      materials: [],
-      labourHours: 0,
-      hourlyRate: defaultHourlyRate,
-      extras: [],
-      salePrice: null,
-      servings: null,
-      notes: '',
-    };
+    const dueAt = defaultDueAt(isDay(day) ? day : undefined, new Date());
+    const cakes = cake && recipes.has(cake.recipeId) ? [cake] : [];
+    return { ...blankOrder(dueAt, defaultHourlyRate), cakes };
   });
   return <OrderEditor start={start} saved={null} />;
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type FlatList } from 'react-native';
@@ -9,6 +8,7 @@ import { useOrdersIn, useOverdue } from '@/hooks/orders';
 import { useRemember, useRemembered } from '@/hooks/remembered';
 import { useFormat } from '@/hooks/settings';
 import { space } from '@/theme';
+import { NEW, useShow } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { List, ListHeading, TabScreen } from '../ui/List';
 import { ReadError } from '../ui/ReadError';
@@ -23,6 +23,7 @@ const OVERDUE_STEP = 25;
 export function OrdersScreen() {
   const { t } = useTranslation();
   const format = useFormat();
+  const show = useShow();
   const list = useRef<FlatList<AgendaRow>>(null);
   const now = useNow();
   const today = dayOf(now);
@@ -76,7 +77,10 @@ export function OrdersScreen() {
   return (
     <TabScreen
       title={t('tab.orders')}
-      add={{ label: t('orders.add'), onPress: () => router.navigate(`/order/new?day=${selected}`) }}
+      add={{
+        label: t('orders.add'),
+        onPress: () => show('order/[id]', { id: NEW, day: selected }),
+      }}
       aside={
         overdueCount > 0 && (
           <Button

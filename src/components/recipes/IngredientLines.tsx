@@ -69,7 +69,7 @@ const IngredientLine = memo(function IngredientLine({
   );
 });
 
-const FIRST_SCREENFUL = 4;
+const FIRST_SCREENFUL = 3;
 
 export const IngredientLines = memo(function IngredientLines(props: RecipeFormProps) {
   const { fields, append, remove } = useFieldArray({ control: props.control, name: 'lines' });

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PAN_SHAPES, type CakeLine, type RecipeDraft } from '@/domain/records';
+import { unscaledCake } from '@/domain/scaling';
 import { useCatalog } from '@/hooks/catalog';
 import { useFormat } from '@/hooks/settings';
 import { useWrites } from '@/hooks/writes';
@@ -48,14 +49,14 @@ export function RecipeEditor({ id, start, onCreated }: Props) {
       if (overwrites && !(await confirmSave(t('editor.saveAndGoOn')))) return;
       const recipeId = unchanged ? id : await writes.saveRecipe(id, { ...fields, ...pan });
       onCreated?.(recipeId);
-      editor.leave(next && (() => router.replace(next({ recipeId, factor: 1, size: null }))));
+      editor.leave(next && (() => router.replace(next(unscaledCake(recipeId)))));
       if (!unchanged) toast.success(t('recipe.saved'));
     });
 
   return (
     <EditorScreen
       title={t(id ? 'recipe.edit' : 'recipe.new')}
-      onCancel={editor.cancel}
+      {...editor.frame}
       onSave={() => saveThen()}
       footer={<RecipeTotal control={control} schema={schema} />}
     >

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { recipeCost } from '@/domain/costing';
@@ -6,6 +5,7 @@ import type { FullRecipe } from '@/domain/records';
 import { searchByName } from '@/domain/search';
 import { useCatalog } from '@/hooks/catalog';
 import { useFormat } from '@/hooks/settings';
+import { NEW, useShow } from '../shell/navigation';
 import { EmptyState, NoMatch } from '../ui/EmptyState';
 import { Figure } from '../ui/Figure';
 import { SearchField } from '../ui/Input';
@@ -16,10 +16,11 @@ import { Touchable } from '../ui/Touchable';
 const RecipeRow = memo(function RecipeRow(props: { recipe: FullRecipe; cost: number } & Place) {
   const { recipe, cost } = props;
   const format = useFormat();
+  const show = useShow();
   return (
     <Touchable
       testID={`recipe-row-${recipe.id}`}
-      onPress={() => router.navigate(`/recipe/${recipe.id}`)}
+      onPress={() => show('recipe/[id]', { id: recipe.id })}
       style={[cardRow(props), layout.cell]}
     >
       <Figure label={recipe.name} detail={format.yieldOf(recipe)} value={format.money(cost)} />
@@ -27,13 +28,13 @@ const RecipeRow = memo(function RecipeRow(props: { recipe: FullRecipe; cost: num
   );
 });
 
-const addRecipe = () => router.navigate('/recipe/new');
-
 export function RecipesScreen() {
   const { t } = useTranslation();
+  const show = useShow();
   const { recipeList, items } = useCatalog();
   const [search, setSearch] = useState('');
   const recipes = searchByName(recipeList, search);
+  const addRecipe = () => show('recipe/[id]', { id: NEW });
   const hasRecipes = recipeList.length > 0;
 
   return (
@@ -47,6 +48,7 @@ export function RecipesScreen() {
       }
     >
       <List
+        key={search}
         data={recipes}
         renderItem={({ item: recipe, index }) => (
           <RecipeRow

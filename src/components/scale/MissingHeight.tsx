@@ -22,7 +22,12 @@ function RecipeHeight({ recipe }: { recipe: FullRecipe }) {
     useMemo(() => heightForm(typing), [typing]),
     { heightCm: '' },
   );
-  const keep = form.handleSubmit((height) => saveRecipe(recipe.id, { ...recipe, ...height }));
+
+  async function keep() {
+    const height = await form.read();
+    if (height) await saveRecipe(recipe.id, { ...recipe, ...height });
+  }
+
   return (
     <NumberField
       control={form.control}

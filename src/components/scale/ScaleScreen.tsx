@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { unscaledCake } from '@/domain/scaling';
 import { useCatalog } from '@/hooks/catalog';
 import { EditorScreen } from '../form/EditorScreen';
 import { RecipePicker } from '../recipes/RecipePicker';
-import { goBack, readCakeParam, sizedCakeHandoff } from '../shell/navigation';
+import { readCakeParam, sizedCakeHandoff, useGoBack } from '../shell/navigation';
 import { EmptyState } from '../ui/EmptyState';
 import { Calculator } from './Calculator';
 
@@ -13,6 +14,7 @@ export function ScaleScreen() {
   const params = useLocalSearchParams<{ cake?: string; ticket?: string }>();
   const { recipes, recipeList } = useCatalog();
   const [cake, setCake] = useState(() => readCakeParam(params.cake));
+  const goBack = useGoBack('/more');
   const [picking, setPicking] = useState(false);
   const recipe = recipes.get(cake?.recipeId ?? '') ?? recipeList[0];
   const pick = () => setPicking(true);
@@ -23,12 +25,12 @@ export function ScaleScreen() {
         <Calculator
           key={recipe.id}
           recipe={recipe}
-          start={cake ?? { factor: 1, size: null }}
+          start={cake ?? unscaledCake(recipe.id)}
           onPickRecipe={pick}
           onUse={sizedCakeHandoff.taker(params.ticket)}
         />
       ) : (
-        <EditorScreen title={t('scale.title')} onCancel={() => goBack('/more')}>
+        <EditorScreen title={t('scale.title')} onCancel={goBack}>
           <EmptyState
             icon="resize"
             title={t('scale.emptyTitle')}
@@ -39,7 +41,7 @@ export function ScaleScreen() {
       )}
       {picking && (
         <RecipePicker
-          onPick={(recipeId) => setCake({ recipeId, factor: 1, size: null })}
+          onPick={(recipeId) => setCake(unscaledCake(recipeId))}
           onClose={() => setPicking(false)}
         />
       )}

@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { BakeryContext } from '@/hooks/bakery';
 import { createFormat } from '@/hooks/format';
 import { FormatContext, useSettings } from '@/hooks/settings';
@@ -29,6 +30,8 @@ const SCREEN_OPTIONS = {
   headerShown: false,
   animation: 'slide_from_bottom',
   gestureEnabled: false,
+  // Otherwise the web takes a covered screen out of the layout, and must lay it out afresh.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
   contentStyle: { backgroundColor: colors.paper },
 } as const;
 

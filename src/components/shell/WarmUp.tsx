@@ -1,36 +1,53 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { startTransition, useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
-import uuid from 'react-native-uuid';
+import { useIsFetching } from '@tanstack/react-query';
+import { startTransition, Suspense, use, useEffect, useState, type ReactNode } from 'react';
+import { blankOrder } from '@/domain/planning';
+import { unscaledCake } from '@/domain/scaling';
 import { afterPaint } from '@/hooks/afterPaint';
-import { useFormat } from '@/hooks/settings';
-import { orderForm } from '@/schemas/forms/order';
+import { useCatalog } from '@/hooks/catalog';
 import { orderDraft } from '@/schemas/records';
-import { loadAdjustSheet } from '../inventory/loadAdjustSheet';
+import { ItemEditor } from '../inventory/ItemEditor';
+import { OrderEditor } from '../orders/editor/OrderEditor';
+import { RecipeEditor } from '../recipes/RecipeEditor';
+import { Calculator } from '../scale/Calculator';
+
+const NEVER = new Promise<null>(() => {});
+
+const Curtain = () => use(NEVER);
+
+function useRehearsals(): ReactNode[] {
+  const [recipe] = useCatalog().recipeList;
+  const [item] = useCatalog().itemList;
+  const order = blankOrder(new Date(), 0);
+  const cakes = recipe ? [unscaledCake(recipe.id)] : [];
+  return [
+    <OrderEditor key="order" start={orderDraft.parse({ ...order, cakes })} saved={null} />,
+    recipe && (
+      <Calculator recipe={recipe} start={unscaledCake(recipe.id)} onPickRecipe={() => {}} />
+    ),
+    recipe && <RecipeEditor id={recipe.id} start={recipe} />,
+    item && <ItemEditor start={item} />,
+  ];
+}
 
 /**
- * Once the first screen is up, readies what is slow the first time, one step a paint.
- * True when the other tabs should be drawn.
+ * An editor's first drawing also loads its code and builds its schemas and formatters. So each is
+ * drawn once while the app is idle, behind a curtain that never lifts: it is not shown or mounted.
  */
-export function useWarmUp(): boolean {
-  const { typing } = useFormat();
-  const [drawTabs, setDrawTabs] = useState(false);
+export function WarmUp({ onDone }: { onDone: () => void }) {
+  const rehearsals = useRehearsals();
+  const [step, setStep] = useState(-1);
+  const isReading = useIsFetching() > 0;
+  const isLast = step === rehearsals.length - 1;
 
   useEffect(() => {
-    const steps = [
-      () => startTransition(() => setDrawTabs(true)),
-      () => orderForm(typing).safeParse({}),
-      () => orderDraft.safeParse({}),
-      // Naming a module is enough to load it.
-      () => [useForm, zodResolver, uuid],
-      () => loadAdjustSheet().catch(() => {}),
-    ];
-    let cancel = afterPaint(function next() {
-      steps.shift()?.();
-      if (steps.length > 0) cancel = afterPaint(next);
-    });
-    return () => cancel();
-  }, [typing]);
+    if (isReading) return;
+    return afterPaint(() => startTransition(() => (isLast ? onDone() : setStep(step + 1))));
+  }, [step, isLast, isReading, onDone]);
 
-  return drawTabs;
+  return (
+    <Suspense key={step}>
+      {rehearsals[step]}
+      <Curtain />
+    </Suspense>
+  );
 }

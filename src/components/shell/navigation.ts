@@ -1,13 +1,33 @@
-import { router, type Href } from 'expo-router';
+import { router, useNavigation, useNavigationContainerRef, type Href } from 'expo-router';
+import type { Day } from '@/domain/days';
 import type { CakeLine, Item } from '@/domain/records';
 import { cakeLine } from '@/schemas/records';
 
 export const NEW = 'new';
 
+type Editor = `${'item' | 'recipe' | 'order' | 'task'}/[id]`;
+type Tab = 'inventory' | 'recipes' | 'orders' | 'tasks' | 'more';
+
+/**
+ * Shows a route by its name. router.navigate() parses an address and then waits in a queue, which
+ * is a sixth of an editor's opening. Free text must still go by address, where it is encoded.
+ */
+export function useShow() {
+  const root = useNavigationContainerRef();
+  return (name: Tab | Editor, params?: { id: string; day?: Day; kind?: Item['kind'] }) =>
+    root.dispatchSync({ type: 'NAVIGATE', payload: { name, params } });
+}
+
 /** A screen opened by its address has nothing beneath it, so it gives way to its tab. */
-export function goBack(home: Href) {
-  if (router.canGoBack()) router.back();
-  else router.replace(home);
+export function useGoBack(home: Href) {
+  const navigation = useNavigation();
+  return () => {
+    // A screen stays under the finger while it slides away.
+    if (!navigation.isFocused()) return;
+    // router.back() is queued, and the screen would be drawn once more before it closes.
+    if (navigation.canGoBack()) navigation.dispatchSync({ type: 'GO_BACK' });
+    else router.replace(home);
+  };
 }
 
 /** Lets a screen hand a result to the form beneath it, which stays as typed meanwhile. */

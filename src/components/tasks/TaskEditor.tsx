@@ -90,11 +90,7 @@ export function TaskEditor({ saved }: { saved?: LinkedTask }) {
     });
 
   return (
-    <EditorScreen
-      title={t(saved ? 'task.edit' : 'task.new')}
-      onCancel={editor.cancel}
-      onSave={save}
-    >
+    <EditorScreen title={t(saved ? 'task.edit' : 'task.new')} {...editor.frame} onSave={save}>
       <TextField control={control} name="title" label={t('task.title')} autoFocus={!saved} />
       <ChoiceField
         control={control}

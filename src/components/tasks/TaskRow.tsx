@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { t } from 'i18next';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { useFormat } from '@/hooks/settings';
 import { useToggleTask, type LinkedTask } from '@/hooks/tasks';
 import { space, TOUCH } from '@/theme';
 import { useAction } from '../form/useAction';
+import { useShow } from '../shell/navigation';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { cardRow, type Place } from '../ui/List';
@@ -28,6 +28,7 @@ interface Props extends Place {
 
 export const TaskRow = memo(function TaskRow({ task, overdue, ...place }: Props) {
   const format = useFormat();
+  const show = useShow();
   const toggle = useToggleTask();
   const run = useAction();
   const facts = [
@@ -41,10 +42,10 @@ export const TaskRow = memo(function TaskRow({ task, overdue, ...place }: Props)
   return (
     <View style={[cardRow(place), layout.abreast]} testID={`task-row-${task.id}`}>
       <Touchable
-        onPress={() => router.navigate(`/task/${task.id}`)}
+        onPress={() => show('task/[id]', { id: task.id })}
         style={[layout.fill, layout.row, styles.words]}
       >
-        <Icon name={ICONS[task.category]} size={24} />
+        <Icon name={ICONS[task.category]} />
         <View style={layout.fill}>
           <Text tone={task.done ? 'muted' : openTone} style={task.done && styles.done}>
             {task.title}
@@ -61,7 +62,7 @@ export const TaskRow = memo(function TaskRow({ task, overdue, ...place }: Props)
         onPress={() => run(() => toggle(task))}
         style={styles.box}
       >
-        <Icon name={task.done ? 'checkbox' : 'square-outline'} size={28} />
+        <Icon name={task.done ? 'checkbox' : 'square-outline'} size="large" />
       </Touchable>
     </View>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import groupBy from 'lodash/groupBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { TASK_CATEGORIES } from '@/domain/records';
 import { useNow } from '@/hooks/now';
 import { useFormat } from '@/hooks/settings';
 import { useTasks, type TaskFilter } from '@/hooks/tasks';
+import { NEW, useShow } from '../shell/navigation';
 import { Chips } from '../ui/Chips';
 import { EmptyState, NoMatch } from '../ui/EmptyState';
 import { List, ListHeading, placeIn, TabScreen } from '../ui/List';
@@ -17,14 +17,14 @@ import { TaskRow } from './TaskRow';
 const PAGE = 50;
 const OPEN: TaskFilter = { done: false };
 
-const addTask = () => router.navigate('/task/new');
-
 export function TasksScreen() {
   const { t } = useTranslation();
   const format = useFormat();
+  const show = useShow();
   const now = useNow();
   const [{ filter, limit }, setView] = useState({ filter: OPEN, limit: PAGE });
   const setFilter = (change: TaskFilter) => setView({ filter: change, limit: PAGE });
+  const addTask = () => show('task/[id]', { id: NEW });
   const query = useTasks(filter, limit);
   const tasks = query.data ?? [];
 

@@ -1,7 +1,6 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, outline, radii, space, tints, TOUCH, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,7 +26,7 @@ export function Button({ label, spoken, kind = 'outlined', icon, tight, style, .
   return (
     <Touchable aria-label={spoken ?? label} style={[styles.button, styles[kind], style]} {...press}>
       {shownIcon && <Icon name={shownIcon} tone={tone} />}
-      <Text variant="strong" tone={tone} tight={tight} style={[layout.shrink, layout.centred]}>
+      <Text variant="strong" tone={tone} tight={tight} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -47,7 +46,7 @@ interface IconButtonProps {
 export function IconButton({ icon, label, tone, filled, ...press }: IconButtonProps) {
   return (
     <Touchable aria-label={label} style={[styles.round, filled && styles.main]} {...press}>
-      <Icon name={icon} size={filled ? 26 : 22} tone={filled ? 'card' : tone} />
+      <Icon name={icon} size={filled ? 'large' : 'usual'} tone={filled ? 'card' : tone} />
     </Touchable>
   );
 }
@@ -64,6 +63,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radii.lg,
   },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
   main: { backgroundColor: colors.ink },
   outlined: { ...outline, backgroundColor: colors.card },
   add: { ...outline, borderStyle: 'dashed' },

@@ -16,7 +16,7 @@ interface Props {
 export function EmptyState({ icon, title, line, action }: Props) {
   return (
     <View style={styles.empty}>
-      <Icon name={icon} size={56} />
+      <Icon name={icon} size="picture" />
       <Text variant="title" role="heading" style={layout.centred}>
         {title}
       </Text>

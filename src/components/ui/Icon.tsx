@@ -1,17 +1,38 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { colors, type Tone } from '@/theme';
+import { StyleSheet, Text } from 'react-native';
+import { iconSizes, type Tone } from '@/theme';
+import { tones } from './Text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 export const iconFont = Ionicons.font;
 
+const glyph = (fontSize: number) => ({ fontSize, fontFamily: Ionicons.getFontFamily() });
+
+const sizes = StyleSheet.create({
+  small: glyph(iconSizes.small),
+  usual: glyph(iconSizes.usual),
+  large: glyph(iconSizes.large),
+  picture: glyph(iconSizes.picture),
+});
+
 interface Props {
   name: IconName;
-  size?: number;
+  size?: keyof typeof sizes;
   tone?: Tone;
 }
 
-export const Icon = memo(function Icon({ name, size = 20, tone = 'ink' }: Props) {
-  return <Ionicons name={name} size={size} color={colors[tone]} aria-hidden />;
+/** The glyph as plain text. The font is loaded at start-up, so the library's wrappers have no job. */
+export const Icon = memo(function Icon({ name, size = 'usual', tone = 'ink' }: Props) {
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={[sizes[size], tones[tone]]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 });

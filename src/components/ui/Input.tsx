@@ -1,4 +1,4 @@
-import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import { memo, useState, type ComponentType, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -33,10 +33,12 @@ export function FieldError({ message }: { message?: string }) {
 
 interface FrameProps extends FieldLook {
   error?: string;
+  /** Goes beneath the messages. */
+  after?: ReactNode;
   children: ReactNode;
 }
 
-export function FieldFrame({ label, bare, hint, error, style, children }: FrameProps) {
+export function FieldFrame({ label, bare, hint, error, style, after, children }: FrameProps) {
   return (
     <View style={[inputStyles.frame, style]}>
       {!bare && <Text variant="small">{label}</Text>}
@@ -47,6 +49,7 @@ export function FieldFrame({ label, bare, hint, error, style, children }: FrameP
           {hint}
         </Text>
       )}
+      {after}
     </View>
   );
 }
@@ -59,6 +62,7 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
   prefix?: string;
   suffix?: string;
   onFocusChange?: (focused: boolean) => void;
+  style?: StyleProp<ViewStyle>;
   ref?: InputRef;
   /** Stands in for TextInput, as a bottom sheet needs. */
   as?: ComponentType<TextInputProps>;
@@ -70,6 +74,7 @@ export function Input({
   prefix,
   suffix,
   onFocusChange,
+  style,
   as: Native = TextInput,
   ...props
 }: InputProps) {
@@ -79,7 +84,14 @@ export function Input({
     onFocusChange?.(hasFocus);
   }
   return (
-    <View style={[inputStyles.box, focused && inputStyles.focused, invalid && inputStyles.invalid]}>
+    <View
+      style={[
+        inputStyles.box,
+        focused && inputStyles.focused,
+        invalid && inputStyles.invalid,
+        style,
+      ]}
+    >
       {prefix && (
         <Text tone="muted" style={inputStyles.prefix}>
           {prefix}
@@ -112,11 +124,11 @@ interface SearchProps {
   onChange: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChange }: SearchProps) {
+export const SearchField = memo(function SearchField({ label, value, onChange }: SearchProps) {
   const { t } = useTranslation();
   return (
     <View style={[inputStyles.box, inputStyles.pill]}>
-      <Icon name="search" size={18} tone="muted" />
+      <Icon name="search" size="small" tone="muted" />
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -133,7 +145,7 @@ export function SearchField({ label, value, onChange }: SearchProps) {
       )}
     </View>
   );
-}
+});
 
 const PADDING = space.sm + space.xs;
 

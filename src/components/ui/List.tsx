@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps, type ViewProps } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, space, TOUCH } from '@/theme';
 import { IconButton } from './Button';
@@ -37,22 +37,9 @@ export function TabScreen({ title, add, aside, controls, children }: TabScreenPr
   );
 }
 
-// A hidden screen on the web measures its rows as 0 high, and the list would draw ever more of them.
-function Cell({ children, style, onLayout }: Pick<ViewProps, 'children' | 'style' | 'onLayout'>) {
-  return (
-    <View
-      style={style}
-      onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}
-    >
-      {children}
-    </View>
-  );
-}
-
 export function List<Row>(props: FlatListProps<Row> & { ref?: Ref<FlatList<Row>> }) {
   return (
     <FlatList
-      CellRendererComponent={Cell}
       initialNumToRender={10}
       maxToRenderPerBatch={6}
       windowSize={3}

@@ -33,7 +33,7 @@ export function SelectBox({
       style={[inputStyles.box, inputStyles.padded, invalid && inputStyles.invalid]}
     >
       <Text style={layout.grow}>{text}</Text>
-      <Icon name={icon} size={16} />
+      <Icon name={icon} size="small" />
     </Touchable>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { colors, TIGHT_FONT_SCALE, type, type Tone } from '@/theme';
 
@@ -11,14 +12,20 @@ interface Props extends TextProps {
 // The web ignores the cap, so the browser's layout checks read it from the data attribute.
 const TIGHT = { maxFontSizeMultiplier: TIGHT_FONT_SCALE, dataSet: { maxScale: TIGHT_FONT_SCALE } };
 
-export function Text({ variant = 'body', tone = 'ink', tight, style, ...props }: Props) {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'ink',
+  tight,
+  style,
+  ...props
+}: Props) {
   return (
     <NativeText style={[variants[variant], tones[tone], style]} {...(tight && TIGHT)} {...props} />
   );
-}
+});
 
 const variants = StyleSheet.create(type);
-const tones = StyleSheet.create({
+export const tones = StyleSheet.create({
   ink: { color: colors.ink },
   muted: { color: colors.muted },
   card: { color: colors.card },

@@ -21,12 +21,22 @@ const draw: ToastConfig[string] = ({ type, text1 = '', isVisible }) =>
     </View>
   );
 
+// The default spring redraws on the JavaScript thread for most of a second, except on iOS.
+const SLIDE = { type: 'timing', duration: 150 } as const;
+
 const config = { good: draw, bad: draw };
 
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
   // Below the header, so that Cancel and Save stay in sight.
-  return <Toast config={config} topOffset={top + TOUCH + space.md} swipeable={false} />;
+  return (
+    <Toast
+      config={config}
+      topOffset={top + TOUCH + space.md}
+      swipeable={false}
+      animationConfig={SLIDE}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

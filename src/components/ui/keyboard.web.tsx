@@ -1,15 +1,16 @@
-import { ScrollView } from 'react-native';
 import type { FormScrollProps } from './keyboard';
-import { layout } from './layout';
 
 // A browser makes room for its own keyboard, and the sheet's input throws there on blur.
 export { Fragment as AboveKeyboard, Fragment as KeyboardProvider } from 'react';
 export { TextInput as SheetTextInput } from 'react-native';
 
+// A ScrollView is a flex column, in which a keystroke has the whole form laid out again.
+const scroller = { flex: 1, minHeight: 0, overflow: 'hidden auto' } as const;
+
 export function FormScroll({ children, footer }: FormScrollProps) {
   return (
     <>
-      <ScrollView style={layout.fill}>{children}</ScrollView>
+      <div style={scroller}>{children}</div>
       {footer}
     </>
   );

@@ -4,7 +4,7 @@ import { colors, outline, radii, space } from '@/theme';
 export const layout = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.paper },
   fill: { flex: 1, minWidth: 0 },
-  shrink: { flexShrink: 1, minWidth: 0 },
+
   grow: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   stack: { gap: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -57,7 +57,6 @@ export function scaleForm(typing: Typing, recipe: Recipe) {
       const written = (value: number) => writeNumber(roundTo(value, 4), typing.mark);
       context.addIssue({
         code: 'custom',
-        // No single field is at fault where the sides and height together are too much.
         path: ['by'],
         message:
           factor === null
@@ -72,7 +71,11 @@ export function scaleForm(typing: Typing, recipe: Recipe) {
     });
 }
 
-type ScaleForm = ReturnType<typeof scaleForm>;
+export type ScaleForm = ReturnType<typeof scaleForm>;
+
+/** What is wrong with the size as a whole, where no single field is at fault. */
+export const faultOfSize = (error?: z.ZodError) =>
+  error?.issues.find((issue) => issue.path[0] === 'by')?.message;
 
 export function scaleValues(recipe: Recipe, scale: Scale, typing: Typing): z.input<ScaleForm> {
   const { size, factor } = scale;

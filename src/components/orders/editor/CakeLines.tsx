@@ -3,6 +3,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { lookUp } from '@/domain/catalog';
 import type { CakeSize } from '@/domain/records';
+import { unscaledCake } from '@/domain/scaling';
 import { useUnfolded } from '@/hooks/afterPaint';
 import { useCatalog } from '@/hooks/catalog';
 import { useFormat } from '@/hooks/settings';
@@ -29,7 +30,7 @@ export function CakeLines({ control }: OrderFormProps) {
   }, [fields, format]);
 
   const add = (recipeId: string) =>
-    append(cakeValues({ recipeId, factor: 1, size: null }, format.typing), { shouldFocus: false });
+    append(cakeValues(unscaledCake(recipeId), format.typing), { shouldFocus: false });
 
   return (
     <Section title={t('order.cakes')}>

@@ -4,7 +4,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { linesCost } from '@/domain/costing';
 import type { CakeLine, CakeSize, FullRecipe } from '@/domain/records';
-import { scaleTo } from '@/domain/scaling';
+import { scaleTo, unscaledCake } from '@/domain/scaling';
 import { useFormat } from '@/hooks/settings';
 import { cakeValues, type OrderValues } from '@/schemas/forms/order';
 import { NumberField } from '../../form/NumberField';
@@ -17,7 +17,7 @@ import { Figure } from '../../ui/Figure';
 import { layout } from '../../ui/layout';
 import { SelectBox } from '../../ui/Select';
 import { Text } from '../../ui/Text';
-import { hasGap, useQuote, type OrderFormProps } from './quote';
+import { hasGap, useLineCosts, type OrderFormProps } from './quote';
 
 interface LineProps {
   index: number;
@@ -26,15 +26,15 @@ interface LineProps {
 
 function CakeCost({ index, recipe }: LineProps) {
   const format = useFormat();
-  const quote = useQuote();
-  const lines = hasGap(quote, 'cakes', index) ? undefined : quote.sheet.cakes[index];
+  const costs = useLineCosts();
+  const lines = hasGap(costs, 'cakes', index) ? undefined : costs.sheet.cakes[index];
   return <Figure label={recipe.name} value={format.money(lines ? linesCost(lines) : null)} />;
 }
 
 function CakeIngredients({ index }: Pick<LineProps, 'index'>) {
-  const quote = useQuote();
-  const lines = quote.sheet.cakes[index];
-  return lines && !hasGap(quote, 'cakes', index) && <CostLines lines={lines} />;
+  const costs = useLineCosts();
+  const lines = costs.sheet.cakes[index];
+  return lines && !hasGap(costs, 'cakes', index) && <CostLines lines={lines} />;
 }
 
 function ScaleButton({
@@ -43,9 +43,9 @@ function ScaleButton({
   onSized,
 }: LineProps & { onSized: (cake: CakeLine) => void }) {
   const format = useFormat();
-  const quote = useQuote();
-  const typed = hasGap(quote, 'cakes', index) ? undefined : quote.cakes[index];
-  const cake = typed ?? { recipeId: recipe.id, factor: 1, size: null };
+  const costs = useLineCosts();
+  const typed = hasGap(costs, 'cakes', index) ? undefined : costs.cakes[index];
+  const cake = typed ?? unscaledCake(recipe.id);
   const label = t('scale.openFor', { name: recipe.name });
   const open = () => router.navigate(calculatorFor(cake, sizedCakeHandoff.expect(onSized)));
 

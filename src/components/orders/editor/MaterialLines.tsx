@@ -11,17 +11,17 @@ import { RemoveLine } from '../../form/RemoveLine';
 import { AddItemLine } from '../../inventory/AddItemLine';
 import { Card, Section } from '../../ui/Card';
 import { Figure } from '../../ui/Figure';
-import { hasGap, useQuote, type OrderFormProps } from './quote';
+import { hasGap, useLineCosts, type OrderFormProps } from './quote';
 
 function MaterialCost({ index, item }: { index: number; item: Item }) {
   const format = useFormat();
-  const quote = useQuote();
-  const line = quote.sheet.materials[index];
+  const costs = useLineCosts();
+  const line = costs.sheet.materials[index];
   return (
     <Figure
       label={item.name}
       detail={line && format.unitCost(line.unitCost, line.unit)}
-      value={format.money(line && !hasGap(quote, 'materials', index) ? lineCost(line) : null)}
+      value={format.money(line && !hasGap(costs, 'materials', index) ? lineCost(line) : null)}
     />
   );
 }

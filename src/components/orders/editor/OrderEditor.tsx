@@ -66,7 +66,7 @@ export function OrderEditor({ start, saved }: { start: OrderDraft; saved: SavedO
     <QuoteProvider control={form.control} schema={schema} saved={saved}>
       <EditorScreen
         title={t(saved ? 'order.edit' : 'order.new')}
-        onCancel={actions.cancel}
+        {...actions.frame}
         onSave={actions.save}
         footer={<PriceBar saved={saved} />}
       >

@@ -2,14 +2,13 @@ import { t } from 'i18next';
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { Catalog } from '@/domain/catalog';
-import { costOrder } from '@/domain/costing';
 import { earningsOf } from '@/domain/pricing';
 import type { SavedOrder } from '@/domain/quote';
 import { useCatalog } from '@/hooks/catalog';
 import { useFormat } from '@/hooks/settings';
 import { BarFigure, barFigures } from '../../form/BarFigure';
 import { Text } from '../../ui/Text';
-import { useQuote, useTypedOrder, type TypedQuote } from './quote';
+import { useLiveCosts, useQuote, type TypedQuote } from './quote';
 
 interface Props {
   saved: SavedOrder | null;
@@ -50,11 +49,10 @@ function Cautions({ saved }: Props) {
   );
 }
 
-function Figures({ saved }: Props) {
-  const catalog = useCatalog();
+function Figures() {
   const format = useFormat();
-  const { order, gaps } = useTypedOrder();
-  const total = gaps.length > 0 ? null : costOrder(order, saved, catalog).breakdown.total;
+  const { order, gaps, breakdown } = useLiveCosts();
+  const total = gaps.length > 0 ? null : breakdown.total;
   const { margin, marginPercent, isLoss } = earningsOf(
     total ?? 0,
     total === null ? null : order.salePrice,
@@ -84,7 +82,7 @@ function Figures({ saved }: Props) {
 export const PriceBar = memo(function PriceBar({ saved }: Props) {
   return (
     <>
-      <Figures saved={saved} />
+      <Figures />
       <Cautions saved={saved} />
     </>
   );

@@ -1,5 +1,6 @@
-import { createContext, use, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { costOrder, type Costing } from '@/domain/costing';
 import { quoteOrder, type Quote, type SavedOrder } from '@/domain/quote';
 import { useTrailing } from '@/hooks/afterPaint';
 import { provided } from '@/hooks/bakery';
@@ -11,20 +12,29 @@ export interface OrderFormProps {
   control: ControlOf<OrderForm>;
 }
 
-/** While it has gaps, a quote's totals are not to be shown. */
-export type TypedQuote = Quote & { gaps: Gap[] };
+/** While it has gaps, its totals are not to be shown. */
+type TypedCosts = Costing & ReturnType<typeof readUnfinished>;
 
-const TypedOrder = createContext<ReturnType<typeof readUnfinished> | null>(null);
+export type TypedQuote = Quote & Pick<TypedCosts, 'gaps'>;
+
+const LiveCosts = createContext<TypedCosts | null>(null);
+const LineCosts = createContext<TypedCosts | null>(null);
 const TrailingQuote = createContext<TypedQuote | null>(null);
 
-/** The order as of the last keystroke, for the price bar's figures. */
-export const useTypedOrder = () => provided(use(TypedOrder));
+/** The costs as of the last keystroke, for the price bar. */
+export const useLiveCosts = () => provided(use(LiveCosts));
+
+/** The costs a paint later, but always with the form's lines in their places. */
+export const useLineCosts = () => provided(use(LineCosts));
 
 /** Every figure, a paint later, so that the details never hold up typing. */
 export const useQuote = () => provided(use(TrailingQuote));
 
 const outlineOf = ({ cakes, materials }: OrderValues) =>
-  JSON.stringify([cakes.map(({ recipeId, size }) => [recipeId, size]), materials.length]);
+  JSON.stringify([
+    cakes.map(({ recipeId, size }) => [recipeId, size]),
+    materials.map(({ itemId }) => itemId),
+  ]);
 
 interface Props extends OrderFormProps {
   schema: OrderForm;
@@ -35,25 +45,25 @@ interface Props extends OrderFormProps {
 export function QuoteProvider({ control, schema, saved, children }: Props) {
   const catalog = useCatalog();
   const values = useWatch({ control }) as OrderValues;
-  const typed = useMemo(
-    () => ({ ...readUnfinished(schema, values), outline: outlineOf(values) }),
-    [schema, values],
-  );
+  const live = useMemo(() => {
+    const typed = readUnfinished(schema, values);
+    return { ...typed, ...costOrder(typed.order, saved, catalog), outline: outlineOf(values) };
+  }, [schema, values, saved, catalog]);
 
-  // Lines find their figures by place, so a line added, removed or resized does not wait.
-  const trailing = useTrailing(typed);
-  const { order, gaps } = useDeferredValue(trailing.outline === typed.outline ? trailing : typed);
+  const trailing = useTrailing(live);
   const quote = useMemo(
-    () => ({ ...quoteOrder(order, saved, catalog), gaps }),
-    [order, gaps, saved, catalog],
+    () => ({ ...quoteOrder(trailing.order, saved, catalog), gaps: trailing.gaps }),
+    [trailing, saved, catalog],
   );
 
   return (
-    <TypedOrder value={typed}>
-      <TrailingQuote value={quote}>{children}</TrailingQuote>
-    </TypedOrder>
+    <LiveCosts value={live}>
+      <LineCosts value={trailing.outline === live.outline ? trailing : live}>
+        <TrailingQuote value={quote}>{children}</TrailingQuote>
+      </LineCosts>
+    </LiveCosts>
   );
 }
 
-export const hasGap = ({ gaps }: TypedQuote, field: Gap['field'], index = 0) =>
+export const hasGap = ({ gaps }: TypedCosts, field: Gap['field'], index: number) =>
   gaps.some((gap) => gap.field === field && gap.index === index);

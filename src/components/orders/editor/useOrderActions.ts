@@ -7,31 +7,18 @@ import { useCatalog } from '@/hooks/catalog';
 import { useRemember } from '@/hooks/remembered';
 import { useGenerateTasks } from '@/hooks/tasks';
 import { useWrites, type Release } from '@/hooks/writes';
-import type { OrderValues } from '@/schemas/forms/order';
+import type { OrderForm } from '@/schemas/forms/order';
 import { confirmSave, useEditor } from '../../form/useEditor';
-import type { SchemaForm } from '../../form/useSchemaForm';
+import type { FormOf } from '../../form/useSchemaForm';
 import { toast } from '../../ui/Toast';
 import { confirmRelease } from './confirmRelease';
 
-export function useOrderActions(
-  form: SchemaForm<OrderValues, OrderDraft>,
-  saved: SavedOrder | null,
-) {
+export function useOrderActions(form: FormOf<OrderForm>, saved: SavedOrder | null) {
   const editor = useEditor(form, '/orders');
   const catalog = useCatalog();
   const writes = useWrites();
   const generateTasks = useGenerateTasks();
   const showDay = useRemember('calendarDay');
-
-  function write(draft: OrderDraft, release: Release) {
-    if (!saved) return writes.createOrder(draft);
-    const onlyStatus =
-      JSON.stringify(form.getValues()) ===
-      JSON.stringify({ ...form.formState.defaultValues, status: draft.status });
-    return onlyStatus
-      ? writes.setStatus(saved.id, draft.status, release)
-      : writes.updateOrder(saved.id, draft, release);
-  }
 
   /** The order's id, or null where the baker backed out of cancelling it. */
   async function store(draft: OrderDraft) {
@@ -41,7 +28,9 @@ export function useOrderActions(
     }
     if (!release) return null;
 
-    const id = await write(draft, release);
+    const id = await (saved
+      ? writes.updateOrder(saved.id, draft, release)
+      : writes.createOrder(draft));
     if (draft.dueAt !== saved?.dueAt) showDay(dayOf(draft.dueAt));
     return id;
   }
@@ -62,7 +51,7 @@ export function useOrderActions(
     });
 
   return {
-    cancel: editor.cancel,
+    frame: editor.frame,
 
     save: () =>
       editor.submit(async (draft) => {
