@@ -35,6 +35,7 @@ export const OrderRow = memo(function OrderRow({ order, overdue, ...place }: Pro
   return (
     <Touchable
       testID={`order-row-${order.id}`}
+      onPressIn={() => readAhead(order.id)}
       onPress={() => readAhead(order.id).then(() => show('order/[id]', { id: order.id }))}
       style={[cardRow(place), layout.cell]}
     >

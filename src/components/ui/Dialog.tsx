@@ -55,7 +55,7 @@ export function ask<const Answer>({ choices, ...words }: Question<Answer>) {
 
 /** Holds the app still during long work. A question may be asked over it. */
 export function showProgress(title: string, done: number) {
-  const percent = Math.floor(done * 20) * 5;
+  const percent = Math.floor(done * 10) * 10;
   if (shown.progress?.title === title && shown.progress.percent === percent) return;
   show({ progress: { title, percent } });
 }

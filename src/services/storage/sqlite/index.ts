@@ -1,6 +1,6 @@
 import type { Rows, Storage, Table } from '../storage';
 import { COLUMNS, decodeRows } from './columns';
-import { inTransaction, keptStatements, type Connection } from './connection';
+import { inTransaction, keptStatements, type Connection, type SqlValue } from './connection';
 import { migrate } from './migrations';
 import { insert, select, upsert, whereClause } from './statements';
 
@@ -8,6 +8,9 @@ import { insert, select, upsert, whereClause } from './statements';
 const BATCH = 1000;
 // Statements for this few rows, or for a full batch, recur and are worth keeping prepared.
 const FEW = 20;
+
+// A scan asks for several pages at once, so that SQLite reads one while the last is written out.
+const PAGES_AHEAD = [0, 1, 2, 3];
 
 const TABLES = Object.keys(COLUMNS) as Table[];
 
@@ -62,10 +65,20 @@ export async function openSqliteStorage(db: Connection): Promise<Storage> {
     async scan(table, onPage) {
       const fields = COLUMNS[table];
       const sql = `SELECT ${fields.join()}, seq FROM ${table} WHERE seq > ? ORDER BY seq LIMIT ${BATCH}`;
-      for (let page = await query(sql, [0]); page.length > 0;) {
-        const lastSeq = page.at(-1)?.at(-1) ?? null;
-        await onPage(decodeRows(table, fields, page));
-        page = await query(sql, [lastSeq]);
+      for (let lastSeq: SqlValue = 0; ;) {
+        const params: SqlValue[] = [lastSeq];
+        const pages = PAGES_AHEAD.map((ahead) => query(`${sql} OFFSET ${ahead * BATCH}`, params));
+        const ended = Promise.allSettled(pages);
+        try {
+          for (const reading of pages) {
+            const page = await reading;
+            if (page.length === 0) return;
+            lastSeq = page.at(-1)?.at(-1) ?? null;
+            await onPage(decodeRows(table, fields, page));
+          }
+        } finally {
+          await ended;
+        }
       }
     },
 
