@@ -1,3 +1,4 @@
+import { anItem, flourAndSponge } from '../__tests__/support/drafts';
 import { expect, test } from './app';
 
 test('from an empty app to a priced order in at most 15 actions, kept after a reload', async ({
@@ -86,4 +87,37 @@ test.describe('in Los Angeles', () => {
     await expect(app.id(/^dot-/)).toHaveAttribute('data-testid', 'dot-2031-03-14');
     await expect(app.id(/^order-row-/)).toContainText('6:00 PM');
   });
+});
+
+test('a covered screen is out of the keyboard’s reach, and keeps its place', async ({ app }) => {
+  const { page } = app;
+  await app.seed(async (bakery) => {
+    for (let n = 10; n < 40; n++) await bakery.saveItem(null, anItem({ name: `Item ${n}` }));
+  });
+  await app.tab('Inventory');
+  await app.text('Item 25').scrollIntoViewIfNeeded();
+  await app.text('Item 25').click();
+  await expect(app.field('Name')).toHaveValue('Item 25');
+  for (let presses = 0; presses < 30; presses++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[data-testid^="item-row-"]:focus, [role="tab"]:focus')).toHaveCount(
+      0,
+    );
+  }
+  await app.tap('Cancel');
+  await expect(app.text('Item 25')).toBeInViewport();
+  await expect(app.text('Item 10')).not.toBeInViewport();
+});
+
+test('closing the calculator twice in a row leaves the order open', async ({ app }) => {
+  await app.seed(flourAndSponge);
+  await app.tab('Orders');
+  await app.tap('Add order');
+  await app.tap('Add cake');
+  await app.text('Sponge').click();
+  await app.tap('Scale Sponge');
+  await expect(app.id('scale-factor')).toBeVisible();
+  await app.button('Cancel').evaluate((button) => [1, 2].forEach(() => button.click()));
+  await expect(app.id('order-total-cost')).toBeVisible();
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
 });

@@ -19,6 +19,7 @@ import {
   setStatus,
   settle,
   shows,
+  tab,
   tap,
 } from '../support/screens';
 
@@ -231,4 +232,47 @@ test('the calendar keeps overdue orders in sight and remembers its day', async (
   await app.restart('/orders');
   shows('Tue, Apr 20');
   shows('1 overdue');
+});
+
+test('the calendar and the shelf follow each write in turn', async () => {
+  await openApp('/orders');
+  await tap('Add order');
+  await pick('Add cake', 'Sponge');
+  await tap('Save');
+  const row = `order-row-${(await savedOrders())[0].id}`;
+  expect(byId(row)).toHaveTextContent(/Cost \$0\.80/);
+
+  await tab('Inventory');
+  expect(byId(`item-row-${flour}`)).toHaveTextContent(/600 g/);
+  await press(byId(`item-row-${flour}`));
+  await fill('Pack price', '4');
+  await tap('Save');
+  await tab('Orders');
+  expect(byId(row)).toHaveTextContent(/Cost \$1\.60/);
+
+  await tab('Recipes');
+  await press(byId(`recipe-row-${sponge}`));
+  await fill('Quantity of Flour', '500');
+  await tap('Save');
+  expect(byId(`recipe-row-${sponge}`)).toHaveTextContent(/\$2\.00/);
+  await tab('Orders');
+  expect(byId(row)).toHaveTextContent(/Cost \$2\.00/);
+});
+
+test('a field’s fault shows as she types, and goes when it is put right', async () => {
+  await openApp('/order/new');
+  await pick('Add cake', 'Sponge');
+  await fill('Factor for Sponge', '51');
+  shows('The factor must be from 0.05 to 50.');
+  await fill('Factor for Sponge', '5');
+  hides('The factor must be from 0.05 to 50.');
+});
+
+test('warming the editors up mounts none of them and stores nothing', async () => {
+  const { exportedAt: _, settings: __, ...before } = await dump(bakery);
+  await openApp('/orders');
+  await settle();
+  await settle();
+  expect(screen.queryByLabelText('Cancel', { includeHiddenElements: true })).toBeNull();
+  expect(await dump(bakery)).toMatchObject(before);
 });

@@ -80,3 +80,20 @@ test('a shortage from an edited recipe is saved first, so that it reaches the sh
   await tap('Save and add tasks');
   shows('3 tasks planned');
 });
+
+test('a task opens as it was last saved or ticked', async () => {
+  const id = await bakery.saveTask(null, aTask({ title: 'Bake' }));
+  await openApp('/tasks');
+  await tapText('Bake');
+  await fill('Title', 'Bake twice');
+  await tap('Save');
+  await press(control('checkbox', 'Bake twice'));
+  await tapText('Bake twice');
+  await fill('Notes', 'Low oven');
+  await tap('Save');
+  expect(await bakery.getTask(id)).toMatchObject({
+    title: 'Bake twice',
+    done: true,
+    notes: 'Low oven',
+  });
+});

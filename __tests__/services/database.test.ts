@@ -86,3 +86,32 @@ test('everyday reads of the tables that grow use an index', async () => {
   expect(plans.length).toBeGreaterThan(20);
   expect(plans.filter((step) => /^SCAN (order|stockMovements|tasks)/.test(step))).toEqual([]);
 });
+
+test.each([999, 1000, 4000, 8500])(
+  'an export of %i movements has each once, in order',
+  async (n) => {
+    const file = JSON.parse(fixture('version-1.json'));
+    const { itemId, at } = file.stockMovements[0];
+    for (let index = file.stockMovements.length; index < n; index++) {
+      const movement = { itemId, at, delta: index, reason: 'purchase', orderId: null };
+      file.stockMovements.push({ id: `extra-${index}`, ...movement });
+    }
+    const bakery = await newBakery();
+    await importText(bakery, JSON.stringify(file));
+    const idsOf = ({ stockMovements }) => stockMovements.map(({ id }) => id);
+    expect(idsOf(await dump(bakery))).toEqual(idsOf(file));
+  },
+);
+
+test('a failed read is reported only once the reads beside it have ended', async () => {
+  const storage = await open(await newDatabase());
+  const ended = [];
+  async function find(table, query) {
+    if (table === 'recipes') throw new Error('disk I/O error');
+    await new Promise((resume) => setTimeout(resume));
+    ended.push(table);
+    return storage.find(table, query);
+  }
+  await expect(repositoryOn({ ...storage, find }).listRecipes()).rejects.toThrow('disk I/O');
+  expect(ended).toEqual(['recipeLines']);
+});

@@ -1,5 +1,5 @@
 import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
-import { byId } from '@/domain/catalog';
+import { byId, type Catalog } from '@/domain/catalog';
 import type { Repository } from '@/services/repository';
 import { useBakery, type Bakery } from './bakery';
 
@@ -49,6 +49,14 @@ export const catalogQuery = (bakery: Bakery) =>
     },
     structuralSharing: false,
     gcTime: Infinity,
+  });
+
+/** The catalog for costing. Its stock may be behind, so saving an order does not hold it up. */
+export const loadPrices = (bakery: Bakery): Promise<Catalog> =>
+  bakery.client.fetchQuery({
+    queryKey: ['prices'],
+    queryFn: () => bakery.client.fetchQuery(catalogQuery(bakery)),
+    structuralSharing: false,
   });
 
 /** Loaded before the first screen shows, so it never suspends. */

@@ -6,10 +6,10 @@ import { dayOf, monthOf, spanOf, type Day, type Span } from '@/domain/days';
 import { earningsOf } from '@/domain/pricing';
 import type { FullOrder } from '@/domain/records';
 import { useBakery, type Bakery } from './bakery';
-import { catalogQuery } from './catalog';
+import { loadPrices } from './catalog';
 
 async function summarise(bakery: Bakery, orders: FullOrder[]) {
-  const catalog = await bakery.client.fetchQuery(catalogQuery(bakery));
+  const catalog = await loadPrices(bakery);
   return orders.map((order) => {
     const { id, customerLabel, dueAt, status } = order;
     const cost = standingCost(order, catalog);

@@ -8,17 +8,34 @@ import { settingsQuery } from './settings';
 export { InUse, type OrderName, type Users } from '@/services/repository/users';
 export type { Release } from '@/services/repository/orders';
 
+// What each kind of write makes stale, by the first part of its query keys.
 const STOCK = ['catalog', 'stockHistory'];
-const PRICES = [...STOCK, 'orders'];
-const RECIPES = ['catalog', 'orders'];
-const ORDERS = [...PRICES, 'items', 'tasks'];
-const EVERYTHING = [...ORDERS, 'recipes', 'settings'];
+const PRICES = [...STOCK, 'prices', 'orders'];
+const ORDERS = [...STOCK, 'items', 'orders', 'tasks'];
+const EVERYTHING = [...ORDERS, 'prices', 'recipes', 'settings'];
+
+const about = (topics: string[]) => (query: Query) =>
+  topics.some((topic) => topic === query.queryKey[0]);
+
+interface Refresh {
+  stale: string[];
+  /** Loads what the next screen may start a form from, before the write is reported. */
+  catchUp?: () => Promise<unknown>;
+  /** The list that the next screen shows. It is read at once, and the rest a paint after it. */
+  shown?: string;
+}
 
 function createWrites(bakery: Bakery) {
   const { client, repository } = bakery;
 
-  async function markStale(topics: string[]) {
-    const predicate = ({ queryKey }: Query) => topics.some((topic) => topic === queryKey[0]);
+  const refetch = (topics: string[]) =>
+    client.refetchQueries(
+      { predicate: about(topics), type: 'active', stale: true },
+      { cancelRefetch: false },
+    );
+
+  async function refresh({ stale, catchUp, shown }: Refresh) {
+    const predicate = about(stale);
     // A read that began before the write must not be taken for a fresh one.
     await client.cancelQueries({ predicate });
     // A list that is out of use is dropped, so it cannot come back with old figures.
@@ -27,23 +44,16 @@ function createWrites(bakery: Bakery) {
       predicate: (query) => predicate(query) && query.queryKey.length > 1,
     });
     await client.invalidateQueries({ predicate, refetchType: 'none' });
-    afterPaint(() =>
-      client.refetchQueries({ predicate, type: 'active', stale: true }, { cancelRefetch: false }),
-    );
+    void refetch(shown ? [shown] : []).then(() => afterPaint(() => refetch(stale)));
+    // The write stands even if this read fails, and must not be reported as undone.
+    await catchUp?.().catch(() => {});
   }
 
-  /** `catchUp` loads what the next screen may start a form from; the rest follows a paint later. */
   const write =
-    <Args extends unknown[], Result>(
-      call: (...args: Args) => Promise<Result>,
-      topics: string[],
-      catchUp?: () => Promise<unknown>,
-    ) =>
+    <Args extends unknown[], Result>(call: (...args: Args) => Promise<Result>, after: Refresh) =>
     async (...args: Args) => {
       const result = await call(...args);
-      await markStale(topics);
-      // The write stands even if this read fails, and must not be reported as undone.
-      await catchUp?.().catch(() => {});
+      await refresh(after);
       return result;
     };
 
@@ -54,32 +64,38 @@ function createWrites(bakery: Bakery) {
   const writeRow = <Args extends [string | null, ...unknown[]], Result extends string | void>(
     list: HeldList,
     call: (...args: Args) => Promise<Result>,
-    topics: string[],
+    stale: string[],
   ) =>
     write(
       async (...args: Args) => {
         const result = await call(...args);
-        await list.reload(bakery, String(args[0] ?? result)).catch(() => markStale([list.topic]));
+        const id = String(args[0] ?? result);
+        await list.reload(bakery, id).catch(() => refresh({ stale: [list.topic] }));
         return result;
       },
-      topics,
-      loadCatalog,
+      { stale, catchUp: loadCatalog },
     );
+
+  const orders = { stale: ORDERS, shown: 'orders' };
+  const tasks = { stale: ['tasks'], shown: 'tasks' };
 
   return {
     saveItem: writeRow(heldItems, repository.saveItem, PRICES),
     deleteItem: writeRow(heldItems, repository.deleteItem, STOCK),
     adjustStock: writeRow(heldItems, repository.adjustStock, STOCK),
-    saveRecipe: writeRow(heldRecipes, repository.saveRecipe, RECIPES),
-    deleteRecipe: writeRow(heldRecipes, repository.deleteRecipe, RECIPES),
-    createOrder: write(repository.createOrder, ORDERS),
-    updateOrder: write(repository.updateOrder, ORDERS),
-    deleteOrder: write(repository.deleteOrder, ORDERS),
-    saveTask: write(repository.saveTask, ['tasks']),
-    deleteTask: write(repository.deleteTask, ['tasks']),
-    generateTasks: write(repository.generateTasks, ['tasks']),
-    saveSettings: write(repository.saveSettings, ['settings'], loadSettings),
-    replaceData: write(repository.replaceData, EVERYTHING, () => loadSettings().then(loadCatalog)),
+    saveRecipe: writeRow(heldRecipes, repository.saveRecipe, PRICES),
+    deleteRecipe: writeRow(heldRecipes, repository.deleteRecipe, PRICES),
+    createOrder: write(repository.createOrder, orders),
+    updateOrder: write(repository.updateOrder, orders),
+    deleteOrder: write(repository.deleteOrder, orders),
+    saveTask: write(repository.saveTask, tasks),
+    deleteTask: write(repository.deleteTask, tasks),
+    generateTasks: write(repository.generateTasks, { stale: ['tasks'] }),
+    saveSettings: write(repository.saveSettings, { stale: ['settings'], catchUp: loadSettings }),
+    replaceData: write(repository.replaceData, {
+      stale: EVERYTHING,
+      catchUp: () => loadSettings().then(loadCatalog),
+    }),
   };
 }
 

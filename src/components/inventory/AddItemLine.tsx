@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { unitCostOf } from '@/domain/costing';
 import type { Item } from '@/domain/records';
 import { useCatalog } from '@/hooks/catalog';
@@ -16,7 +16,6 @@ interface Props {
 }
 
 function ItemPicker({ kind, onPick, onClose }: Props & { onClose: () => void }) {
-  const { t } = useTranslation();
   const format = useFormat();
   const { itemList } = useCatalog();
 
@@ -37,7 +36,6 @@ function ItemPicker({ kind, onPick, onClose }: Props & { onClose: () => void }) 
 }
 
 export function AddItemLine(props: Props) {
-  const { t } = useTranslation();
   const [picking, setPicking] = useState(false);
   return (
     <>

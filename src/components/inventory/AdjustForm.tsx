@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ADJUST_REASONS, type Item } from '@/domain/records';
 import { addStock } from '@/domain/stock';
@@ -26,7 +26,6 @@ export interface AdjustProps {
 }
 
 export function AdjustForm({ item, onClose }: AdjustProps) {
-  const { t } = useTranslation();
   const format = useFormat();
   const { adjustStock } = useWrites();
   const run = useAction();

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Item } from '@/domain/records';
 import { addStock } from '@/domain/stock';
 import { useFormat } from '@/hooks/settings';
@@ -11,7 +11,6 @@ import { ReadError } from '../ui/ReadError';
 
 /** Planned orders take stock when saved, so the shelf holds more than the figure says. */
 export function PlannedShare({ item }: { item: Item }) {
-  const { t } = useTranslation();
   const format = useFormat();
   const taken = useStockHistory(item.id).data?.takenByPlanned;
   if (!taken) return null;
@@ -24,7 +23,6 @@ export function PlannedShare({ item }: { item: Item }) {
 }
 
 export const StockMovements = memo(function StockMovements({ item }: { item: Item }) {
-  const { t } = useTranslation();
   const format = useFormat();
   const history = useStockHistory(item.id);
   if (!history.data?.movements.length) return <ReadError queries={[history]} />;

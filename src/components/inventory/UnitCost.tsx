@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { unitCostOf } from '@/domain/costing';
 import type { BaseUnit } from '@/domain/records';
 import { NO_FIGURE } from '@/hooks/format';
@@ -16,7 +16,6 @@ interface Props {
 }
 
 export function UnitCost({ control, schema, baseUnit }: Props) {
-  const { t } = useTranslation();
   const format = useFormat();
   const pack = schema.shape.pack.safeParse(useWatch({ control, name: 'pack' })).data;
   const cost = pack && unitCostOf(pack);

@@ -71,7 +71,7 @@ const IngredientLine = memo(function IngredientLine({
 
 const FIRST_SCREENFUL = 3;
 
-export const IngredientLines = memo(function IngredientLines(props: RecipeFormProps) {
+export function IngredientLines(props: RecipeFormProps) {
   const { fields, append, remove } = useFieldArray({ control: props.control, name: 'lines' });
   const { items } = useCatalog();
   const shown = useUnfolded() ? fields : fields.slice(0, FIRST_SCREENFUL);
@@ -90,4 +90,4 @@ export const IngredientLines = memo(function IngredientLines(props: RecipeFormPr
       />
     </>
   );
-});
+}

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useWatch, type Control, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Recipe } from '@/domain/records';
 import type { PanValues } from '@/schemas/forms/pan';
@@ -15,7 +15,6 @@ interface Props<Values extends FieldValues, Output> {
 }
 
 export function PanFields<Values extends WithPan, Output>(props: Props<Values, Output>) {
-  const { t } = useTranslation();
   // react-hook-form cannot see that every form with a pan has these paths.
   const control = props.control as unknown as Control<WithPan>;
   const shape = useWatch({ control, name: 'pan.panShape' });

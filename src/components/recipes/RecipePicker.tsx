@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { recipeCost } from '@/domain/costing';
 import { useCatalog } from '@/hooks/catalog';
 import { useFormat } from '@/hooks/settings';
@@ -12,7 +12,6 @@ interface Props {
 }
 
 export function RecipePicker({ onPick, onClose }: Props) {
-  const { t } = useTranslation();
   const format = useFormat();
   const { recipeList, items } = useCatalog();
 

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { lineCost, linesCost, priceIngredients } from '@/domain/costing';
 import { share } from '@/domain/pricing';
@@ -11,7 +11,6 @@ import { RoundingNote } from './CostLines';
 import type { RecipeFormProps } from './IngredientLines';
 
 export function RecipeTotal({ control, schema }: RecipeFormProps) {
-  const { t } = useTranslation();
   const format = useFormat();
   const { items } = useCatalog();
   const [typedLines, typedServings] = useWatch({ control, name: ['lines', 'baseServings'] });

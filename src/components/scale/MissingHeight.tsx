@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FullRecipe, Pan } from '@/domain/records';
 import { missingHeight } from '@/domain/scaling';
@@ -14,7 +14,6 @@ import { layout } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 
 function RecipeHeight({ recipe }: { recipe: FullRecipe }) {
-  const { t } = useTranslation();
   const { typing } = useFormat();
   const { saveRecipe } = useWrites();
   const run = useAction();
@@ -48,7 +47,6 @@ interface Props {
 }
 
 export function MissingHeight({ recipe, basePan, targetPan, onEnterTarget }: Props) {
-  const { t } = useTranslation();
   const missing = missingHeight(basePan, targetPan);
   if (!missing) return null;
   return (

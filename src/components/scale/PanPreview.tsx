@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import type { Pan } from '@/domain/records';
@@ -12,7 +12,6 @@ const SIDE = 96;
 
 /** The two pans from above, drawn to one scale. */
 export function PanPreview({ base, target }: { base: Pan; target: Pan }) {
-  const { t } = useTranslation();
   const format = useFormat();
   const perCm = (SIDE - 4) / Math.max(base.panA, panWidth(base), target.panA, panWidth(target));
 

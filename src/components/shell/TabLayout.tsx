@@ -1,5 +1,4 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { useState } from 'react';
 import { useUnfolded } from '@/hooks/afterPaint';
 import { TabBar, TABS } from './TabBar';
 import { WarmUp } from './WarmUp';
@@ -11,7 +10,6 @@ const tabBar = ({ state }: BottomTabBarProps) => (
 export function TabLayout() {
   // The first tab shows alone; the others are drawn behind it a moment later.
   const lazy = !useUnfolded();
-  const [isWarm, setIsWarm] = useState(false);
   return (
     <>
       <Tabs tabBar={tabBar} screenOptions={{ headerShown: false, lazy }}>
@@ -19,7 +17,7 @@ export function TabLayout() {
           <Tabs.Screen key={name} name={name} />
         ))}
       </Tabs>
-      {!lazy && !isWarm && <WarmUp onDone={() => setIsWarm(true)} />}
+      {!lazy && <WarmUp />}
     </>
   );
 }

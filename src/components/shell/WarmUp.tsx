@@ -1,5 +1,5 @@
 import { useIsFetching } from '@tanstack/react-query';
-import { startTransition, Suspense, use, useEffect, useState, type ReactNode } from 'react';
+import { startTransition, Suspense, use, useEffect, useState } from 'react';
 import { blankOrder } from '@/domain/planning';
 import { unscaledCake } from '@/domain/scaling';
 import { afterPaint } from '@/hooks/afterPaint';
@@ -10,44 +10,57 @@ import { OrderEditor } from '../orders/editor/OrderEditor';
 import { RecipeEditor } from '../recipes/RecipeEditor';
 import { Calculator } from '../scale/Calculator';
 
+const STEPS = ['tabs', 'order', 'calculator', 'recipe', 'item'] as const;
+type Step = (typeof STEPS)[number];
+
+function Editor({ step }: { step: Step }) {
+  const { recipeList, itemList } = useCatalog();
+  const [recipe] = recipeList;
+  const [item] = itemList;
+  const cake = recipe && unscaledCake(recipe.id);
+
+  switch (step) {
+    case 'tabs':
+      return null;
+    case 'order': {
+      const order = orderDraft.parse({ ...blankOrder(new Date(), 0), cakes: cake ? [cake] : [] });
+      return <OrderEditor start={order} saved={null} />;
+    }
+    case 'calculator':
+      return cake && <Calculator recipe={recipe} start={cake} onPickRecipe={() => {}} />;
+    case 'recipe':
+      return recipe && <RecipeEditor id={recipe.id} start={recipe} />;
+    case 'item':
+      return item && <ItemEditor start={item} />;
+  }
+}
+
 const NEVER = new Promise<null>(() => {});
 
 const Curtain = () => use(NEVER);
 
-function useRehearsals(): ReactNode[] {
-  const [recipe] = useCatalog().recipeList;
-  const [item] = useCatalog().itemList;
-  const order = blankOrder(new Date(), 0);
-  const cakes = recipe ? [unscaledCake(recipe.id)] : [];
-  return [
-    <OrderEditor key="order" start={orderDraft.parse({ ...order, cakes })} saved={null} />,
-    recipe && (
-      <Calculator recipe={recipe} start={unscaledCake(recipe.id)} onPickRecipe={() => {}} />
-    ),
-    recipe && <RecipeEditor id={recipe.id} start={recipe} />,
-    item && <ItemEditor start={item} />,
-  ];
+/** Calls on once nothing is being read and the screen has been painted. */
+function WhenIdle({ onIdle }: { onIdle: () => void }) {
+  const isReading = useIsFetching() > 0;
+  useEffect(() => (isReading ? undefined : afterPaint(onIdle)), [isReading, onIdle]);
+  return null;
 }
 
 /**
  * An editor's first drawing also loads its code and builds its schemas and formatters. So each is
- * drawn once while the app is idle, behind a curtain that never lifts: it is not shown or mounted.
+ * drawn once after the tabs, behind a curtain that never lifts: it is neither shown nor mounted.
  */
-export function WarmUp({ onDone }: { onDone: () => void }) {
-  const rehearsals = useRehearsals();
-  const [step, setStep] = useState(-1);
-  const isReading = useIsFetching() > 0;
-  const isLast = step === rehearsals.length - 1;
-
-  useEffect(() => {
-    if (isReading) return;
-    return afterPaint(() => startTransition(() => (isLast ? onDone() : setStep(step + 1))));
-  }, [step, isLast, isReading, onDone]);
-
+export function WarmUp() {
+  const [index, setIndex] = useState(0);
+  const step = STEPS[index];
+  if (!step) return null;
   return (
-    <Suspense key={step}>
-      {rehearsals[step]}
-      <Curtain />
-    </Suspense>
+    <>
+      <Suspense key={step}>
+        <Editor step={step} />
+        <Curtain />
+      </Suspense>
+      <WhenIdle onIdle={() => startTransition(() => setIndex(index + 1))} />
+    </>
   );
 }

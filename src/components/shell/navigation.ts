@@ -1,4 +1,5 @@
 import { router, useNavigation, useNavigationContainerRef, type Href } from 'expo-router';
+import { useRef } from 'react';
 import type { Day } from '@/domain/days';
 import type { CakeLine, Item } from '@/domain/records';
 import { cakeLine } from '@/schemas/records';
@@ -21,9 +22,11 @@ export function useShow() {
 /** A screen opened by its address has nothing beneath it, so it gives way to its tab. */
 export function useGoBack(home: Href) {
   const navigation = useNavigation();
+  const hasGone = useRef(false);
   return () => {
     // A screen stays under the finger while it slides away.
-    if (!navigation.isFocused()) return;
+    if (hasGone.current) return;
+    hasGone.current = true;
     // router.back() is queued, and the screen would be drawn once more before it closes.
     if (navigation.canGoBack()) navigation.dispatchSync({ type: 'GO_BACK' });
     else router.replace(home);

@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { clockOf, dayOf, momentOf } from '@/domain/days';
 import { useFormat } from '@/hooks/settings';
@@ -17,7 +17,6 @@ export interface DateInputProps {
 }
 
 export function DateInput({ label, mode, value, onChange }: DateInputProps) {
-  const { t } = useTranslation();
   const format = useFormat();
   const [open, setOpen] = useState(false);
 

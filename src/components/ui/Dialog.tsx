@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useSyncExternalStore, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button, type ButtonKind } from './Button';
 import { layout } from './layout';
@@ -64,7 +64,6 @@ export const hideProgress = () => show({ progress: undefined });
 
 // Questions and progress share one sheet: iOS cannot open a modal while another is closing.
 export function DialogHost() {
-  const { t } = useTranslation();
   const { question, progress } = useSyncExternalStore(subscribe, () => shown);
 
   if (question) {

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { memo, useState, type ComponentType, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
   TextInput,
@@ -125,7 +125,6 @@ interface SearchProps {
 }
 
 export const SearchField = memo(function SearchField({ label, value, onChange }: SearchProps) {
-  const { t } = useTranslation();
   return (
     <View style={[inputStyles.box, inputStyles.pill]}>
       <Icon name="search" size="small" tone="muted" />

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { searchByName } from '@/domain/search';
 import { TOUCH } from '@/theme';
@@ -23,7 +23,6 @@ interface Props<Row> {
 
 export function Picker<Row extends { id: string; name: string }>(props: Props<Row>) {
   const { title, rows, figureOf, onPick, onClose, create } = props;
-  const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const name = search.trim();
 

@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import { useMemo, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { lookUp } from '@/domain/catalog';
 import type { CakeSize } from '@/domain/records';
 import { unscaledCake } from '@/domain/scaling';
@@ -17,7 +17,6 @@ import type { OrderFormProps } from './quote';
 const FIRST_SCREENFUL = 4;
 
 export function CakeLines({ control }: OrderFormProps) {
-  const { t } = useTranslation();
   const format = useFormat();
   const { fields, append, update, remove } = useFieldArray({ control, name: 'cakes' });
   const [picking, setPicking] = useState(false);

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Quote } from '@/domain/quote';
 import { useFormat } from '@/hooks/settings';
@@ -33,7 +33,6 @@ function ShareBar({ breakdown, margin }: Quote) {
 }
 
 function Costs(quote: Quote) {
-  const { t } = useTranslation();
   const format = useFormat();
   const { breakdown, order } = quote;
   const { cakes, materials, labour, extraRows } = breakdown;
@@ -64,7 +63,6 @@ function Costs(quote: Quote) {
 }
 
 function Earnings(quote: Quote) {
-  const { t } = useTranslation();
   const format = useFormat();
   const rates = [
     ['marginPercent', format.percent(quote.marginPercent)],
@@ -85,7 +83,6 @@ function Earnings(quote: Quote) {
 }
 
 export function CostBreakdown() {
-  const { t } = useTranslation();
   const format = useFormat();
   const quote = useQuote();
   const [open, setOpen] = useState(false);

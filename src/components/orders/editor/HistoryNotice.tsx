@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { standingCost } from '@/domain/costing';
 import type { SavedOrder } from '@/domain/quote';
 import { useCatalog } from '@/hooks/catalog';
@@ -9,7 +9,6 @@ import { useQuote } from './quote';
 
 /** Says which prices a stored order is costed at. */
 export function HistoryNotice({ saved }: { saved: SavedOrder }) {
-  const { t } = useTranslation();
   const format = useFormat();
   const catalog = useCatalog();
   const { asDelivered } = useQuote();

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { clockOf, dayOf, momentOf } from '@/domain/days';
 import { ORDER_STATUSES } from '@/domain/records';
@@ -11,7 +11,6 @@ import { layout } from '../../ui/layout';
 import type { OrderFormProps } from './quote';
 
 function DueFields({ control }: OrderFormProps) {
-  const { t } = useTranslation();
   const { field } = useController({ control, name: 'dueAt' });
   const day = dayOf(field.value);
   const clock = clockOf(new Date(field.value));
@@ -39,7 +38,6 @@ function DueFields({ control }: OrderFormProps) {
 }
 
 export function StatusField({ control }: OrderFormProps) {
-  const { t } = useTranslation();
   return (
     <ChoiceField
       compact
@@ -53,7 +51,6 @@ export function StatusField({ control }: OrderFormProps) {
 }
 
 export function OrderDetails({ control }: OrderFormProps) {
-  const { t } = useTranslation();
   return (
     <View style={layout.stack}>
       <TextField

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isOpen } from '@/domain/planning';
@@ -20,25 +20,33 @@ import { OrderDetails, StatusField } from './OrderDetails';
 import { PriceBar } from './PriceBar';
 import { PriceSection } from './PriceSection';
 import { Production } from './Production';
-import { QuoteProvider, type OrderFormProps } from './quote';
+import { QuoteProvider } from './quote';
 import { StockPreview } from './StockPreview';
 import { useOrderActions } from './useOrderActions';
 
-interface FieldsProps extends OrderFormProps {
-  unfolded: boolean;
-  saved: SavedOrder | null;
-}
+const BelowFold = ({ children }: PropsWithChildren) => useUnfolded() && children;
 
-const OrderFields = memo(function OrderFields({ control, saved, unfolded }: FieldsProps) {
+export function OrderEditor({ start, saved }: { start: OrderDraft; saved: SavedOrder | null }) {
   const { t } = useTranslation();
+  const { typing } = useFormat();
+  const schema = orderForm(typing);
+  const form = useSchemaForm(schema, orderValues(start, typing));
+  const { control } = form;
+  const actions = useOrderActions(form, saved);
+
   return (
-    <>
-      <OrderDetails control={control} />
-      {saved && <StatusField control={control} />}
-      {saved && <HistoryNotice saved={saved} />}
-      <CakeLines control={control} />
-      {unfolded && (
-        <>
+    <QuoteProvider control={control} schema={schema} saved={saved}>
+      <EditorScreen
+        title={t(saved ? 'order.edit' : 'order.new')}
+        {...actions.frame}
+        onSave={actions.save}
+        footer={<PriceBar saved={saved} />}
+      >
+        <OrderDetails control={control} />
+        {saved && <StatusField control={control} />}
+        {saved && <HistoryNotice saved={saved} />}
+        <CakeLines control={control} />
+        <BelowFold>
           <MaterialLines control={control} />
           <Production control={control} />
           <PriceSection control={control} />
@@ -47,31 +55,6 @@ const OrderFields = memo(function OrderFields({ control, saved, unfolded }: Fiel
           {/* A new order is nearly always planned, so its status keeps out of the way. */}
           {!saved && <StatusField control={control} />}
           <TextField multiline control={control} name="notes" label={t('field.notes')} />
-        </>
-      )}
-    </>
-  );
-});
-
-export function OrderEditor({ start, saved }: { start: OrderDraft; saved: SavedOrder | null }) {
-  const { t } = useTranslation();
-  const { typing } = useFormat();
-  const schema = orderForm(typing);
-  const [values] = useState(() => orderValues(start, typing));
-  const form = useSchemaForm(schema, values);
-  const actions = useOrderActions(form, saved);
-  const unfolded = useUnfolded();
-
-  return (
-    <QuoteProvider control={form.control} schema={schema} saved={saved}>
-      <EditorScreen
-        title={t(saved ? 'order.edit' : 'order.new')}
-        {...actions.frame}
-        onSave={actions.save}
-        footer={<PriceBar saved={saved} />}
-      >
-        <OrderFields control={form.control} saved={saved} unfolded={unfolded} />
-        {unfolded && (
           <View style={layout.wrap}>
             {isOpen(start.status) && (
               <Button
@@ -88,10 +71,8 @@ export function OrderEditor({ start, saved }: { start: OrderDraft; saved: SavedO
               />
             )}
           </View>
-        )}
-        {unfolded && saved && (
-          <Button kind="danger" label={t('action.delete')} onPress={actions.remove} />
-        )}
+          {saved && <Button kind="danger" label={t('action.delete')} onPress={actions.remove} />}
+        </BelowFold>
       </EditorScreen>
     </QuoteProvider>
   );

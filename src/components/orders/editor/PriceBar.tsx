@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { memo } from 'react';
 import { View } from 'react-native';
 import type { Catalog } from '@/domain/catalog';
 import { earningsOf } from '@/domain/pricing';
@@ -79,11 +78,11 @@ function Figures() {
   );
 }
 
-export const PriceBar = memo(function PriceBar({ saved }: Props) {
+export function PriceBar({ saved }: Props) {
   return (
     <>
       <Figures />
       <Cautions saved={saved} />
     </>
   );
-});
+}

@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import { memo } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { suggestPrice } from '@/domain/pricing';
 import { writeNumber } from '@/domain/typedNumbers';
@@ -13,7 +13,6 @@ import { Notice } from '../../ui/Notice';
 import { useQuote, type OrderFormProps } from './quote';
 
 function SuggestedPrice({ control }: OrderFormProps) {
-  const { t } = useTranslation();
   const format = useFormat();
   const { targetMarginPercent, priceStep } = useSettings();
   const { breakdown, gaps } = useQuote();
@@ -37,7 +36,6 @@ const ServingsInput = memo(function ServingsInput({
   control,
   automatic,
 }: OrderFormProps & { automatic: string }) {
-  const { t } = useTranslation();
   return (
     <NumberField
       {...{ control, automatic }}
@@ -55,7 +53,6 @@ function Servings({ control }: OrderFormProps) {
 }
 
 function PriceWarnings() {
-  const { t } = useTranslation();
   const format = useFormat();
   const { gaps, isLoss, margin, unpriced, sheet, order } = useQuote();
   return (
@@ -77,7 +74,6 @@ function PriceWarnings() {
 }
 
 export function PriceSection({ control }: OrderFormProps) {
-  const { t } = useTranslation();
   return (
     <Section title={t('price.title')}>
       <View style={layout.fields}>

@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import { memo } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EXTRA_KINDS } from '@/domain/records';
 import { useFormat } from '@/hooks/settings';
@@ -19,7 +19,6 @@ interface RowProps extends OrderFormProps {
 }
 
 const ExtraRow = memo(function ExtraRow({ control, index, remove }: RowProps) {
-  const { t } = useTranslation();
   const { currency } = useFormat().typing;
   const isPercent = useWatch({ control, name: `extras.${index}.kind` }) === 'percent';
   const name = t('order.extraRow', { place: index + 1 });
@@ -58,7 +57,6 @@ const ExtraRow = memo(function ExtraRow({ control, index, remove }: RowProps) {
 });
 
 export function Production({ control }: OrderFormProps) {
-  const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'extras' });
   const field = { control, placeholder: '0', style: layout.fill };
   return (
