@@ -12,23 +12,27 @@ function heldList<Row extends { id: string; name: string }>(
   topic: string,
   read: (repository: Repository, ids?: string[]) => Promise<Row[]>,
 ) {
-  const queryKey = [topic];
+  const query = ({ repository }: Bakery) =>
+    queryOptions({
+      queryKey: [topic],
+      queryFn: async () => byName(await read(repository)),
+      gcTime: Infinity,
+    });
 
-  async function load({ client, repository }: Bakery) {
-    const queryFn = async () => byName(await read(repository));
-    const rows = await client.fetchQuery({ queryKey, queryFn, gcTime: Infinity });
+  async function load(bakery: Bakery) {
+    const rows = await bakery.client.fetchQuery(query(bakery));
     // In the cache's copy an unchanged row is the same object, so its line is not redrawn.
-    return client.getQueryData<Row[]>(queryKey) ?? rows;
+    return bakery.client.getQueryData<Row[]>([topic]) ?? rows;
   }
 
   /** Reads one row again, which is far quicker than reading them all. */
   async function reload(bakery: Bakery, id: string) {
     const others = (await load(bakery)).filter((row) => row.id !== id);
     const stored = await read(bakery.repository, [id]);
-    bakery.client.setQueryData(queryKey, byName([...others, ...stored]));
+    bakery.client.setQueryData([topic], byName([...others, ...stored]));
   }
 
-  return { topic, load, reload };
+  return { topic, query, load, reload };
 }
 
 export type HeldList = Pick<ReturnType<typeof heldList>, 'topic' | 'reload'>;
@@ -60,4 +64,7 @@ export const loadPrices = (bakery: Bakery): Promise<Catalog> =>
   });
 
 /** Loaded before the first screen shows, so it never suspends. */
+export const useItemList = () => useSuspenseQuery(heldItems.query(useBakery())).data;
+
+/** Suspends only just after start-up, while the recipes are first read. */
 export const useCatalog = () => useSuspenseQuery(catalogQuery(useBakery())).data;

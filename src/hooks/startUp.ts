@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { NewerDatabaseError } from '@/services/storage/sqlite/migrations';
 import { connect, type Bakery } from './bakery';
-import { catalogQuery } from './catalog';
+import { heldItems } from './catalog';
 import { REMEMBERED, rememberedQuery } from './remembered';
 import { settingsQuery } from './settings';
 
@@ -10,13 +10,13 @@ async function start(): Promise<Bakery> {
   const { client } = bakery;
   await Promise.all([
     client.fetchQuery(settingsQuery(bakery)),
-    client.fetchQuery(catalogQuery(bakery)),
+    heldItems.load(bakery),
     ...REMEMBERED.map((choice) => client.fetchQuery(rememberedQuery(choice))),
   ]);
   return bakery;
 }
 
-/** Opens the database and loads what every screen needs. */
+/** Opens the database and loads what the first screen needs. */
 export function useStartUp() {
   const [attempt, setAttempt] = useState(0);
   const [state, setState] = useState<{ bakery?: Bakery; error?: unknown }>({});

@@ -5,7 +5,7 @@ import { unitCostOf } from '@/domain/costing';
 import type { Item } from '@/domain/records';
 import { searchByName } from '@/domain/search';
 import { levelOf } from '@/domain/stock';
-import { useCatalog } from '@/hooks/catalog';
+import { useItemList } from '@/hooks/catalog';
 import { useRemember, useRemembered } from '@/hooks/remembered';
 import { useFormat } from '@/hooks/settings';
 import { NEW, useShow } from '../shell/navigation';
@@ -54,7 +54,7 @@ const ItemRow = memo(function ItemRow({ item, ...place }: { item: Item } & Place
 
 export function InventoryScreen() {
   const show = useShow();
-  const { itemList } = useCatalog();
+  const itemList = useItemList();
   const [search, setSearch] = useState('');
   const remembered = useRemembered('inventoryFilter');
   const setFilter = useRemember('inventoryFilter');

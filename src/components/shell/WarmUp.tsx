@@ -8,12 +8,15 @@ import { orderDraft } from '@/schemas/records';
 import { ItemEditor } from '../inventory/ItemEditor';
 import { OrderEditor } from '../orders/editor/OrderEditor';
 import { RecipeEditor } from '../recipes/RecipeEditor';
+import { RecipePicker } from '../recipes/RecipePicker';
 import { Calculator } from '../scale/Calculator';
 
-const STEPS = ['tabs', 'order', 'calculator', 'recipe', 'item'] as const;
+const STEPS = ['tabs', 'order', 'picker', 'calculator', 'recipe', 'item'] as const;
 type Step = (typeof STEPS)[number];
 
-function Editor({ step }: { step: Step }) {
+const nothing = () => {};
+
+function Rehearsal({ step }: { step: Step }) {
   const { recipeList, itemList } = useCatalog();
   const [recipe] = recipeList;
   const [item] = itemList;
@@ -26,8 +29,10 @@ function Editor({ step }: { step: Step }) {
       const order = orderDraft.parse({ ...blankOrder(new Date(), 0), cakes: cake ? [cake] : [] });
       return <OrderEditor start={order} saved={null} />;
     }
+    case 'picker':
+      return <RecipePicker onPick={nothing} onClose={nothing} />;
     case 'calculator':
-      return cake && <Calculator recipe={recipe} start={cake} onPickRecipe={() => {}} />;
+      return cake && <Calculator recipe={recipe} start={cake} onPickRecipe={nothing} />;
     case 'recipe':
       return recipe && <RecipeEditor id={recipe.id} start={recipe} />;
     case 'item':
@@ -57,7 +62,7 @@ export function WarmUp() {
   return (
     <>
       <Suspense key={step}>
-        <Editor step={step} />
+        <Rehearsal step={step} />
         <Curtain />
       </Suspense>
       <WhenIdle onIdle={() => startTransition(() => setIndex(index + 1))} />

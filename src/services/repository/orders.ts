@@ -5,7 +5,7 @@ import type { OrderDraft, OrderLines, OrderStatus } from '@/domain/records';
 import { planRelease, planStock, type Holdings } from '@/domain/stock';
 import { orderDraft } from '@/schemas/records';
 import { accept } from '@/schemas/refusal';
-import { distinct, existing, type Context } from './context';
+import { distinct, existing, together, type Context } from './context';
 import { findItems } from './items';
 import { getOrder } from './orderLists';
 import { listRecipes } from './recipes';
@@ -79,14 +79,11 @@ export async function setStatus(
 export async function deleteOrder(context: Context, id: string, { used }: Release = {}) {
   const { tables } = context;
   const { held } = existing(await getOrder(context, id));
-  await applyMoves(
-    context,
-    planRelease(held, used),
-    await findItems(context, [...held.keys()]),
-    id,
+  const [items, tasks] = await together(
+    findItems(context, [...held.keys()]),
+    tables.find('tasks', { where: { orderId: id } }),
   );
-
-  const tasks = await tables.find('tasks', { where: { orderId: id } });
+  await applyMoves(context, planRelease(held, used), items, id);
   await tables.put(
     'tasks',
     tasks.map((task) => ({ ...task, orderId: null })),
