@@ -5,7 +5,7 @@ import { createRepository } from '@/services/repository';
 import { createMemoryStorage } from '@/services/storage/memory';
 import { openSqliteStorage } from '@/services/storage/sqlite';
 
-export const NOW = new Date('2027-03-01T10:00:00.000Z');
+const NOW = new Date('2027-03-01T10:00:00.000Z');
 
 let sqlJs;
 
