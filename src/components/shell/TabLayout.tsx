@@ -1,5 +1,5 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { useUnfolded } from '@/hooks/afterPaint';
+import { useState } from 'react';
 import { TabBar, TABS } from './TabBar';
 import { WarmUp } from './WarmUp';
 
@@ -8,16 +8,15 @@ const tabBar = ({ state }: BottomTabBarProps) => (
 );
 
 export function TabLayout() {
-  // The first tab shows alone; the others are drawn behind it a moment later.
-  const lazy = !useUnfolded();
+  const [drawn, setDrawn] = useState<string[]>([]);
   return (
     <>
-      <Tabs tabBar={tabBar} screenOptions={{ headerShown: false, lazy }}>
+      <Tabs tabBar={tabBar} screenOptions={{ headerShown: false }}>
         {TABS.map(({ name }) => (
-          <Tabs.Screen key={name} name={name} />
+          <Tabs.Screen key={name} name={name} options={{ lazy: !drawn.includes(name) }} />
         ))}
       </Tabs>
-      {!lazy && <WarmUp />}
+      <WarmUp drawTab={(name) => setDrawn([...drawn, name])} />
     </>
   );
 }

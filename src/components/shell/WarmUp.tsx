@@ -11,20 +11,31 @@ import { RecipeEditor } from '../recipes/RecipeEditor';
 import { RecipePicker } from '../recipes/RecipePicker';
 import { Calculator } from '../scale/Calculator';
 
-const STEPS = ['tabs', 'order', 'picker', 'calculator', 'recipe', 'item'] as const;
-type Step = (typeof STEPS)[number];
+// What pricing an order needs comes first.
+const STEPS = [
+  { tab: 'orders' },
+  { editor: 'order' },
+  { tab: 'inventory' },
+  { tab: 'recipes' },
+  { tab: 'tasks' },
+  { tab: 'more' },
+  { editor: 'picker' },
+  { editor: 'calculator' },
+  { editor: 'recipe' },
+  { editor: 'item' },
+] as const;
+
+type Editor = Extract<(typeof STEPS)[number], { editor: string }>['editor'];
 
 const nothing = () => {};
 
-function Rehearsal({ step }: { step: Step }) {
+function Rehearsal({ editor }: { editor: Editor }) {
   const { recipeList, itemList } = useCatalog();
   const [recipe] = recipeList;
   const [item] = itemList;
   const cake = recipe && unscaledCake(recipe.id);
 
-  switch (step) {
-    case 'tabs':
-      return null;
+  switch (editor) {
     case 'order': {
       const order = orderDraft.parse({ ...blankOrder(new Date(), 0), cakes: cake ? [cake] : [] });
       return <OrderEditor start={order} saved={null} />;
@@ -52,20 +63,32 @@ function WhenIdle({ onIdle }: { onIdle: () => void }) {
 }
 
 /**
- * An editor's first drawing also loads its code and builds its schemas and formatters. So each is
- * drawn once after the tabs, behind a curtain that never lifts: it is neither shown nor mounted.
+ * Draws the other tabs and the editors while the app is idle, one at a time. An editor's first
+ * drawing also loads its code and builds its schemas and formatters. It is drawn behind a curtain
+ * that never lifts, so it is neither shown nor mounted.
  */
-export function WarmUp() {
-  const [index, setIndex] = useState(0);
+export function WarmUp({ drawTab }: { drawTab: (name: string) => void }) {
+  const [index, setIndex] = useState(-1);
   const step = STEPS[index];
-  if (!step) return null;
+  if (index === STEPS.length) return null;
+
+  function takeStep() {
+    const next = STEPS[index + 1];
+    startTransition(() => {
+      if (next && 'tab' in next) drawTab(next.tab);
+      setIndex(index + 1);
+    });
+  }
+
   return (
     <>
-      <Suspense key={step}>
-        <Rehearsal step={step} />
-        <Curtain />
-      </Suspense>
-      <WhenIdle onIdle={() => startTransition(() => setIndex(index + 1))} />
+      {step && 'editor' in step && (
+        <Suspense key={step.editor}>
+          <Rehearsal editor={step.editor} />
+          <Curtain />
+        </Suspense>
+      )}
+      <WhenIdle onIdle={takeStep} />
     </>
   );
 }

@@ -11,7 +11,7 @@ type Tab = 'inventory' | 'recipes' | 'orders' | 'tasks' | 'more';
 
 /**
  * Shows a route by its name. router.navigate() parses an address and then waits in a queue, which
- * is a sixth of an editor's opening. Free text must still go by address, where it is encoded.
+ * slows every opening. Free text must still go by address, where it is encoded.
  */
 export function useShow() {
   const root = useNavigationContainerRef();
