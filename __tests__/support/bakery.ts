@@ -17,22 +17,30 @@ export async function newDatabase(bytes) {
 /** Real SQLite behind the calls that the app makes of expo-sqlite. */
 export const connectionTo = (database, beforeRun = () => {}) => ({
   async execAsync(sql) {
-    beforeRun(sql);
+    await beforeRun(sql);
     database.exec(sql);
   },
   async runAsync(sql, params) {
-    beforeRun(sql);
+    await beforeRun(sql);
     database.run(sql, params);
   },
   async prepareAsync(sql) {
     const statement = database.prepare(sql);
+    let runs = 0;
     return {
       async executeForRawResultAsync(params) {
-        beforeRun(sql);
+        const run = ++runs;
+        await beforeRun(sql);
         const rows = [];
         statement.bind(params);
         while (statement.step()) rows.push(statement.get());
-        return { getAllAsync: async () => rows };
+        return {
+          async getAllAsync() {
+            // As in expo-sqlite, where a statement has one cursor.
+            if (run !== runs) throw new Error('The statement ran again before its rows were read');
+            return rows;
+          },
+        };
       },
     };
   },

@@ -6,6 +6,8 @@ export const resetDevice = () =>
     database: null,
     /** SQL that matches this fails, as on a full disk. */
     failOn: null,
+    /** How long each SQL statement takes. */
+    lagMs: 0,
     locale: { languageTag: 'en-US', decimalSeparator: '.', currencySymbol: '$' },
     files: new Map(),
     picked: null,

@@ -6,7 +6,8 @@ import { device as mockDevice, resetDevice } from './device';
 
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: async () =>
-    mockConnectionTo(mockDevice.database, (sql) => {
+    mockConnectionTo(mockDevice.database, async (sql) => {
+      if (mockDevice.lagMs) await new Promise((resume) => setTimeout(resume, mockDevice.lagMs));
       if (mockDevice.failOn?.test(sql)) throw new Error('database or disk is full');
     }),
 }));

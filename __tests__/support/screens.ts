@@ -15,8 +15,8 @@ export async function phoneBakery() {
 }
 
 /** Lets reads, writes and whatever trails a paint finish. */
-export async function settle() {
-  for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(70));
+export async function settle(roundMs = 70) {
+  for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(roundMs));
 }
 
 export async function openApp(initialUrl = '/') {

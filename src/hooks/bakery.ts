@@ -1,11 +1,15 @@
 import { QueryClient } from '@tanstack/react-query';
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import { openBakery } from '@/services/openBakery';
+import { createQueue, type Queue } from '@/services/queue';
 import type { Repository } from '@/services/repository';
+import { useProvided } from './provided';
 
 export interface Bakery {
   repository: Repository;
   client: QueryClient;
+  /** Refreshes take turns, or a late one could put back what another had replaced. */
+  refreshInTurn: Queue;
 }
 
 export async function connect(): Promise<Bakery> {
@@ -13,14 +17,9 @@ export async function connect(): Promise<Bakery> {
   const client = new QueryClient({
     defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } },
   });
-  return { client, repository: await openBakery() };
+  return { client, refreshInTurn: createQueue(), repository: await openBakery() };
 }
 
 export const BakeryContext = createContext<Bakery | null>(null);
 
-export function provided<Value>(value: Value | null): Value {
-  if (value === null) throw new Error('Used outside its provider');
-  return value;
-}
-
-export const useBakery = () => provided(use(BakeryContext));
+export const useBakery = () => useProvided(BakeryContext);

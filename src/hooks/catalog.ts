@@ -1,4 +1,4 @@
-import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
+import { queryOptions, useSuspenseQuery, type UseSuspenseQueryResult } from '@tanstack/react-query';
 import { byId, type Catalog } from '@/domain/catalog';
 import type { Repository } from '@/services/repository';
 import { useBakery, type Bakery } from './bakery';
@@ -63,8 +63,14 @@ export const loadPrices = (bakery: Bakery): Promise<Catalog> =>
     structuralSharing: false,
   });
 
+/** After a failed read, react-query would go on showing the old prices and stock. */
+function current<Data>(query: UseSuspenseQueryResult<Data>) {
+  if (query.error && !query.isFetching) throw query.error;
+  return query.data;
+}
+
 /** Loaded before the first screen shows, so it never suspends. */
-export const useItemList = () => useSuspenseQuery(heldItems.query(useBakery())).data;
+export const useItemList = () => current(useSuspenseQuery(heldItems.query(useBakery())));
 
 /** Suspends only just after start-up, while the recipes are first read. */
-export const useCatalog = () => useSuspenseQuery(catalogQuery(useBakery())).data;
+export const useCatalog = () => current(useSuspenseQuery(catalogQuery(useBakery())));

@@ -1,7 +1,8 @@
 import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
-import { createContext, use } from 'react';
-import { provided, useBakery, type Bakery } from './bakery';
+import { createContext } from 'react';
+import { useBakery, type Bakery } from './bakery';
 import type { Format } from './format';
+import { useProvided } from './provided';
 
 export const settingsQuery = ({ repository }: Bakery) =>
   queryOptions({ queryKey: ['settings'], queryFn: () => repository.getSettings() });
@@ -11,4 +12,4 @@ export const useSettings = () => useSuspenseQuery(settingsQuery(useBakery())).da
 
 export const FormatContext = createContext<Format | null>(null);
 
-export const useFormat = () => provided(use(FormatContext));
+export const useFormat = () => useProvided(FormatContext);

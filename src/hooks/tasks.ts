@@ -22,15 +22,10 @@ export function useTasks(filter: TaskFilter, limit: number) {
 
 /** A task as it stood when its editor opened. */
 export function useSavedTask(id: string) {
-  const { client, repository } = useBakery();
+  const { repository } = useBakery();
   return useQuery({
     queryKey: ['savedTask', id, useId()],
     queryFn: () => repository.getTask(id),
-    initialData: () =>
-      client
-        .getQueriesData<LinkedTask[]>({ queryKey: ['tasks'], stale: false })
-        .flatMap(([, tasks = []]) => tasks)
-        .find((task) => task.id === id),
     gcTime: 0,
   });
 }
@@ -40,10 +35,10 @@ export function useToggleTask() {
   const { client, repository } = useBakery();
   return useCallback(
     async (task: LinkedTask) => {
-      const toggled = { ...task, done: !task.done };
-      await repository.saveTask(task.id, toggled);
+      const done = !task.done;
+      await repository.setTaskDone(task.id, done);
       client.setQueriesData<LinkedTask[]>({ queryKey: ['tasks'] }, (tasks) =>
-        tasks?.map((shown) => (shown.id === task.id ? toggled : shown)),
+        tasks?.map((shown) => (shown.id === task.id ? { ...shown, done } : shown)),
       );
     },
     [client, repository],

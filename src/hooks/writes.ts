@@ -26,7 +26,7 @@ interface Refresh {
 }
 
 function createWrites(bakery: Bakery) {
-  const { client, repository } = bakery;
+  const { client, repository, refreshInTurn } = bakery;
 
   const refetch = (topics: string[]) =>
     client.refetchQueries(
@@ -53,7 +53,7 @@ function createWrites(bakery: Bakery) {
     <Args extends unknown[], Result>(call: (...args: Args) => Promise<Result>, after: Refresh) =>
     async (...args: Args) => {
       const result = await call(...args);
-      await refresh(after);
+      await refreshInTurn(() => refresh(after));
       return result;
     };
 
@@ -61,20 +61,21 @@ function createWrites(bakery: Bakery) {
   const loadSettings = () => client.fetchQuery(settingsQuery(bakery));
 
   /** A write to one row of a held list: the row whose id it is given or, for a new one, returns. */
-  const writeRow = <Args extends [string | null, ...unknown[]], Result extends string | void>(
-    list: HeldList,
-    call: (...args: Args) => Promise<Result>,
-    stale: string[],
-  ) =>
-    write(
-      async (...args: Args) => {
-        const result = await call(...args);
-        const id = String(args[0] ?? result);
+  const writeRow =
+    <Args extends [string | null, ...unknown[]], Result extends string | void>(
+      list: HeldList,
+      call: (...args: Args) => Promise<Result>,
+      stale: string[],
+    ) =>
+    async (...args: Args) => {
+      const result = await call(...args);
+      const id = String(args[0] ?? result);
+      await refreshInTurn(async () => {
         await list.reload(bakery, id).catch(() => refresh({ stale: [list.topic] }));
-        return result;
-      },
-      { stale, catchUp: loadCatalog },
-    );
+        await refresh({ stale, catchUp: loadCatalog });
+      });
+      return result;
+    };
 
   const orders = { stale: ORDERS, shown: 'orders' };
   const tasks = { stale: ['tasks'], shown: 'tasks' };

@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import { t } from 'i18next';
 import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useGoBack } from '../shell/navigation';
+import { useClose } from '../shell/navigation';
 import { ask } from '../ui/Dialog';
 import { toast } from '../ui/Toast';
 import { LeaveGuard, type Guard } from './LeaveGuard';
@@ -31,21 +31,22 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
   home: Href,
 ) {
   const guard = useRef<Guard>(null);
-  const hasLeft = useRef(false);
   const runOnce = useAction();
-  const goBack = useGoBack(home);
+  const { close, isClosed } = useClose(home);
   const isDirty = () => guard.current?.isDirty() ?? false;
 
-  function leave(go = goBack) {
-    hasLeft.current = true;
+  function leave(next?: Href) {
+    guard.current?.lift();
+    close(next);
+  }
+
+  async function discard(go: () => void) {
+    if (isDirty() && !(await confirmDiscard())) return;
     guard.current?.lift();
     go();
   }
 
-  const discard = async (go?: () => void) => (!isDirty() || (await confirmDiscard())) && leave(go);
-
-  // A screen stays under the finger while it slides away.
-  const run = (action: () => unknown) => runOnce(() => hasLeft.current || action());
+  const run = (action: () => unknown) => runOnce(() => isClosed() || action());
 
   return {
     isDirty,
@@ -53,7 +54,7 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
     run,
     /** The editor's part of an EditorScreen's props. */
     frame: {
-      onCancel: () => run(() => discard()),
+      onCancel: () => run(() => discard(close)),
       guard: <LeaveGuard ref={guard} subscribe={form.subscribe} onBlocked={discard} />,
     },
     submit: (save: (values: Output) => unknown) =>

@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -49,7 +49,7 @@ export function RecipeEditor({ id, start, onCreated }: Props) {
       if (overwrites && !(await confirmSave(t('editor.saveAndGoOn')))) return;
       const recipeId = unchanged ? id : await writes.saveRecipe(id, { ...fields, ...pan });
       onCreated?.(recipeId);
-      editor.leave(next && (() => router.replace(next(unscaledCake(recipeId)))));
+      editor.leave(next?.(unscaledCake(recipeId)));
       if (!unchanged) toast.success(t('recipe.saved'));
     });
 

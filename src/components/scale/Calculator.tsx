@@ -1,4 +1,3 @@
-import { router, useNavigation } from 'expo-router';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +11,7 @@ import { NumberField } from '../form/NumberField';
 import { useAction } from '../form/useAction';
 import { useSchemaForm } from '../form/useSchemaForm';
 import { PanFields } from '../recipes/PanFields';
-import { newOrderWith, useGoBack } from '../shell/navigation';
+import { newOrderWith, useClose } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/Input';
 import { SelectBox } from '../ui/Select';
@@ -31,8 +30,7 @@ interface Props {
 export function Calculator({ recipe, start, onPickRecipe, onUse }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const navigation = useNavigation();
-  const goBack = useGoBack('/more');
+  const { close, isClosed } = useClose('/more');
   const run = useAction();
 
   const schema = useMemo(() => scaleForm(format.typing, recipe), [format, recipe]);
@@ -42,12 +40,11 @@ export function Calculator({ recipe, start, onPickRecipe, onUse }: Props) {
   const basePan = panOf(recipe);
 
   function putInOrder(chosen: Scale) {
-    // A second tap can land while the screen slides away.
-    if (!navigation.isFocused()) return;
+    if (isClosed()) return;
     const cake = { recipeId: recipe.id, ...chosen };
-    if (!onUse) return router.replace(newOrderWith(cake));
+    if (!onUse) return close(newOrderWith(cake));
     onUse(cake);
-    goBack();
+    close();
   }
 
   const submit = (action: (chosen: Scale) => unknown) =>
@@ -60,7 +57,7 @@ export function Calculator({ recipe, start, onPickRecipe, onUse }: Props) {
   return (
     <EditorScreen
       title={t('scale.title')}
-      onCancel={goBack}
+      onCancel={() => close()}
       footer={
         <>
           <ScaleFigures {...{ recipe, control, schema }} />

@@ -5,7 +5,7 @@ import { unscaledCake } from '@/domain/scaling';
 import { useCatalog } from '@/hooks/catalog';
 import { EditorScreen } from '../form/EditorScreen';
 import { RecipePicker } from '../recipes/RecipePicker';
-import { readCakeParam, sizedCakeHandoff, useGoBack } from '../shell/navigation';
+import { readCakeParam, sizedCakeHandoff, useClose } from '../shell/navigation';
 import { EmptyState } from '../ui/EmptyState';
 import { Calculator } from './Calculator';
 
@@ -14,7 +14,7 @@ export function ScaleScreen() {
   const params = useLocalSearchParams<{ cake?: string; ticket?: string }>();
   const { recipes, recipeList } = useCatalog();
   const [cake, setCake] = useState(() => readCakeParam(params.cake));
-  const goBack = useGoBack('/more');
+  const { close } = useClose('/more');
   const [picking, setPicking] = useState(false);
   const recipe = recipes.get(cake?.recipeId ?? '') ?? recipeList[0];
   const pick = () => setPicking(true);
@@ -30,7 +30,7 @@ export function ScaleScreen() {
           onUse={sizedCakeHandoff.taker(params.ticket)}
         />
       ) : (
-        <EditorScreen title={t('scale.title')} onCancel={goBack}>
+        <EditorScreen title={t('scale.title')} onCancel={() => close()}>
           <EmptyState
             icon="resize"
             title={t('scale.emptyTitle')}

@@ -1,4 +1,4 @@
-import { router, useNavigation, useNavigationContainerRef, type Href } from 'expo-router';
+import { router, useNavigation, useNavigationContainerRef, useRoute, type Href } from 'expo-router';
 import { useRef } from 'react';
 import type { Day } from '@/domain/days';
 import type { CakeLine, Item } from '@/domain/records';
@@ -19,18 +19,28 @@ export function useShow() {
     root.dispatchSync({ type: 'NAVIGATE', payload: { name, params } });
 }
 
-/** A screen opened by its address has nothing beneath it, so it gives way to its tab. */
-export function useGoBack(home: Href) {
+/** Closes this screen, and any that was opened over it while it waited for a save. */
+export function useClose(home: Href) {
   const navigation = useNavigation();
-  const hasGone = useRef(false);
-  return () => {
+  const { key } = useRoute();
+  const closed = useRef(false);
+
+  /** `next` takes the screen's place. So does its tab, where it was opened by its address. */
+  function close(next?: Href) {
+    const { routes = [], index = 0 } = navigation.getState() ?? {};
+    const place = routes.findIndex((route) => route.key === key);
     // A screen stays under the finger while it slides away.
-    if (hasGone.current) return;
-    hasGone.current = true;
-    // router.back() is queued, and the screen would be drawn once more before it closes.
-    if (navigation.canGoBack()) navigation.dispatchSync({ type: 'GO_BACK' });
-    else router.replace(home);
-  };
+    if (closed.current || place < 0) return;
+    closed.current = true;
+
+    const successor = next ?? (place === 0 ? home : undefined);
+    const count = index - place + (successor ? 0 : 1);
+    // router.dismiss() is queued, and the screen would be drawn once more before it closes.
+    if (count > 0) navigation.dispatchSync({ type: 'POP', payload: { count } });
+    if (successor) router.replace(successor);
+  }
+
+  return { close, isClosed: () => closed.current };
 }
 
 /** Lets a screen hand a result to the form beneath it, which stays as typed meanwhile. */

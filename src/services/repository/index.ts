@@ -1,3 +1,4 @@
+import { createQueue } from '../queue';
 import type { Storage } from '../storage/storage';
 import * as backup from './backup';
 import type { Context } from './context';
@@ -19,15 +20,12 @@ type Call<Args extends unknown[], Result> = (context: Context, ...args: Args) =>
 
 export function createRepository({ storage, clock, newId }: Parts) {
   // Calls share one connection, so each waits its turn: none sees or joins another's transaction.
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = createQueue();
 
   const read =
     <Args extends unknown[], Result>(call: Call<Args, Result>) =>
-    (...args: Args) => {
-      const result = queue.then(() => call({ tables: storage, now: clock(), newId }, ...args));
-      queue = result.catch(() => {});
-      return result;
-    };
+    (...args: Args) =>
+      inTurn(() => call({ tables: storage, now: clock(), newId }, ...args));
 
   const write = <Args extends unknown[], Result>(call: Call<Args, Result>) =>
     read<Args, Result>((context, ...args) => storage.transaction(() => call(context, ...args)));
@@ -56,6 +54,7 @@ export function createRepository({ storage, clock, newId }: Parts) {
     listTasks: read(tasks.listTasks),
     getTask: read(tasks.getTask),
     saveTask: write(tasks.saveTask),
+    setTaskDone: write(tasks.setTaskDone),
     deleteTask: write(tasks.deleteTask),
     generateTasks: write(tasks.generateTasks),
 

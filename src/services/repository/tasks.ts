@@ -46,6 +46,10 @@ export async function saveTask(context: Context, id: string | null, draft: TaskD
   return taskId;
 }
 
+export async function setTaskDone(context: Context, id: string, done: boolean) {
+  await context.tables.put('tasks', [{ ...existing(await findOne(context, 'tasks', id)), done }]);
+}
+
 export const deleteTask = ({ tables }: Context, id: string) => tables.remove('tasks', { id });
 
 export type TaskWriter = (

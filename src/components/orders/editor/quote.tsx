@@ -1,10 +1,10 @@
-import { createContext, use, useMemo, type ReactNode } from 'react';
+import { createContext, useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { costOrder, type Costing } from '@/domain/costing';
 import { quoteOrder, type Quote, type SavedOrder } from '@/domain/quote';
 import { useTrailing } from '@/hooks/afterPaint';
-import { provided } from '@/hooks/bakery';
 import { useCatalog } from '@/hooks/catalog';
+import { useProvided } from '@/hooks/provided';
 import { readUnfinished, type Gap, type OrderForm, type OrderValues } from '@/schemas/forms/order';
 import type { ControlOf } from '../../form/bound';
 
@@ -22,13 +22,13 @@ const LineCosts = createContext<TypedCosts | null>(null);
 const TrailingQuote = createContext<TypedQuote | null>(null);
 
 /** The costs as of the last keystroke, for the price bar. */
-export const useLiveCosts = () => provided(use(LiveCosts));
+export const useLiveCosts = () => useProvided(LiveCosts);
 
 /** The costs a paint later, but always with the form's lines in their places. */
-export const useLineCosts = () => provided(use(LineCosts));
+export const useLineCosts = () => useProvided(LineCosts);
 
 /** Every figure, a paint later, so that the details never hold up typing. */
-export const useQuote = () => provided(use(TrailingQuote));
+export const useQuote = () => useProvided(TrailingQuote);
 
 const outlineOf = ({ cakes, materials }: OrderValues) =>
   JSON.stringify([

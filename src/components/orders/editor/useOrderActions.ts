@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { t } from 'i18next';
 import { dayOf } from '@/domain/days';
 import { quoteOrder, type SavedOrder } from '@/domain/quote';
@@ -40,8 +39,7 @@ export function useOrderActions(form: FormOf<OrderForm>, saved: SavedOrder | nul
     toast.success(count > 0 ? t('order.tasksAdded', { count }) : t('order.tasksExist'));
   }
 
-  const openCopy = (id: string) =>
-    editor.leave(() => router.replace({ pathname: '/order/new', params: { copy: id } }));
+  const openCopy = (id: string) => editor.leave({ pathname: '/order/new', params: { copy: id } });
 
   /** Goes on with the stored order, once any changes are saved. */
   const afterSaving = (label: string, next: (id: string) => unknown) =>
