@@ -1,5 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useState } from 'react';
+import type { Tab } from './navigation';
 import { TabBar, TABS } from './TabBar';
 import { WarmUp } from './WarmUp';
 
@@ -8,7 +9,7 @@ const tabBar = ({ state }: BottomTabBarProps) => (
 );
 
 export function TabLayout() {
-  const [drawn, setDrawn] = useState<string[]>([]);
+  const [drawn, setDrawn] = useState<Tab[]>([]);
   return (
     <>
       <Tabs tabBar={tabBar} screenOptions={{ headerShown: false }}>

@@ -7,7 +7,7 @@ import { cakeLine } from '@/schemas/records';
 export const NEW = 'new';
 
 type Editor = `${'item' | 'recipe' | 'order' | 'task'}/[id]`;
-type Tab = 'inventory' | 'recipes' | 'orders' | 'tasks' | 'more';
+export type Tab = 'inventory' | 'recipes' | 'orders' | 'tasks' | 'more';
 
 /**
  * Shows a route by its name. router.navigate() parses an address and then waits in a queue, which
