@@ -2,10 +2,10 @@ import '@/i18n';
 import { roundingShows } from '@/domain/rounding';
 import { createFormat } from '@/hooks/format';
 
-let mockTag;
+let mockTag, mockUses24Hours;
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: mockTag }],
-  getCalendars: () => [{}],
+  getCalendars: () => [{ uses24hourClock: mockUses24Hours }],
 }));
 
 function formatIn(tag = 'en-US', currency = '$') {
@@ -42,6 +42,14 @@ test('figures follow the locale and the currency setting', () => {
   expect(formatIn('de-DE', '€').money(-1234.5)).toBe('−1.234,50\u00A0€');
   expect(formatIn('en-ZA', 'R').percent(28.33)).toMatch(/^28[.,]3%$/);
   expect(formatIn('en-GB', 'CHF').money(5)).toBe('CHF\u00A05.00');
+});
+
+test.each([
+  [true, /^00:30$/],
+  [false, /^12:30\sAM$/],
+])('half past midnight, with the 24-hour clock set to %s', (uses24Hours, text) => {
+  mockUses24Hours = uses24Hours;
+  expect(formatIn().time(new Date(2027, 2, 14, 0, 30))).toMatch(text);
 });
 
 test('small quantities keep their digits', () => {

@@ -1,5 +1,5 @@
 import i18next, { t } from 'i18next';
-import { momentOf, type Day } from '@/domain/days';
+import { clockOf, momentOf, type Day } from '@/domain/days';
 import type { BaseUnit, CakeSize, Item, Order, Pan, Recipe, Unit } from '@/domain/records';
 import { roundMoney, roundTo } from '@/domain/rounding';
 import { panOf, type Scale } from '@/domain/scaling';
@@ -123,12 +123,15 @@ export function createFormat(currency: string) {
     scale: (scale: Scale, recipe: Recipe) =>
       `${scale.size ? `${size(scale.size, recipe)}, ` : ''}×${factor(scale.factor)}`,
     date: shortDate,
+    // Asked for a 24-hour clock, Intl can write half past midnight as 24:30.
     time: (moment: Date | string) =>
-      date(moment, {
-        hour: 'numeric',
-        minute: '2-digit',
-        hour12: uses24Hours === undefined ? undefined : !uses24Hours,
-      }),
+      uses24Hours
+        ? clockOf(new Date(moment))
+        : date(moment, {
+            hour: 'numeric',
+            minute: '2-digit',
+            hour12: uses24Hours === false || undefined,
+          }),
     day: (day: Day) => shortDate(momentOf(day)),
     longDay: (day: Day) => date(momentOf(day), { day: 'numeric', month: 'long', year: 'numeric' }),
     weekday: (day: Day) => date(momentOf(day), { weekday: 'narrow' }),
