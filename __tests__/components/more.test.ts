@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { dump } from '../support/bakery';
 import { device } from '../support/device';
 import { anItem } from '../support/drafts';
@@ -62,6 +63,24 @@ test('the shared file imports again, after a confirmation with both counts', asy
   await tab('Inventory');
   expect(byId(`item-row-${flour}`)).toHaveTextContent(/1000 g/);
   expect((await dump(bakery)).items).toHaveLength(1);
+});
+
+test('a screen reader hears a refused import, a field’s fault and a toast', async () => {
+  const heard = (words) =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(words),
+    );
+  await openApp('/more');
+  device.picked = 'file:///other.json';
+  device.files.set(device.picked, '{}');
+  await pickFileToImport();
+  heard(/not a Bakery Cost Planner backup/);
+  await tap(/^Currency symbol/);
+  await fill('Target margin', '100');
+  heard(/99/);
+  await fill('Target margin', '40');
+  await tap('Save');
+  heard('Settings saved');
 });
 
 test('a database from a newer release gets a clear screen', async () => {

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/theme';
@@ -19,7 +19,6 @@ interface Props {
 }
 
 export function EditorScreen({ title, onCancel, onSave, footer, guard, children }: Props) {
-  const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View style={[layout.page, { paddingTop: top }]}>

@@ -13,6 +13,7 @@ import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldLook {
   label: string;
@@ -23,6 +24,7 @@ export interface FieldLook {
 }
 
 export function FieldError({ message }: { message?: string }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text variant="small" tone="bad" role="alert">

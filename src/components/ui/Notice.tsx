@@ -3,6 +3,7 @@ import { radii, space, tints } from '@/theme';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type Meaning = keyof typeof tints;
 
@@ -21,6 +22,7 @@ interface Props {
 }
 
 export function Notice({ meaning, text, ...view }: Props) {
+  useAnnouncement(view.role && text);
   return (
     <View style={[layout.row, styles.notice, { backgroundColor: tints[meaning] }]} {...view}>
       <Icon name={ICONS[meaning]} tone={meaning} />

@@ -1,17 +1,12 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { outline, radii, space, TOUCH } from '@/theme';
 import { Notice } from './Notice';
 
-function show(type: 'good' | 'bad', text: string, visibilityTime: number) {
-  Toast.show({ type, text1: text, visibilityTime });
-  AccessibilityInfo.announceForAccessibility(text);
-}
-
 export const toast = {
-  success: (text: string) => show('good', text, 2000),
-  error: (text: string) => show('bad', text, 5000),
+  success: (text1: string) => Toast.show({ type: 'good', text1, visibilityTime: 2000 }),
+  error: (text1: string) => Toast.show({ type: 'bad', text1, visibilityTime: 5000 }),
 };
 
 const draw: ToastConfig[string] = ({ type, text1 = '', isVisible }) =>
