@@ -9,6 +9,12 @@ import {
 import type { z } from 'zod';
 import { afterPaint } from '@/hooks/afterPaint';
 
+/** The names of the fields that have an error. */
+const faultyFields = (errors: object, within = ''): string[] =>
+  Object.entries<object | undefined>({ ...errors }).flatMap(([key, error = {}]) =>
+    'message' in error ? within + key : faultyFields(error, `${within}${key}.`),
+  );
+
 function createSchemaForm<Values extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Values>,
   values: Values,
@@ -53,8 +59,11 @@ export function useSchemaForm<Values extends FieldValues, Output extends FieldVa
     () =>
       form.subscribe({
         formState: { values: true },
-        callback({ name, type }) {
-          if (type === 'change') afterPaint(() => form.trigger(name as FieldPath<Values>));
+        callback({ name, type, errors = {} }) {
+          if (type !== 'change') return;
+          // A choice can mend its neighbour, as g does a pack that was too large in kg.
+          const names = new Set([name, ...faultyFields(errors)] as FieldPath<Values>[]);
+          afterPaint(() => names.forEach((field) => form.trigger(field)));
         },
       }),
     [form],
