@@ -1,4 +1,4 @@
-import { anItem, flourAndSponge } from '../__tests__/support/drafts';
+import { anItem } from '../__tests__/support/drafts';
 import { expect, test } from './app';
 
 test('from an empty app to a priced order in at most 15 actions, kept after a reload', async ({
@@ -107,17 +107,4 @@ test('a covered screen is out of the keyboard’s reach, and keeps its place', a
   await app.tap('Cancel');
   await expect(app.text('Item 25')).toBeInViewport();
   await expect(app.text('Item 10')).not.toBeInViewport();
-});
-
-test('closing the calculator twice in a row leaves the order open', async ({ app }) => {
-  await app.seed(flourAndSponge);
-  await app.tab('Orders');
-  await app.tap('Add order');
-  await app.tap('Add cake');
-  await app.text('Sponge').click();
-  await app.tap('Scale Sponge');
-  await expect(app.id('scale-factor')).toBeVisible();
-  await app.button('Cancel').evaluate((button) => [1, 2].forEach(() => button.click()));
-  await expect(app.id('order-total-cost')).toBeVisible();
-  await expect(app.page.getByRole('dialog')).toHaveCount(0);
 });

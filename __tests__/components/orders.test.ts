@@ -287,3 +287,21 @@ test('what is drawn ahead after a start holds no modal, which Android would open
   await tap('Add cake');
   expect(drawModal).toHaveBeenCalled();
 });
+
+test('a double tap on Delete does not answer its own question', async () => {
+  await openApp(`/order/${await bakery.createOrder(anOrder([cake(sponge)]))}`);
+  await tap('Delete');
+  await press(control('button', 'Delete'), 150);
+  expect(await savedOrders()).toHaveLength(1);
+  await tap('Delete');
+  expect(await savedOrders()).toEqual([]);
+});
+
+test('an error goes when the choice beside it mends the field', async () => {
+  await openApp('/order/new');
+  await tap('Add extra cost');
+  await fill('Extra cost 1', '10%');
+  shows(/not a number/);
+  await press(control('radio', '%'));
+  hides(/not a number/);
+});

@@ -1,4 +1,3 @@
-import { fireEvent } from '@testing-library/react-native';
 import { dump } from '../support/bakery';
 import { device } from '../support/device';
 import { anItem, anOrder, aTask, cake, flourAndSponge } from '../support/drafts';
@@ -73,11 +72,21 @@ test('a save that ends after its editor was left closes no other screen', async 
   shows('New task');
 });
 
+test('of two orders tapped in a row, one opens', async () => {
+  const ids = [await bakery.createOrder(anOrder([])), await bakery.createOrder(anOrder([]))];
+  await openApp('/orders');
+  device.lagMs = 500;
+  for (const id of ids) await press(byId(`order-row-${id}`));
+  for (let wait = 0; wait < 4; wait++) await settle();
+  await tap('Cancel');
+  expect(control('tab', 'Orders')).toBeSelected();
+});
+
 test('a task opened while its tick is being stored stays ticked', async () => {
   const id = await bakery.saveTask(null, aTask({ title: 'Bake' }));
   await openApp('/tasks');
   await whileBusy(async () => {
-    await fireEvent.press(control('checkbox', 'Bake'));
+    await press(control('checkbox', 'Bake'));
     await tapText('Bake');
   });
   await tap('Save');

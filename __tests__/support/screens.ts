@@ -30,8 +30,12 @@ export async function go(url) {
   await settle();
 }
 
-export async function press(element) {
-  await fireEvent.press(element);
+let timestamp = 0;
+
+/** Every tap lands on the same spot, `gapMs` after the last. */
+export async function press(element, gapMs = 1000) {
+  timestamp += gapMs;
+  await fireEvent.press(element, { nativeEvent: { timestamp, pageX: 100, pageY: 100 } });
   await settle();
 }
 

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { t } from 'i18next';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -27,16 +28,23 @@ interface Props extends Place {
 export const OrderRow = memo(function OrderRow({ order, overdue, ...place }: Props) {
   const format = useFormat();
   const show = useShow();
+  const navigation = useNavigation();
   const readAhead = useReadAhead();
   const margin = [format.money(order.margin)];
   if (order.marginPercent !== null) margin.push(`(${format.percent(order.marginPercent)})`);
   const when = `${format.date(order.dueAt)}, ${format.time(order.dueAt)}`;
 
+  async function open() {
+    await readAhead(order.id);
+    // She may have opened something else meanwhile.
+    if (navigation.isFocused()) show('order/[id]', { id: order.id });
+  }
+
   return (
     <Touchable
       testID={`order-row-${order.id}`}
       onPressIn={() => readAhead(order.id)}
-      onPress={() => readAhead(order.id).then(() => show('order/[id]', { id: order.id }))}
+      onPress={open}
       style={[cardRow(place), layout.cell]}
     >
       <View style={layout.row}>

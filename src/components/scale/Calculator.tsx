@@ -57,7 +57,7 @@ export function Calculator({ recipe, start, onPickRecipe, onUse }: Props) {
   return (
     <EditorScreen
       title={t('scale.title')}
-      onCancel={() => close()}
+      onCancel={close}
       footer={
         <>
           <ScaleFigures {...{ recipe, control, schema }} />

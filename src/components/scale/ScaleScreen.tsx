@@ -30,7 +30,7 @@ export function ScaleScreen() {
           onUse={sizedCakeHandoff.taker(params.ticket)}
         />
       ) : (
-        <EditorScreen title={t('scale.title')} onCancel={() => close()}>
+        <EditorScreen title={t('scale.title')} onCancel={close}>
           <EmptyState
             icon="resize"
             title={t('scale.emptyTitle')}

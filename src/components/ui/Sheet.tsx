@@ -5,6 +5,7 @@ import { colors, outline, radii, space } from '@/theme';
 import { AboveKeyboard } from './keyboard';
 import { layout } from './layout';
 import { Text } from './Text';
+import { useMeantPress } from './useMeantPress';
 
 export function SheetTitle({ children }: { children: string }) {
   return (
@@ -22,6 +23,7 @@ interface Props {
 
 export function Sheet({ title, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
+  const pressScrim = useMeantPress(onClose);
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
@@ -34,7 +36,7 @@ export function Sheet({ title, onClose, children }: Props) {
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        onPress={pressScrim}
         style={[StyleSheet.absoluteFill, sheetStyles.scrim]}
       />
       <AboveKeyboard>

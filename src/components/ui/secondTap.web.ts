@@ -1,0 +1,2 @@
+// A browser counts the taps itself.
+export const isSecondTap = ({ detail }: UIEvent) => detail > 1;
