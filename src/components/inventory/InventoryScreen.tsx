@@ -1,23 +1,16 @@
-import { t } from 'i18next';
-import { memo, useState } from 'react';
-import { View } from 'react-native';
-import { unitCostOf } from '@/domain/costing';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Item } from '@/domain/records';
 import { searchByName } from '@/domain/search';
 import { levelOf } from '@/domain/stock';
 import { useItemList } from '@/hooks/catalog';
 import { useRemember, useRemembered } from '@/hooks/remembered';
-import { useFormat } from '@/hooks/settings';
 import { NEW, useShow } from '../shell/navigation';
 import { Chips } from '../ui/Chips';
 import { EmptyState, NoMatch } from '../ui/EmptyState';
-import { Figure } from '../ui/Figure';
 import { SearchField } from '../ui/Input';
-import { layout } from '../ui/layout';
-import { cardRow, List, placeIn, TabScreen, type Place } from '../ui/List';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
-import { LevelBadge } from './LevelBadge';
+import { List, placeIn, TabScreen } from '../ui/List';
+import { ItemRow } from './ItemRow';
 
 const FILTERS = ['all', 'ingredient', 'material', 'short'] as const;
 
@@ -26,33 +19,8 @@ function passes(item: Item, filter: (typeof FILTERS)[number]) {
   return filter === 'all' || item.kind === filter;
 }
 
-const ItemRow = memo(function ItemRow({ item, ...place }: { item: Item } & Place) {
-  const format = useFormat();
-  const show = useShow();
-  const cost = unitCostOf(item);
-  const facts = [
-    t(`kind.${item.kind}`),
-    format.unitCost(cost, item.baseUnit),
-    format.bulkCost(cost, item.baseUnit),
-  ];
-  return (
-    <Touchable
-      testID={`item-row-${item.id}`}
-      onPress={() => show('item/[id]', { id: item.id })}
-      style={[cardRow(place), layout.cell]}
-    >
-      <Figure label={item.name} value={format.stock(item.stock, item.baseUnit)} />
-      <View style={layout.row}>
-        <Text variant="caption" tone="muted" style={layout.fill}>
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
-        <LevelBadge level={levelOf(item.stock, item.lowThreshold)} />
-      </View>
-    </Touchable>
-  );
-});
-
 export function InventoryScreen() {
+  const { t } = useTranslation();
   const show = useShow();
   const itemList = useItemList();
   const [search, setSearch] = useState('');
