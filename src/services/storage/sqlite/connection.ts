@@ -13,7 +13,8 @@ export interface Connection {
 
 /**
  * Runs statements and gives their rows as lists of values. Each is prepared once and kept, which
- * halves the trips to SQLite's thread, so the SQL must come from a small fixed set.
+ * halves the trips to SQLite's thread, so the SQL must come from a small fixed set. A statement
+ * has one cursor: the same SQL must not run again until its rows are back.
  */
 export function keptStatements(db: Connection) {
   const prepared = new Map<string, PreparedStatement>();
