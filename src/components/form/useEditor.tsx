@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import { t } from 'i18next';
 import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { afterPaint } from '@/hooks/afterPaint';
 import { useClose } from '../shell/navigation';
 import { ask } from '../ui/Dialog';
 import { toast } from '../ui/Toast';
@@ -40,6 +41,12 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
     close(next);
   }
 
+  /** The toast starts out of sight, so drawing it must not hold up the closing. */
+  function finish(news: string, next?: Href) {
+    leave(next);
+    afterPaint(() => toast.success(news));
+  }
+
   async function discard(go: () => void) {
     if (isDirty() && !(await confirmDiscard())) return;
     guard.current?.lift();
@@ -51,6 +58,7 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
   return {
     isDirty,
     leave,
+    finish,
     run,
     /** The editor's part of an EditorScreen's props. */
     frame: {
@@ -72,8 +80,7 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
         });
         if (!sure) return;
         await remove();
-        leave();
-        toast.success(t('editor.deleted'));
+        finish(t('editor.deleted'));
       }),
   };
 }

@@ -15,7 +15,6 @@ import type { PickedItem } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { layout } from '../ui/layout';
-import { toast } from '../ui/Toast';
 import { PackFields } from './PackFields';
 import { PlannedShare, StockMovements } from './StockHistory';
 import { useAdjustSheet } from './useAdjustSheet';
@@ -51,8 +50,7 @@ export function ItemEditor({ start, saved, onCreated }: Props) {
       const counted = form.getFieldState('stock').isDirty ? stock : undefined;
       const id = await writes.saveItem(saved?.id ?? null, { ...fields, ...pack, stock: counted });
       onCreated?.({ id, baseUnit: fields.baseUnit });
-      editor.leave();
-      toast.success(t('item.saved'));
+      editor.finish(t('item.saved'));
     });
 
   return (

@@ -8,7 +8,6 @@ import { NumberField } from '../form/NumberField';
 import { TextField } from '../form/TextField';
 import { useEditor } from '../form/useEditor';
 import { useSchemaForm } from '../form/useSchemaForm';
-import { toast } from '../ui/Toast';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -29,8 +28,7 @@ export function SettingsScreen() {
   const save = () =>
     editor.submit(async (settings) => {
       await saveSettings(settings);
-      editor.leave();
-      toast.success(t('settings.saved'));
+      editor.finish(t('settings.saved'));
     });
 
   return (

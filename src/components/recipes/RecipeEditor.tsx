@@ -17,7 +17,6 @@ import { calculatorFor, newOrderWith } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { layout } from '../ui/layout';
-import { toast } from '../ui/Toast';
 import { IngredientLines } from './IngredientLines';
 import { PanFields } from './PanFields';
 import { RecipeTotal } from './RecipeTotal';
@@ -44,13 +43,13 @@ export function RecipeEditor({ id, start, onCreated }: Props) {
   /** The next screen takes this one's place, so no editor is left holding an older recipe. */
   const saveThen = (next?: (cake: CakeLine) => Href) =>
     editor.submit(async ({ pan, ...fields }) => {
-      const unchanged = next && id !== null && !editor.isDirty();
-      const overwrites = next && id !== null && !unchanged;
-      if (overwrites && !(await confirmSave(t('editor.saveAndGoOn')))) return;
-      const recipeId = unchanged ? id : await writes.saveRecipe(id, { ...fields, ...pan });
+      if (next && id !== null) {
+        if (!editor.isDirty()) return editor.leave(next(unscaledCake(id)));
+        if (!(await confirmSave(t('editor.saveAndGoOn')))) return;
+      }
+      const recipeId = await writes.saveRecipe(id, { ...fields, ...pan });
       onCreated?.(recipeId);
-      editor.leave(next?.(unscaledCake(recipeId)));
-      if (!unchanged) toast.success(t('recipe.saved'));
+      editor.finish(t('recipe.saved'), next?.(unscaledCake(recipeId)));
     });
 
   return (

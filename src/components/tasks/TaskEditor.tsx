@@ -20,7 +20,6 @@ import { FieldFrame } from '../ui/Input';
 import { layout } from '../ui/layout';
 import { Picker } from '../ui/Picker';
 import { SelectBox } from '../ui/Select';
-import { toast } from '../ui/Toast';
 
 function Optional({
   label,
@@ -85,8 +84,7 @@ export function TaskEditor({ saved }: { saved?: LinkedTask }) {
   const save = () =>
     editor.submit(async (task) => {
       await writes.saveTask(saved?.id ?? null, task);
-      editor.leave();
-      toast.success(t('task.saved'));
+      editor.finish(t('task.saved'));
     });
 
   return (

@@ -54,8 +54,7 @@ export function useOrderActions(form: FormOf<OrderForm>, saved: SavedOrder | nul
     save: () =>
       editor.submit(async (draft) => {
         if (!(await store(draft))) return;
-        editor.leave();
-        toast.success(t('order.saved'));
+        editor.finish(t('order.saved'));
       }),
 
     generateTasks() {
@@ -78,8 +77,7 @@ export function useOrderActions(form: FormOf<OrderForm>, saved: SavedOrder | nul
         const release = saved && (await confirmRelease(saved, 'delete'));
         if (!release) return;
         await writes.deleteOrder(saved.id, release);
-        editor.leave();
-        toast.success(t('editor.deleted'));
+        editor.finish(t('editor.deleted'));
       }),
   };
 }
