@@ -1,10 +1,10 @@
 import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useEffect, useId } from 'react';
 import { lookUp } from '@/domain/catalog';
 import { standingCost } from '@/domain/costing';
 import { dayOf, monthOf, spanOf, type Day, type Span } from '@/domain/days';
 import { earningsOf } from '@/domain/pricing';
-import type { FullOrder } from '@/domain/records';
+import type { FullOrder, OrderDraft } from '@/domain/records';
 import { useBakery, type Bakery } from './bakery';
 import { loadPrices } from './catalog';
 
@@ -80,4 +80,10 @@ export function useSavedOrder(id: string) {
     initialData: () => bakery.client.getQueryData(openingQuery(bakery, id).queryKey),
     gcTime: 0,
   });
+}
+
+/** Goes through saving an order, and keeps none of it. */
+export function useRehearsedSave(order: OrderDraft) {
+  const { repository } = useBakery();
+  useEffect(() => void repository.rehearseOrder(order), [repository, order]);
 }
