@@ -65,11 +65,12 @@ test('the shared file imports again, after a confirmation with both counts', asy
   expect((await dump(bakery)).items).toHaveLength(1);
 });
 
+const heard = (words) =>
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(words),
+  );
+
 test('a screen reader hears a refused import, a field’s fault and a toast', async () => {
-  const heard = (words) =>
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      expect.stringMatching(words),
-    );
   await openApp('/more');
   device.picked = 'file:///other.json';
   device.files.set(device.picked, '{}');
@@ -81,6 +82,16 @@ test('a screen reader hears a refused import, a field’s fault and a toast', as
   await fill('Target margin', '40');
   await tap('Save');
   heard('Settings saved');
+});
+
+test('a screen reader hears a failure again when the save is tried again', async () => {
+  await openApp('/settings');
+  device.failOn = /INSERT INTO settings/;
+  for (let attempt = 0; attempt < 2; attempt++) {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await tap('Save');
+    heard(/disk is full/);
+  }
 });
 
 test('a database from a newer release gets a clear screen', async () => {

@@ -1,17 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { outline, radii, space, TOUCH } from '@/theme';
 import { Notice } from './Notice';
 
+let shown = 0;
+
+// Each toast is drawn afresh, so that a screen reader says the same words again.
+const show = (type: 'good' | 'bad', text1: string, visibilityTime: number) =>
+  Toast.show({ type, text1, visibilityTime, props: { id: ++shown } });
+
 export const toast = {
-  success: (text1: string) => Toast.show({ type: 'good', text1, visibilityTime: 2000 }),
-  error: (text1: string) => Toast.show({ type: 'bad', text1, visibilityTime: 5000 }),
+  success: (text: string) => show('good', text, 2000),
+  error: (text: string) => show('bad', text, 5000),
 };
 
-const draw: ToastConfig[string] = ({ type, text1 = '', isVisible }) =>
+const draw = ({ type, text1 = '', isVisible, props }: ToastConfigParams<{ id: number }>) =>
   isVisible && (
-    <View style={styles.toast}>
+    <View key={props.id} style={styles.toast}>
       <Notice role="status" meaning={type === 'bad' ? 'bad' : 'good'} text={text1} />
     </View>
   );
