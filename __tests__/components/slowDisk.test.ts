@@ -125,15 +125,11 @@ test('writes that wait together all reach the inventory', async () => {
   expect(byId(`item-row-${sugar}`)).toHaveTextContent(/1100 g/);
 });
 
-test('stock that cannot be read after a save is not shown as it was', async () => {
-  const { flour, sponge } = await flourAndSponge(bakery);
-  const id = await bakery.createOrder(anOrder([cake(sponge)]));
-  await openApp('/inventory');
-  await go(`/order/${id}`);
-  await fill('Factor for Sponge', '1.5');
+/** Saves while the read that follows fails, sees that reported, and tries again. */
+async function saveAndRetryRead(read) {
   // React logs what its error boundary catches.
   console.error.mockImplementation(() => {});
-  device.failOn = /FROM items +ORDER/;
+  device.failOn = read;
   await tap('Save');
   shows(/disk is full/);
   jest.spyOn(console, 'error').mockRestore();
@@ -141,6 +137,24 @@ test('stock that cannot be read after a save is not shown as it was', async () =
 
   device.failOn = null;
   await tap('Try again');
+}
+
+test('stock that cannot be read after a save is not shown as it was', async () => {
+  const { flour, sponge } = await flourAndSponge(bakery);
+  const id = await bakery.createOrder(anOrder([cake(sponge)]));
+  await openApp('/inventory');
+  await go(`/order/${id}`);
+  await fill('Factor for Sponge', '1.5');
+  await saveAndRetryRead(/FROM items +ORDER/);
   await tab('Inventory');
   expect(byId(`item-row-${flour}`)).toHaveTextContent(/250 g/);
+});
+
+test('settings that cannot be read after a save are not shown as they were', async () => {
+  await openApp('/more');
+  await tap(/^Currency symbol/);
+  await fill('Target margin', '40');
+  await saveAndRetryRead(/FROM settings/);
+  await tab('More');
+  shows('40%');
 });

@@ -1,7 +1,8 @@
-import { queryOptions, useSuspenseQuery, type UseSuspenseQueryResult } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import { byId, type Catalog } from '@/domain/catalog';
 import type { Repository } from '@/services/repository';
 import { useBakery, type Bakery } from './bakery';
+import { useHeld } from './held';
 
 const collator = new Intl.Collator();
 const byName = <Row extends { name: string }>(rows: Row[]) =>
@@ -63,14 +64,8 @@ export const loadPrices = (bakery: Bakery): Promise<Catalog> =>
     structuralSharing: false,
   });
 
-/** After a failed read, react-query would go on showing the old prices and stock. */
-function current<Data>(query: UseSuspenseQueryResult<Data>) {
-  if (query.error && !query.isFetching) throw query.error;
-  return query.data;
-}
-
 /** Loaded before the first screen shows, so it never suspends. */
-export const useItemList = () => current(useSuspenseQuery(heldItems.query(useBakery())));
+export const useItemList = () => useHeld(heldItems.query(useBakery()));
 
 /** Suspends only just after start-up, while the recipes are first read. */
-export const useCatalog = () => current(useSuspenseQuery(catalogQuery(useBakery())));
+export const useCatalog = () => useHeld(catalogQuery(useBakery()));
