@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { readNumber, withoutCurrency, writeNumber } from '@/domain/typedNumbers';
-import { fromBase, toBase } from '@/domain/units';
+import { fromBase, toBase } from '@/domain/specUnits';
 
 const number = (value) => ({ kind: 'number', value });
 

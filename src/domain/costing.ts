@@ -13,7 +13,7 @@ import type {
 } from './records';
 import { roundMoney, sum } from './rounding';
 import { followRecipe } from './scaling';
-import { toBase } from './units';
+import { toBase } from './specUnits';
 
 export const unitCostOf = (item: Pick<Item, 'packPrice' | 'packQty'>) =>
   item.packPrice / item.packQty;

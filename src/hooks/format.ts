@@ -4,7 +4,7 @@ import type { BaseUnit, CakeSize, Item, Order, Pan, Recipe, Unit } from '@/domai
 import { roundMoney, roundTo } from '@/domain/rounding';
 import { panOf, type Scale } from '@/domain/scaling';
 import { shownStock, type Purchase } from '@/domain/stock';
-import { bulkUnitOf, fromBase, toBase } from '@/domain/units';
+import { bulkUnitOf, fromBase, toBase } from '@/domain/specUnits';
 import { phoneCalendar, phoneLocale } from '@/services/device/locale';
 
 export const NO_FIGURE = '—';

@@ -1,13 +1,24 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { backup } from './en/backup';
 import { common } from './en/common';
 import { inventory } from './en/inventory';
 import { more } from './en/more';
 import { orders } from './en/orders';
 import { recipes } from './en/recipes';
+import { rules } from './en/rules';
 import { tasks } from './en/tasks';
 
-const translation = { ...common, ...inventory, ...recipes, ...orders, ...tasks, ...more };
+const translation = {
+  ...common,
+  ...rules,
+  ...inventory,
+  ...recipes,
+  ...orders,
+  ...tasks,
+  ...more,
+  ...backup,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

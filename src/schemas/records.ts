@@ -15,7 +15,7 @@ import {
   type Recipe,
   type Unit,
 } from '@/domain/records';
-import { convertsTo } from '@/domain/units';
+import { convertsTo } from '@/domain/specUnits';
 import * as rule from './rules';
 
 const ISO_MOMENT = /^[12]\d{3}-\d\d-\d\d([T ][\d:.]{5,18}(Z|[+-]\d\d(:?\d\d)?)?)?$/;

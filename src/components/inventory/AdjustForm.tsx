@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { ADJUST_REASONS, type Item } from '@/domain/records';
 import { addStock } from '@/domain/stock';
-import { unitsOf } from '@/domain/units';
+import { unitsOf } from '@/domain/specUnits';
 import { useFormat } from '@/hooks/settings';
 import { useWrites } from '@/hooks/writes';
 import { adjustmentForm, DIRECTIONS } from '@/schemas/forms/item';

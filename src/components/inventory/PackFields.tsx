@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { BASE_UNITS, ITEM_KINDS } from '@/domain/records';
-import { unitsOf } from '@/domain/units';
+import { unitsOf } from '@/domain/specUnits';
 import type { ItemForm } from '@/schemas/forms/item';
 import { ChoiceField } from '../form/ChoiceField';
 import { NumberField } from '../form/NumberField';

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import type { BaseUnit, Unit } from '@/domain/records';
-import { baseUnitOf, likeUnit } from '@/domain/units';
+import { baseUnitOf, likeUnit } from '@/domain/specUnits';
 
 /** The pack unit for a newly chosen base unit. A slip to ml and back must not turn 1 kg into 1 g. */
 export function usePackUnits() {

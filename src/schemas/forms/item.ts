@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ADJUST_REASONS, BASE_UNITS, ITEM_KINDS, UNITS, type Item } from '@/domain/records';
 import { shownStock } from '@/domain/stock';
 import { writeNumber } from '@/domain/typedNumbers';
-import { fromBase, toBase } from '@/domain/units';
+import { fromBase, toBase } from '@/domain/specUnits';
 import * as rule from '../rules';
 import { numberFields, trimmed, within, type Typing } from './fields';
 

@@ -1,0 +1,40 @@
+export const rules = {
+  rule: {
+    required: 'This needs filling in.',
+    invalid: 'This is not a number. Write it like {{example}}.',
+    ambiguous: 'This can be read in two ways.',
+    which: '{{whole}} or {{fraction}}?',
+    negative: 'This cannot be below zero.',
+    aboveZero: 'This must be above zero.',
+    tooSmall: 'This is too small to count.',
+    tooLarge: 'This is too large. The limit is one billion.',
+    whole: 'This must be a whole number.',
+    atMost: 'This can be {{max}} at most.',
+    atLeast: 'This must be at least {{min}}.',
+    factor: 'The factor must be from {{min}} to {{max}}.',
+    sizeOutOfRange:
+      'That is ×{{factor}} of the recipe. The factor must be from {{min}} to {{max}}.',
+    tooLong: 'This is too long. The limit is {{max}} characters.',
+    badCharacter: 'This holds a character that cannot be stored.',
+    panSide: 'The pan needs this measurement.',
+    unitDensity:
+      '{{name}} is measured in {{base}}, so its unit cannot be {{unit}}: weight and volume do not convert.',
+    unitPieces:
+      '{{name}} is measured in {{base}}, so its unit cannot be {{unit}}: pieces do not convert to weight or volume.',
+    id: 'This is not a valid id.',
+    date: 'This is not a real date in ISO form.',
+    missing: 'This is missing.',
+    oneOf: 'This must be one of: {{values}}.',
+    wrongType: 'This is the wrong kind of value.',
+  },
+  refusal: {
+    inUse: 'Still in use',
+    delete: '“{{name}}” cannot be deleted while these use it:',
+    baseUnit: 'The base unit of “{{name}}” cannot change while these use it:',
+    recipe: 'Recipe',
+    order: 'Order',
+    moreOrders: 'and more orders',
+    gone: 'A record that this needs no longer exists.',
+    failed: 'That did not work, and nothing was changed. ({{cause}})',
+  },
+} as const;
