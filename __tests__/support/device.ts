@@ -8,7 +8,7 @@ export const resetDevice = () =>
     failOn: null,
     /** How long each SQL statement takes. */
     lagMs: 0,
-    locale: { languageTag: 'en-US', decimalSeparator: '.', currencySymbol: '$' },
+    locale: { languageTag: 'en-US', regionCode: 'US', decimalSeparator: '.', currencySymbol: '$' },
     files: new Map(),
     picked: null,
     shared: [],

@@ -1,10 +1,9 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import type { DecimalMark } from '@/domain/typedNumbers';
+import { decimalMarkOf } from './decimalMark';
 
 export function phoneLocale() {
-  const [{ languageTag, decimalSeparator, currencySymbol }] = getLocales();
-  const mark: DecimalMark = decimalSeparator === ',' ? ',' : '.';
-  return { tag: languageTag, mark, currency: currencySymbol };
+  const [{ languageTag: tag, regionCode, currencySymbol }] = getLocales();
+  return { tag, mark: decimalMarkOf(tag), region: regionCode, currency: currencySymbol };
 }
 
 export function phoneCalendar() {

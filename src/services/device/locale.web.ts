@@ -1,11 +1,12 @@
-import type { DecimalMark } from '@/domain/typedNumbers';
+import { decimalMarkOf } from './decimalMark';
 
 // On the web, expo-localization gives the browser's language and no usable first weekday.
 
 export function phoneLocale() {
   const tag = Intl.NumberFormat().resolvedOptions().locale;
-  const mark: DecimalMark = (0.5).toLocaleString(tag).includes(',') ? ',' : '.';
-  return { tag, mark, currency: null };
+  // Intl's own tag can leave the region out.
+  const region = new Intl.Locale(navigator.language).region ?? null;
+  return { tag, mark: decimalMarkOf(tag), region, currency: null };
 }
 
 export function phoneCalendar() {
