@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { readNumber, withoutCurrency, writeNumber } from '@/domain/typedNumbers';
+import { readNumber, withoutCurrency, writeMoney, writeNumber } from '@/domain/typedNumbers';
 import { fromBase, toBase } from '@/domain/specUnits';
 
 const number = (value) => ({ kind: 'number', value });
@@ -77,6 +77,39 @@ test.each([
   'KSh2.5',
 ])('the pasted price "%s" is 2.5', (text) =>
   expect(readNumber(withoutCurrency(text, 'KSh'), '.')).toEqual(number(2.5)),
+);
+
+test.each([
+  ['−KSh\u00A01,234.50', 'KSh', '.', -1234.5],
+  ['−1\u202F234,50\u00A0€', '€', ',', -1234.5],
+  ['CHF\u00A01’234.50', 'CHF', '.', 1234.5],
+  ['₹12,34,567.50', '₹', '.', 1234567.5],
+  ['S/.\u00A012.50', 'S/.', '.', 12.5],
+  ['R$ 2,50', 'R', ',', 2.5],
+  ['Rs.5', 'Rs', '.', 5],
+  ['RSD 2,50', 'RSD', ',', 2.5],
+  ['\u200F١٬٢٣٤٫٥٠\u00A0د.إ\u200F', 'د.إ', '.', 1234.5],
+  ['\u200E−۱٬۲۳۴٫۵۰\u00A0﷼', '﷼', '.', -1234.5],
+  ['১২,৩৪,৫৬৭.৫০\u00A0৳', '৳', '.', 1234567.5],
+  ['रू१,२३४.५०', 'रू', '.', 1234.5],
+  ['၁,၂၃၄.၅၀\u00A0K', 'K', '.', 1234.5],
+  ['𑄷𑄸.𑄻𑄶\u00A0৳', '৳', '.', 12.5],
+  ['15', '5', '.', 15],
+  ['.5', '.', '.', 0.5],
+])('the shown price "%s" reads back where the currency is "%s"', (text, currency, mark, value) =>
+  expect(readNumber(withoutCurrency(text, currency), mark)).toEqual(number(value)),
+);
+
+test.each([
+  [7.5, '.', '7.50'],
+  [7, ',', '7,00'],
+  [0, '.', '0.00'],
+  [0.125, ',', '0,125'],
+  [1250, '.', '1250.00'],
+  [1e-7, '.', '0.0000001'],
+  [null, '.', ''],
+])('a price of %s with the mark "%s" reopens as "%s"', (value, mark, text) =>
+  expect(writeMoney(value, mark)).toBe(text),
 );
 
 test.each(['50¢', '2k', '$$2'])('"%s" is not taken for a price', (text) => {

@@ -1,8 +1,10 @@
+import { withLatinDigits, withoutInvisibles, type DecimalMark } from './numerals';
+
+export type { DecimalMark };
+
 export const MAX_TYPED = 1_000_000_000;
 
-export type DecimalMark = '.' | ',';
-
-type Reading =
+export type Reading =
   | { kind: 'blank' | 'invalid' }
   | { kind: 'number'; value: number }
   | { kind: 'ambiguous'; whole: number; fraction: number };
@@ -12,25 +14,24 @@ const CURRENCY_SIGN = '[A-Z]{0,3}[$£¤¥฿֏\\u20A0-\\u20C0]';
 const CURRENCY_WORD = 'zł|Kč|kr\\.?|Ft|lei|лв\\.?|руб\\.?|грн|Rs\\.?|Rp|RM|R|Fr\\.?|円|元';
 const CURRENCY_CODE = 'USD|EUR|GBP|CHF|CAD|AUD|NZD|PLN|SEK|NOK|DKK|INR|BRL|ZAR|AED|PHP|NGN|MXN';
 const CURRENCY = `(?:${CURRENCY_SIGN}|${CURRENCY_WORD}|${CURRENCY_CODE})`;
-const CURRENCY_AT_EDGE = new RegExp(`^([-−]?)${CURRENCY}\\s*|\\s*${CURRENCY}$`);
+const CURRENCY_FIRST = new RegExp(`^${CURRENCY}(?![A-Za-z])`);
+const CURRENCY_LAST = new RegExp(`${CURRENCY}$`);
 
 /** Takes the symbol off a pasted price: the baker's own, or a common one. */
-export function withoutCurrency(text: string, own: string): string {
-  const price = text.trim();
-  if (/^[^\d.,\s−-][^\d]*$/.test(own)) {
-    if (price.startsWith(own)) return price.slice(own.length);
-    if (price.endsWith(own) && /\d\s*$/.test(price.slice(0, -own.length))) {
-      return price.slice(0, -own.length);
-    }
-  }
-  return price.replace(CURRENCY_AT_EDGE, '$1');
-}
+export function withoutCurrency(text: string, currency: string): string {
+  const signed = withoutInvisibles(text).trim();
+  const sign = /^[-−]/.test(signed) ? '-' : '';
+  const price = signed.slice(sign.length);
+  const symbol = withoutInvisibles(currency).trim();
+  // A symbol that could be part of a number would take that part with it.
+  const own = /\d|^[.,−-]+$/.test(symbol) ? '' : symbol;
 
-// Arabic and Persian number pads type their own digits; each run starts at a multiple of 16.
-const withLatinDigits = (text: string, mark: DecimalMark) =>
-  text
-    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/\u066B/g, mark);
+  const longest = (common: RegExp, hasOwn: boolean) =>
+    Math.max(common.exec(price)?.[0].length ?? 0, hasOwn ? own.length : 0);
+  const before = longest(CURRENCY_FIRST, price.startsWith(own));
+  const after = before > 0 ? 0 : longest(CURRENCY_LAST, price.endsWith(own));
+  return sign + price.slice(before, price.length - after);
+}
 
 const UNGROUPED = /^(\d*)(?:([.,])(\d*))?$/;
 // Thousands in threes, or in twos before the last three as in India.
@@ -73,6 +74,13 @@ export function writeNumber(value: number | null, mark: DecimalMark): string {
   const [, sign, first, rest = '', places] = /^(-?)(\d)(?:\.(\d+))?e-(\d+)$/.exec(`${value}`) ?? [];
   const text = places ? `${sign}0.${'0'.repeat(Number(places) - 1)}${first}${rest}` : `${value}`;
   return text.replace('.', mark);
+}
+
+/** As `writeNumber`, with the cents always there. */
+export function writeMoney(value: number | null, mark: DecimalMark): string {
+  if (value === null) return '';
+  const [whole, decimals = ''] = writeNumber(value, mark).split(mark);
+  return `${whole}${mark}${decimals.padEnd(2, '0')}`;
 }
 
 /** Whether a text such as "0," is only the start of a number, and too early to complain about. */
