@@ -1,15 +1,23 @@
-const folded = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+import { formsOf, withoutFinalS, wordsOf } from './words';
 
-/** The rows whose name holds every word of the search, whatever the case or accents. */
+/**
+ * A name matches a search when its key holds every one of the search's words. Forms such as berry
+ * and berries are both in the key, so that a match holds at each letter of either.
+ */
+export function searchKey(name: string): string {
+  const words = wordsOf(name);
+  const otherForms = words.flatMap((word) => formsOf(word).filter((form) => !word.includes(form)));
+  return words.concat(otherForms).join(' ');
+}
+
+export const searchWords = (search: string): string[] => wordsOf(search).map(withoutFinalS);
+
+/** The rows that match, whatever the case, accents, punctuation or plural. */
 export function searchByName<Row extends { name: string }>(rows: Row[], search: string): Row[] {
-  const words = folded(search).split(/\s+/).filter(Boolean);
+  const words = searchWords(search);
   if (words.length === 0) return rows;
   return rows.filter((row) => {
-    const name = folded(row.name);
-    return words.every((word) => name.includes(word));
+    const key = searchKey(row.name);
+    return words.every((word) => key.includes(word));
   });
 }
