@@ -56,7 +56,7 @@ module.exports = defineConfig([
   layer('services', folders('components', 'hooks')),
   layer('schemas', folders('components', 'hooks', 'services')),
   layer('domain', ['@/**', '../**', 'react*', 'expo*', '@expo/**', '@react*/**', 'i18next']),
-  layer('{theme,i18n}', folders('components', 'hooks', 'services', 'schemas', 'domain')),
+  layer('{theme,i18n}', folders('components', 'hooks', 'services', 'schemas')),
   { files: ['*.js', '__tests__/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Both libraries document their default export and also name its members.
   { rules: { 'import/no-named-as-default-member': 'off', 'import/no-named-as-default': 'off' } },

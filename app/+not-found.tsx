@@ -1,1 +1,1 @@
-export { NotFound as default } from '@/components/shell/Trouble';
+export { NotFound as default } from '@/components/ui/ErrorScreen';

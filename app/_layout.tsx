@@ -1,2 +1,2 @@
-export { AppRoot as default } from '@/components/shell/AppRoot';
-export { Crash as ErrorBoundary } from '@/components/shell/Trouble';
+export { AppRoot as default } from '@/components/app/AppRoot';
+export { Crash as ErrorBoundary } from '@/components/ui/ErrorScreen';

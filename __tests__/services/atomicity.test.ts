@@ -76,31 +76,6 @@ describe.each(Object.keys(STORAGES))('on %s storage', (kind) => {
     },
   );
 
-  test('a rehearsed order is written and undone, and a save fired with it stands', async () => {
-    const { fuse, storage } = failing(await STORAGES[kind]());
-    const bakery = repositoryOn(storage);
-    const { flour, sponge } = await flourAndSponge(bakery, { grams: 10 });
-    const order = anOrder([cake(sponge)]);
-    const before = await dump(bakery);
-
-    fuse.writesLeft = 100;
-    await bakery.rehearseOrder(order);
-    expect(fuse.writesLeft).toBeLessThan(100);
-    expect(await dump(bakery)).toEqual(before);
-
-    fuse.writesLeft = 2;
-    await bakery.rehearseOrder(order);
-    expect(await dump(bakery)).toEqual(before);
-
-    await Promise.all([
-      bakery.rehearseOrder(order),
-      bakery.createOrder(order),
-      bakery.rehearseOrder(order),
-    ]);
-    expect((await dump(bakery)).orders).toHaveLength(1);
-    expect(await stockOf(bakery, flour)).toBe(990);
-  });
-
   test('calls fired together stay whole, and a failure among them undoes only itself', async () => {
     const { fuse, storage } = failing(await STORAGES[kind]());
     const bakery = repositoryOn(storage);

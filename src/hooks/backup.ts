@@ -1,11 +1,12 @@
+import { useMutation } from '@tanstack/react-query';
 import { dayOf } from '@/domain/days';
 import type { Backup } from '@/schemas/backup/complete';
 import { checkBackup } from '@/schemas/backup/read';
 import { openBackupFile, pickBackupFile } from '@/services/device/backupFile';
 import { shareFile } from '@/services/device/files';
 import type { Repository } from '@/services/repository';
-import { useBakery } from './bakery';
-import { useWrites } from './writes';
+import { useReloadAll } from './mutations/useReloadAll';
+import { useRepository } from './useRepository';
 
 export type RecordCounts = Awaited<ReturnType<Repository['countRecords']>>;
 
@@ -15,8 +16,11 @@ interface ImportSteps {
 }
 
 export function useBackup() {
-  const { repository } = useBakery();
-  const { replaceData } = useWrites();
+  const repository = useRepository();
+  const replaceData = useMutation({
+    mutationFn: (args: Parameters<Repository['replaceData']>) => repository.replaceData(...args),
+    onSuccess: useReloadAll(),
+  });
 
   return {
     exportData: () => shareFile(`bakery-backup-${dayOf(new Date())}.json`, repository.exportData),
@@ -30,7 +34,7 @@ export function useBackup() {
       const backup = await checkBackup(opened, (done) => onProgress('checking', done));
       if (!(await confirm(backup, await repository.countRecords()))) return false;
       onProgress('replacing', 0);
-      await replaceData(backup.bakery, (done) => onProgress('replacing', done));
+      await replaceData.mutateAsync([backup.bakery, (done) => onProgress('replacing', done)]);
       return true;
     },
   };

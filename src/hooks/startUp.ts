@@ -1,29 +1,32 @@
 import { useEffect, useState } from 'react';
+import { openBakery } from '@/services/openBakery';
 import { NewerDatabaseError } from '@/services/storage/sqlite/migrations';
-import { connect, type Bakery } from './bakery';
-import { heldItems } from './catalog';
-import { REMEMBERED, rememberedQuery } from './remembered';
-import { settingsQuery } from './settings';
+import { itemsQuery } from './queries/catalog';
+import { REMEMBERED, rememberedQuery } from './queries/remembered';
+import { settingsQuery } from './queries/settings';
+import { createQueryClient } from './queryClient';
 
-async function start(): Promise<Bakery> {
-  const bakery = await connect();
-  const { client } = bakery;
+async function start() {
+  const repository = await openBakery();
+  const client = createQueryClient();
   await Promise.all([
-    client.fetchQuery(settingsQuery(bakery)),
-    heldItems.load(bakery),
+    client.fetchQuery(settingsQuery(repository)),
+    client.fetchQuery(itemsQuery(repository)),
     ...REMEMBERED.map((choice) => client.fetchQuery(rememberedQuery(choice))),
   ]);
-  return bakery;
+  return { repository, client };
 }
+
+type Started = Awaited<ReturnType<typeof start>>;
 
 /** Opens the database and loads what the first screen needs. */
 export function useStartUp() {
   const [attempt, setAttempt] = useState(0);
-  const [state, setState] = useState<{ bakery?: Bakery; error?: unknown }>({});
+  const [state, setState] = useState<{ started?: Started; error?: unknown }>({});
 
   useEffect(() => {
     start().then(
-      (bakery) => setState({ bakery }),
+      (started) => setState({ started }),
       (error: unknown) => setState({ error }),
     );
   }, [attempt]);

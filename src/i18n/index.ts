@@ -26,11 +26,16 @@ declare module 'i18next' {
   }
 }
 
+const defaultVariables = { locale: 'en' };
+
+/** The words stay English, but a `{{value, number}}` in them is written as the phone would. */
+export const setNumberLocale = (tag: string) => void (defaultVariables.locale = tag);
+
 void i18next.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation } },
   initAsync: false,
   // React Native never reads text as markup.
-  interpolation: { escapeValue: false },
+  interpolation: { escapeValue: false, defaultVariables },
   react: { useSuspense: false },
 });

@@ -1,4 +1,4 @@
-import { useController, type FieldValues } from 'react-hook-form';
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { Chips, type Choices } from '../ui/Chips';
 import { FieldFrame, type FieldLook } from '../ui/Input';
 import { Select } from '../ui/Select';
@@ -9,14 +9,16 @@ type Props<Values extends FieldValues, Output, Value> = Bound<Values, Output> &
   Choices<Value> & {
     /** Opens the options in a sheet, where there is no room for chips. */
     compact?: boolean;
+    /** The field beside it that a choice can mend, as g does a pack that was too large in kg. */
+    deps?: FieldPath<Values>;
     onChoose?: (option: Value) => void;
   };
 
 export function ChoiceField<Values extends FieldValues, Output, Value extends string>(
   props: Props<Values, Output, Value>,
 ) {
-  const { control, name, bare, hint, style, compact, onChoose, ...choices } = props;
-  const { field, fieldState } = useController({ control, name });
+  const { control, name, bare, hint, style, compact, deps, onChoose, ...choices } = props;
+  const { field, fieldState } = useController({ control, name, rules: { deps } });
   const value: Value = field.value;
 
   function onChange(option: Value) {

@@ -12,23 +12,29 @@ interface Props {
   title: string;
   onCancel: () => void;
   onSave?: () => void;
+  saving?: boolean;
   /** Stays in view, above the keyboard too. */
   footer?: ReactNode;
-  guard?: ReactNode;
   children: ReactNode;
 }
 
-export function EditorScreen({ title, onCancel, onSave, footer, guard, children }: Props) {
+export function EditorScreen({ title, onCancel, onSave, saving, footer, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View style={[layout.page, { paddingTop: top }]}>
       <View style={[layout.row, styles.header]}>
-        <Button kind="plain" label={t('action.cancel')} onPress={onCancel} tight />
+        <Button variant="plain" label={t('action.cancel')} onPress={onCancel} tight />
         <Text variant="title" role="heading" tight style={[layout.fill, layout.centred]}>
           {title}
         </Text>
         {onSave ? (
-          <Button kind="main" label={t('action.save')} onPress={onSave} tight />
+          <Button
+            variant="primary"
+            label={t('action.save')}
+            onPress={onSave}
+            loading={saving}
+            tight
+          />
         ) : (
           <View style={styles.balance} />
         )}
@@ -44,7 +50,6 @@ export function EditorScreen({ title, onCancel, onSave, footer, guard, children 
           {children}
         </View>
       </FormScroll>
-      {guard}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
 import { isBarelyStarted, writeNumber } from '@/domain/typedNumbers';
-import { useFormat } from '@/hooks/settings';
+import { useFormat } from '@/hooks/useFormat';
 import { readTyped, type Measure } from '@/schemas/forms/fields';
 import { Chip } from '../ui/Chips';
 import { FieldFrame, Input, type FieldLook, type InputProps } from '../ui/Input';
@@ -27,33 +27,33 @@ const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numer
 export function NumberField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
   const { control, name, label, bare, hint, style, children, ...rest } = props;
   const { measure = 'plain', signed, automatic = '', ...input } = rest;
-  const { typing } = useFormat();
+  const { numberStyle } = useFormat();
   const { field, fieldState, formState } = useController({ control, name });
   const { ref, onChange } = field;
   const [focused, setFocused] = useState(false);
 
   const text: string = field.value;
-  const reading = readTyped(text, measure, typing);
+  const reading = readTyped(text, measure, numberStyle);
   const readings =
     reading.kind === 'ambiguous'
       ? {
-          whole: writeNumber(reading.whole, typing.mark),
-          fraction: writeNumber(reading.fraction, typing.mark),
+          whole: writeNumber(reading.whole, numberStyle.mark),
+          fraction: writeNumber(reading.fraction, numberStyle.mark),
         }
       : null;
 
+  const isUnfinished = text === '' || (focused && isBarelyStarted(text));
   let error = fieldState.error?.message;
   if (readings) error = t('rule.which', readings);
-  else if (error && focused && isBarelyStarted(text) && !formState.isSubmitted) error = undefined;
+  else if (error && isUnfinished && !formState.isSubmitted) error = undefined;
 
   const box = (
     <Input
       keyboardType={signed ? SIGNED_KEYPAD : 'decimal-pad'}
       returnKeyType="done"
       autoComplete="off"
-      // The web selects a moment late, which can swallow the first digit.
-      selectTextOnFocus={Platform.OS !== 'web'}
-      prefix={measure === 'money' ? typing.currency : undefined}
+      selectTextOnFocus
+      prefix={measure === 'money' ? numberStyle.currency : undefined}
       suffix={measure === 'percent' ? '%' : undefined}
       placeholder={automatic}
       {...input}

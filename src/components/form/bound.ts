@@ -1,4 +1,4 @@
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import type { Control, FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
 /** The form that a field belongs to, and its place there. */
@@ -7,8 +7,12 @@ export interface Bound<Values extends FieldValues, Output> {
   name: FieldPath<Values>;
 }
 
-export type ControlOf<Schema extends z.ZodType<FieldValues, FieldValues>> = Control<
+type FormSchema = z.ZodType<unknown, FieldValues>;
+
+export type FormOf<Schema extends FormSchema> = UseFormReturn<
   z.input<Schema>,
   unknown,
   z.output<Schema>
 >;
+
+export type ControlOf<Schema extends FormSchema> = FormOf<Schema>['control'];

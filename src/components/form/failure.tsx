@@ -1,6 +1,6 @@
 import { t } from 'i18next';
-import { useFormat } from '@/hooks/settings';
-import { InUse, type Users } from '@/hooks/writes';
+import { InUse, type Users } from '@/hooks/mutations/items';
+import { useFormat } from '@/hooks/useFormat';
 import { Refusal } from '@/schemas/refusal';
 import { Card } from '../ui/Card';
 import { ask } from '../ui/Dialog';

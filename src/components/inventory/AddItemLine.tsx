@@ -3,9 +3,9 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { unitCostOf } from '@/domain/costing';
 import type { Item } from '@/domain/records';
-import { useCatalog } from '@/hooks/catalog';
-import { useFormat } from '@/hooks/settings';
-import { newItemHandoff, type PickedItem } from '../shell/navigation';
+import { useItems } from '@/hooks/queries/catalog';
+import { useFormat } from '@/hooks/useFormat';
+import { newItemHandoff, type PickedItem } from '../navigation/handoff';
 import { Button } from '../ui/Button';
 import { Picker } from '../ui/Picker';
 
@@ -17,7 +17,7 @@ interface Props {
 
 function ItemPicker({ kind, onPick, onClose }: Props & { onClose: () => void }) {
   const format = useFormat();
-  const { itemList } = useCatalog();
+  const itemList = useItems();
 
   function create(name: string) {
     const ticket = newItemHandoff.expect(onPick);
@@ -39,7 +39,11 @@ export function AddItemLine(props: Props) {
   const [picking, setPicking] = useState(false);
   return (
     <>
-      <Button kind="add" label={t(`picker.add.${props.kind}`)} onPress={() => setPicking(true)} />
+      <Button
+        variant="add"
+        label={t(`picker.add.${props.kind}`)}
+        onPress={() => setPicking(true)}
+      />
       {picking && <ItemPicker {...props} onClose={() => setPicking(false)} />}
     </>
   );

@@ -1,17 +1,17 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
 import { useMemo } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { ADJUST_REASONS, type Item } from '@/domain/records';
-import { addStock } from '@/domain/stock';
 import { unitsOf } from '@/domain/specUnits';
-import { useFormat } from '@/hooks/settings';
-import { useWrites } from '@/hooks/writes';
+import { addStock } from '@/domain/stock';
+import { useAdjustStock } from '@/hooks/mutations/items';
+import { useFormat } from '@/hooks/useFormat';
 import { adjustmentForm, DIRECTIONS } from '@/schemas/forms/item';
 import { ChoiceField } from '../form/ChoiceField';
 import { NumberField } from '../form/NumberField';
 import { useAction } from '../form/useAction';
-import { useSchemaForm } from '../form/useSchemaForm';
 import { Button } from '../ui/Button';
 import { Figure } from '../ui/Figure';
 import { SheetTextInput } from '../ui/keyboard';
@@ -27,25 +27,27 @@ export interface AdjustProps {
 
 export function AdjustForm({ item, onClose }: AdjustProps) {
   const format = useFormat();
-  const { adjustStock } = useWrites();
+  const adjustStock = useAdjustStock(item.id);
   const run = useAction();
-  const schema = useMemo(() => adjustmentForm(format.typing), [format]);
-  const form = useSchemaForm(schema, {
-    direction: 'add',
-    qty: '',
-    unit: item.baseUnit,
-    reason: 'purchase',
+  const schema = useMemo(() => adjustmentForm(format.numberStyle), [format]);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      direction: 'add',
+      qty: '',
+      unit: item.baseUnit,
+      reason: 'purchase',
+    },
+    mode: 'onChange',
   });
   const { control } = form;
   const typed = schema.safeParse(useWatch({ control })).data;
 
-  async function apply() {
-    const adjustment = await form.read();
-    if (!adjustment) return;
-    await adjustStock(item.id, adjustment.delta, adjustment.reason);
+  const apply = form.handleSubmit(async (adjustment) => {
+    await adjustStock.mutateAsync(adjustment);
     onClose();
     toast.success(t('adjust.done'));
-  }
+  });
 
   return (
     <>
@@ -88,7 +90,7 @@ export function AdjustForm({ item, onClose }: AdjustProps) {
       <View style={layout.row}>
         <Button label={t('action.close')} onPress={onClose} style={layout.fill} />
         <Button
-          kind="main"
+          variant="primary"
           label={t('adjust.apply')}
           onPress={() => run(apply)}
           style={layout.fill}

@@ -1,15 +1,17 @@
+import { router } from 'expo-router';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Item } from '@/domain/records';
 import { searchByName } from '@/domain/search';
 import { levelOf } from '@/domain/stock';
-import { useItemList } from '@/hooks/catalog';
-import { useRemember, useRemembered } from '@/hooks/remembered';
-import { NEW, useShow } from '../shell/navigation';
+import { useItems } from '@/hooks/queries/catalog';
+import { useRemember, useRemembered } from '@/hooks/queries/remembered';
+import { placeIn } from '../ui/cardRow';
 import { Chips } from '../ui/Chips';
 import { EmptyState, NoMatch } from '../ui/EmptyState';
 import { SearchField } from '../ui/Input';
-import { List, placeIn, TabScreen } from '../ui/List';
+import { List } from '../ui/List';
+import { TabScreen } from '../ui/TabScreen';
 import { ItemRow } from './ItemRow';
 
 const FILTERS = ['all', 'ingredient', 'material', 'short'] as const;
@@ -20,9 +22,7 @@ function passes(item: Item, filter: (typeof FILTERS)[number]) {
 }
 
 export function InventoryScreen() {
-  const { t } = useTranslation();
-  const show = useShow();
-  const itemList = useItemList();
+  const itemList = useItems();
   const [search, setSearch] = useState('');
   const remembered = useRemembered('inventoryFilter');
   const setFilter = useRemember('inventoryFilter');
@@ -30,7 +30,10 @@ export function InventoryScreen() {
   const items = searchByName(itemList, search).filter((item) => passes(item, filter));
 
   const addItem = () =>
-    show('item/[id]', { id: NEW, ...(filter === 'material' && { kind: filter }) });
+    router.push({
+      pathname: '/item/new',
+      params: { ...(filter === 'material' && { kind: filter }) },
+    });
 
   function showAll() {
     setSearch('');

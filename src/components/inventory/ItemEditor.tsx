@@ -1,17 +1,17 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import { useEffect, useMemo, useRef } from 'react';
-import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { Item } from '@/domain/records';
-import { useFormat } from '@/hooks/settings';
-import { useWrites } from '@/hooks/writes';
+import { useDeleteItem, useSaveItem } from '@/hooks/mutations/items';
+import { useFormat } from '@/hooks/useFormat';
 import { itemForm, itemValues, stockText, type ItemStart } from '@/schemas/forms/item';
 import { EditorScreen } from '../form/EditorScreen';
 import { NumberField } from '../form/NumberField';
 import { TextField } from '../form/TextField';
 import { useEditor } from '../form/useEditor';
-import { useSchemaForm } from '../form/useSchemaForm';
-import type { PickedItem } from '../shell/navigation';
+import type { PickedItem } from '../navigation/handoff';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { layout } from '../ui/layout';
@@ -26,18 +26,22 @@ interface Props {
 }
 
 export function ItemEditor({ start, saved, onCreated }: Props) {
-  const { t } = useTranslation();
-  const { typing } = useFormat();
-  const writes = useWrites();
-  const schema = useMemo(() => itemForm(typing), [typing]);
-  const form = useSchemaForm(schema, itemValues(start, typing));
+  const { numberStyle } = useFormat();
+  const saveItem = useSaveItem(saved?.id ?? null);
+  const deleteItem = useDeleteItem();
+  const schema = useMemo(() => itemForm(numberStyle), [numberStyle]);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: itemValues(start, numberStyle),
+    mode: 'onChange',
+  });
   const { control } = form;
   const editor = useEditor(form, '/inventory');
   const baseUnit = useWatch({ control, name: 'baseUnit' });
   const unit = t(`unit.${baseUnit}`);
   const { AdjustSheet, openSheet, closeSheet } = useAdjustSheet();
 
-  const storedStock = saved && stockText(saved.stock, typing);
+  const storedStock = saved && stockText(saved.stock, numberStyle);
   const shownStock = useRef(storedStock);
   useEffect(() => {
     if (storedStock === undefined || storedStock === shownStock.current) return;
@@ -48,7 +52,7 @@ export function ItemEditor({ start, saved, onCreated }: Props) {
   const save = () =>
     editor.submit(async ({ pack, stock, ...fields }) => {
       const counted = form.getFieldState('stock').isDirty ? stock : undefined;
-      const id = await writes.saveItem(saved?.id ?? null, { ...fields, ...pack, stock: counted });
+      const id = await saveItem.mutateAsync({ ...fields, ...pack, stock: counted });
       onCreated?.({ id, baseUnit: fields.baseUnit });
       editor.finish(t('item.saved'));
     });
@@ -56,7 +60,12 @@ export function ItemEditor({ start, saved, onCreated }: Props) {
   return (
     <>
       <View style={layout.fill} aria-hidden={!!AdjustSheet}>
-        <EditorScreen title={t(saved ? 'item.edit' : 'item.new')} {...editor.frame} onSave={save}>
+        <EditorScreen
+          title={t(saved ? 'item.edit' : 'item.new')}
+          onCancel={editor.cancel}
+          saving={saveItem.isPending}
+          onSave={save}
+        >
           <TextField
             control={control}
             name="name"
@@ -91,9 +100,9 @@ export function ItemEditor({ start, saved, onCreated }: Props) {
           {saved && <StockMovements item={saved} />}
           {saved && (
             <Button
-              kind="danger"
+              variant="danger"
               label={t('action.delete')}
-              onPress={() => editor.remove(saved.name, () => writes.deleteItem(saved.id))}
+              onPress={() => editor.remove(saved.name, () => deleteItem.mutateAsync(saved.id))}
             />
           )}
         </EditorScreen>

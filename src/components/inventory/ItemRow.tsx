@@ -1,21 +1,20 @@
+import { router } from 'expo-router';
 import { t } from 'i18next';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { unitCostOf } from '@/domain/costing';
 import type { Item } from '@/domain/records';
 import { levelOf } from '@/domain/stock';
-import { useFormat } from '@/hooks/settings';
-import { useShow } from '../shell/navigation';
+import { useFormat } from '@/hooks/useFormat';
+import { cardRow, type Place } from '../ui/cardRow';
 import { Figure } from '../ui/Figure';
 import { layout } from '../ui/layout';
-import { cardRow, type Place } from '../ui/List';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { LevelBadge } from './LevelBadge';
 
 export const ItemRow = memo(function ItemRow({ item, ...place }: { item: Item } & Place) {
   const format = useFormat();
-  const show = useShow();
   const cost = unitCostOf(item);
   const facts = [
     t(`kind.${item.kind}`),
@@ -25,7 +24,7 @@ export const ItemRow = memo(function ItemRow({ item, ...place }: { item: Item } 
   return (
     <Touchable
       testID={`item-row-${item.id}`}
-      onPress={() => show('item/[id]', { id: item.id })}
+      onPress={() => router.push(`/item/${item.id}`)}
       style={[cardRow(place), layout.cell]}
     >
       <Figure label={item.name} value={format.stock(item.stock, item.baseUnit)} />

@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useCatalog } from '@/hooks/catalog';
-import { useSettings } from '@/hooks/settings';
-import { NEW, newItemHandoff } from '../shell/navigation';
-import { NotFound } from '../shell/Trouble';
+import { useCatalog } from '@/hooks/queries/catalog';
+import { useSettings } from '@/hooks/queries/settings';
+import { newItemHandoff } from '../navigation/handoff';
+import { NEW } from '../navigation/routes';
+import { NotFound } from '../ui/ErrorScreen';
 import { ItemEditor } from './ItemEditor';
 
 type Params = { id: string; name?: string; kind?: string; ticket?: string };

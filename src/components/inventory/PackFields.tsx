@@ -4,9 +4,9 @@ import { useWatch } from 'react-hook-form';
 import { BASE_UNITS, ITEM_KINDS } from '@/domain/records';
 import { unitsOf } from '@/domain/specUnits';
 import type { ItemForm } from '@/schemas/forms/item';
+import type { FormOf } from '../form/bound';
 import { ChoiceField } from '../form/ChoiceField';
 import { NumberField } from '../form/NumberField';
-import type { FormOf } from '../form/useSchemaForm';
 import { UnitCost } from './UnitCost';
 import { usePackUnits } from './usePackUnits';
 
@@ -44,6 +44,7 @@ export const PackFields = memo(function PackFields({ form, schema }: Props) {
           bare
           control={control}
           name="pack.packUnit"
+          deps="pack.packQty"
           label={t('item.packUnit')}
           options={unitsOf(baseUnit)}
           labelOf={(option) => t(`unit.${option}`)}

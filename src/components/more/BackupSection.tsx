@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useState } from 'react';
 import { useBackup, type RecordCounts } from '@/hooks/backup';
-import { useFormat } from '@/hooks/settings';
+import { useFormat } from '@/hooks/useFormat';
 import type { Backup } from '@/schemas/backup/complete';
 import { explain } from '../form/failure';
 import { useAction } from '../form/useAction';
@@ -45,7 +45,7 @@ const confirm = async (backup: Backup, current: RecordCounts) =>
     title: t('backup.confirmTitle'),
     message: t('backup.confirm'),
     body: <Comparison backup={backup} current={current} />,
-    choices: [{ answer: true, label: t('backup.replace'), kind: 'danger' }],
+    choices: [{ answer: true, label: t('backup.replace'), variant: 'danger' }],
   })) ?? false;
 
 export function BackupSection() {

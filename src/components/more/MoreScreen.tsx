@@ -1,17 +1,18 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { ScrollView } from 'react-native';
-import { useFormat, useSettings } from '@/hooks/settings';
+import { useSettings } from '@/hooks/queries/settings';
+import { useFormat } from '@/hooks/useFormat';
 import { Card, Section } from '../ui/Card';
 import { layout } from '../ui/layout';
-import { listStyles, TabScreen } from '../ui/List';
+import { listStyles } from '../ui/List';
+import { TabScreen } from '../ui/TabScreen';
 import { Text } from '../ui/Text';
 import { BackupSection } from './BackupSection';
 import { MenuRow } from './MenuRow';
 
 export function MoreScreen() {
-  const { t } = useTranslation();
   const format = useFormat();
   const settings = useSettings();
   const rows = [

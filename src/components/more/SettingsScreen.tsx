@@ -1,21 +1,22 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormat, useSettings } from '@/hooks/settings';
-import { useWrites } from '@/hooks/writes';
+import { useForm } from 'react-hook-form';
+import { useSaveSettings } from '@/hooks/mutations/settings';
+import { useSettings } from '@/hooks/queries/settings';
+import { useFormat } from '@/hooks/useFormat';
 import { settingsForm, settingsValues } from '@/schemas/forms/settings';
 import { EditorScreen } from '../form/EditorScreen';
 import { NumberField } from '../form/NumberField';
 import { TextField } from '../form/TextField';
 import { useEditor } from '../form/useEditor';
-import { useSchemaForm } from '../form/useSchemaForm';
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
-  const { typing } = useFormat();
-  const { saveSettings } = useWrites();
-  const schema = useMemo(() => settingsForm(typing), [typing]);
-  const values = settingsValues(useSettings(), typing);
-  const form = useSchemaForm(schema, values);
+  const { numberStyle } = useFormat();
+  const saveSettings = useSaveSettings();
+  const schema = useMemo(() => settingsForm(numberStyle), [numberStyle]);
+  const values = settingsValues(useSettings(), numberStyle);
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: values, mode: 'onChange' });
   const editor = useEditor(form, '/more');
 
   const field = (name: keyof typeof values) => ({
@@ -27,12 +28,17 @@ export function SettingsScreen() {
 
   const save = () =>
     editor.submit(async (settings) => {
-      await saveSettings(settings);
+      await saveSettings.mutateAsync(settings);
       editor.finish(t('settings.saved'));
     });
 
   return (
-    <EditorScreen title={t('settings.title')} {...editor.frame} onSave={save}>
+    <EditorScreen
+      title={t('settings.title')}
+      onCancel={editor.cancel}
+      saving={saveSettings.isPending}
+      onSave={save}
+    >
       <TextField {...field('currency')} autoCapitalize="none" />
       <NumberField {...field('defaultHourlyRate')} measure="money" />
       <NumberField {...field('defaultLowThreshold')} />

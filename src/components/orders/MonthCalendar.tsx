@@ -2,8 +2,8 @@ import { t } from 'i18next';
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { monthOf, weeksOf, type Day } from '@/domain/days';
-import { useDueCounts } from '@/hooks/orders';
-import { useFormat } from '@/hooks/settings';
+import { useDueCounts } from '@/hooks/queries/orders';
+import { useFormat } from '@/hooks/useFormat';
 import { colors, outline, radii, space, TOUCH } from '@/theme';
 import { Button, IconButton } from '../ui/Button';
 import { layout } from '../ui/layout';
@@ -81,7 +81,7 @@ export const MonthCalendar = memo(function MonthCalendar({ selected, today, onSe
           {format.month(month)}
         </Text>
         {(selected !== today || month !== monthOf(today)) && (
-          <Button kind="plain" label={t('orders.today')} onPress={goToToday} tight />
+          <Button variant="plain" label={t('orders.today')} onPress={goToToday} tight />
         )}
         <IconButton
           icon="chevron-back"

@@ -1,13 +1,16 @@
-import { useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import { t } from 'i18next';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useReadAhead, type OrderSummary } from '@/hooks/orders';
-import { useFormat } from '@/hooks/settings';
-import { useShow } from '../shell/navigation';
+import { lookUp } from '@/domain/catalog';
+import { standingCost } from '@/domain/costing';
+import { earningsOf } from '@/domain/pricing';
+import type { FullOrder } from '@/domain/records';
+import { useCatalog } from '@/hooks/queries/catalog';
+import { useFormat } from '@/hooks/useFormat';
+import { cardRow, type Place } from '../ui/cardRow';
 import { Figure } from '../ui/Figure';
 import { layout } from '../ui/layout';
-import { cardRow, type Place } from '../ui/List';
 import { Badge } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -21,30 +24,24 @@ const MEANINGS = {
 } as const;
 
 interface Props extends Place {
-  order: OrderSummary;
+  order: FullOrder;
   overdue: boolean;
 }
 
 export const OrderRow = memo(function OrderRow({ order, overdue, ...place }: Props) {
   const format = useFormat();
-  const show = useShow();
-  const navigation = useNavigation();
-  const readAhead = useReadAhead();
-  const margin = [format.money(order.margin)];
-  if (order.marginPercent !== null) margin.push(`(${format.percent(order.marginPercent)})`);
+  const catalog = useCatalog();
+  const { total, drift } = standingCost(order, catalog);
+  const earnings = earningsOf(total, order.salePrice);
+  const cakes = new Set(order.cakes.map(({ recipeId }) => lookUp(catalog.recipes, recipeId).name));
+  const margin = [format.money(earnings.margin)];
+  if (earnings.marginPercent !== null) margin.push(`(${format.percent(earnings.marginPercent)})`);
   const when = `${format.date(order.dueAt)}, ${format.time(order.dueAt)}`;
-
-  async function open() {
-    await readAhead(order.id);
-    // She may have opened something else meanwhile.
-    if (navigation.isFocused()) show('order/[id]', { id: order.id });
-  }
 
   return (
     <Touchable
       testID={`order-row-${order.id}`}
-      onPressIn={() => readAhead(order.id)}
-      onPress={open}
+      onPress={() => router.push(`/order/${order.id}`)}
       style={[cardRow(place), layout.cell]}
     >
       <View style={layout.row}>
@@ -54,14 +51,14 @@ export const OrderRow = memo(function OrderRow({ order, overdue, ...place }: Pro
         <Badge meaning={MEANINGS[order.status]} text={t(`status.${order.status}`)} />
       </View>
       <Text variant="small" tone={overdue ? 'bad' : 'muted'}>
-        {[overdue && t('list.overdue'), when, order.cakes.join(', ')].filter(Boolean).join(' · ')}
+        {[overdue && t('list.overdue'), when, [...cakes].join(', ')].filter(Boolean).join(' · ')}
       </Text>
       <Figure
         size="small"
-        label={t('orders.cost', { amount: format.money(order.total) })}
-        detail={order.drift === 0 ? null : format.drift(order.drift)}
+        label={t('orders.cost', { amount: format.money(total) })}
+        detail={drift === 0 ? null : format.drift(drift)}
         value={t('orders.margin', { amount: margin.join(' ') })}
-        tone={order.isLoss ? 'bad' : 'ink'}
+        tone={earnings.isLoss ? 'bad' : 'ink'}
       />
     </Touchable>
   );

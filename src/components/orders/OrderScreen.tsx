@@ -4,11 +4,11 @@ import { costOrder } from '@/domain/costing';
 import { isDay } from '@/domain/days';
 import { blankOrder, defaultDueAt } from '@/domain/planning';
 import type { OrderDraft } from '@/domain/records';
-import { useCatalog } from '@/hooks/catalog';
-import { useSavedOrder } from '@/hooks/orders';
-import { useSettings } from '@/hooks/settings';
-import { Loaded } from '../shell/Loaded';
-import { NEW, readCakeParam } from '../shell/navigation';
+import { useCatalog } from '@/hooks/queries/catalog';
+import { useSavedOrder } from '@/hooks/queries/orders';
+import { useSettings } from '@/hooks/queries/settings';
+import { NEW, readCakeParam } from '../navigation/routes';
+import { Loaded } from '../ui/Loaded';
 import { OrderEditor } from './editor/OrderEditor';
 
 type Params = { id: string; day?: string; cake?: string; copy?: string };

@@ -1,17 +1,18 @@
+import { router } from 'expo-router';
+import { t } from 'i18next';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type FlatList } from 'react-native';
 import { dayOf, daysAfter, isDay, spanOf } from '@/domain/days';
 import { agendaSpan, isOrderOverdue } from '@/domain/planning';
-import { useNow } from '@/hooks/now';
-import { useOrdersIn, useOverdue } from '@/hooks/orders';
-import { useRemember, useRemembered } from '@/hooks/remembered';
-import { useFormat } from '@/hooks/settings';
+import { useOrdersIn, useOverdueOrders } from '@/hooks/queries/orders';
+import { useRemember, useRemembered } from '@/hooks/queries/remembered';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
 import { space } from '@/theme';
-import { NEW, useShow } from '../shell/navigation';
 import { Button } from '../ui/Button';
-import { List, ListHeading, TabScreen } from '../ui/List';
+import { List, ListHeading } from '../ui/List';
 import { ReadError } from '../ui/ReadError';
+import { TabScreen } from '../ui/TabScreen';
 import { Text } from '../ui/Text';
 import { agendaRows, type AgendaRow } from './agendaRows';
 import { MonthCalendar } from './MonthCalendar';
@@ -21,9 +22,7 @@ const OVERDUE_AT_FIRST = 5;
 const OVERDUE_STEP = 25;
 
 export function OrdersScreen() {
-  const { t } = useTranslation();
   const format = useFormat();
-  const show = useShow();
   const list = useRef<FlatList<AgendaRow>>(null);
   const now = useNow();
   const today = dayOf(now);
@@ -33,7 +32,7 @@ export function OrdersScreen() {
   const [overdueLimit, setOverdueLimit] = useState(OVERDUE_AT_FIRST);
 
   const day = useOrdersIn(spanOf(selected, daysAfter(selected, 1)));
-  const overdue = useOverdue(now, overdueLimit);
+  const overdue = useOverdueOrders(now, overdueLimit);
   const upcoming = useOrdersIn(agendaSpan(today));
   const rows = agendaRows({
     dayTitle: format.day(selected),
@@ -79,12 +78,12 @@ export function OrdersScreen() {
       title={t('tab.orders')}
       add={{
         label: t('orders.add'),
-        onPress: () => show('order/[id]', { id: NEW, day: selected }),
+        onPress: () => router.push({ pathname: '/order/new', params: { day: selected } }),
       }}
       aside={
         overdueCount > 0 && (
           <Button
-            kind="danger"
+            variant="danger"
             label={t('orders.overdue', { count: overdueCount })}
             onPress={showOverdue}
           />

@@ -1,29 +1,29 @@
 import { t } from 'i18next';
 import { AGENDA_DAYS } from '@/domain/planning';
-import type { OrderSummary } from '@/hooks/orders';
-import { placeIn, type Place } from '../ui/List';
+import type { FullOrder } from '@/domain/records';
+import { placeIn, type Place } from '../ui/cardRow';
 
 export type AgendaRow = { key: string } & (
   | { kind: 'heading'; text: string; tone?: 'bad' }
   | { kind: 'note'; text: string }
   | { kind: 'moreOverdue' }
-  | ({ kind: 'order'; order: OrderSummary } & Place)
+  | ({ kind: 'order'; order: FullOrder } & Place)
 );
 
 interface Lists {
   dayTitle: string;
-  day?: OrderSummary[];
-  overdue?: { orders: OrderSummary[]; count: number };
-  upcoming?: OrderSummary[];
+  day?: FullOrder[];
+  overdue?: { orders: FullOrder[]; count: number };
+  upcoming?: FullOrder[];
 }
 
 /** The chosen day, what is overdue, then the next days. An order is listed in the first that has it. */
 export function agendaRows({ dayTitle, day, overdue, upcoming }: Lists): AgendaRow[] {
   const rows: AgendaRow[] = [];
   const listed = new Set<string>();
-  const unlisted = (orders: OrderSummary[] = []) => orders.filter(({ id }) => !listed.has(id));
+  const unlisted = (orders: FullOrder[] = []) => orders.filter(({ id }) => !listed.has(id));
 
-  function addOrders(orders: OrderSummary[]) {
+  function addOrders(orders: FullOrder[]) {
     orders.forEach((order, index) => {
       listed.add(order.id);
       rows.push({ kind: 'order', key: order.id, order, ...placeIn(orders, index) });

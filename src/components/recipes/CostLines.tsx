@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { lineCost } from '@/domain/costing';
 import type { CostLine } from '@/domain/records';
 import { roundingShows } from '@/domain/rounding';
-import { useFormat } from '@/hooks/settings';
+import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme';
 import { Figure } from '../ui/Figure';
 import { layout } from '../ui/layout';

@@ -4,9 +4,8 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { byId, lookUp } from '@/domain/catalog';
 import { recipeCost } from '@/domain/costing';
 import { UNITS, type Item } from '@/domain/records';
-import { useUnfolded } from '@/hooks/afterPaint';
-import { useCatalog } from '@/hooks/catalog';
-import { useFormat } from '@/hooks/settings';
+import { useCatalog } from '@/hooks/queries/catalog';
+import { useFormat } from '@/hooks/useFormat';
 import type { RecipeForm } from '@/schemas/forms/recipe';
 import { unitProblem } from '@/schemas/records';
 import type { ControlOf } from '../form/bound';
@@ -69,16 +68,13 @@ const IngredientLine = memo(function IngredientLine({
   );
 });
 
-const FIRST_SCREENFUL = 3;
-
 export function IngredientLines(props: RecipeFormProps) {
   const { fields, append, remove } = useFieldArray({ control: props.control, name: 'lines' });
   const { items } = useCatalog();
-  const shown = useUnfolded() ? fields : fields.slice(0, FIRST_SCREENFUL);
   return (
     <>
       <Card>
-        {shown.map(({ id, itemId }, index) => (
+        {fields.map(({ id, itemId }, index) => (
           <IngredientLine key={id} {...props} item={lookUp(items, itemId)} {...{ index, remove }} />
         ))}
       </Card>

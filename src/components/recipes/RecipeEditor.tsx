@@ -1,19 +1,21 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { Href } from 'expo-router';
+import { t } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { PAN_SHAPES, type CakeLine, type RecipeDraft } from '@/domain/records';
 import { unscaledCake } from '@/domain/scaling';
-import { useCatalog } from '@/hooks/catalog';
-import { useFormat } from '@/hooks/settings';
-import { useWrites } from '@/hooks/writes';
+import { useDeleteRecipe, useSaveRecipe } from '@/hooks/mutations/recipes';
+import { useCatalog } from '@/hooks/queries/catalog';
+import { useFormat } from '@/hooks/useFormat';
 import { recipeForm, recipeValues } from '@/schemas/forms/recipe';
+import { confirmSave } from '../form/confirmations';
 import { EditorScreen } from '../form/EditorScreen';
 import { NumberField } from '../form/NumberField';
 import { TextField } from '../form/TextField';
-import { confirmSave, useEditor } from '../form/useEditor';
-import { useSchemaForm } from '../form/useSchemaForm';
-import { calculatorFor, newOrderWith } from '../shell/navigation';
+import { useEditor } from '../form/useEditor';
+import { calculatorFor, newOrderWith } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { layout } from '../ui/layout';
@@ -31,12 +33,16 @@ interface Props {
 }
 
 export function RecipeEditor({ id, start, onCreated }: Props) {
-  const { t } = useTranslation();
-  const { typing } = useFormat();
+  const { numberStyle } = useFormat();
   const { items } = useCatalog();
-  const writes = useWrites();
-  const schema = useMemo(() => recipeForm(typing, items), [typing, items]);
-  const form = useSchemaForm(schema, recipeValues(start, typing));
+  const saveRecipe = useSaveRecipe(id);
+  const deleteRecipe = useDeleteRecipe();
+  const schema = useMemo(() => recipeForm(numberStyle, items), [numberStyle, items]);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: recipeValues(start, numberStyle),
+    mode: 'onChange',
+  });
   const { control } = form;
   const editor = useEditor(form, '/recipes');
 
@@ -44,10 +50,10 @@ export function RecipeEditor({ id, start, onCreated }: Props) {
   const saveThen = (next?: (cake: CakeLine) => Href) =>
     editor.submit(async ({ pan, ...fields }) => {
       if (next && id !== null) {
-        if (!editor.isDirty()) return editor.leave(next(unscaledCake(id)));
+        if (!editor.isDirty) return editor.leave(next(unscaledCake(id)));
         if (!(await confirmSave(t('editor.saveAndGoOn')))) return;
       }
-      const recipeId = await writes.saveRecipe(id, { ...fields, ...pan });
+      const recipeId = await saveRecipe.mutateAsync({ ...fields, ...pan });
       onCreated?.(recipeId);
       editor.finish(t('recipe.saved'), next?.(unscaledCake(recipeId)));
     });
@@ -55,7 +61,8 @@ export function RecipeEditor({ id, start, onCreated }: Props) {
   return (
     <EditorScreen
       title={t(id ? 'recipe.edit' : 'recipe.new')}
-      {...editor.frame}
+      onCancel={editor.cancel}
+      saving={saveRecipe.isPending}
       onSave={() => saveThen()}
       footer={<RecipeTotal control={control} schema={schema} />}
     >
@@ -69,7 +76,7 @@ export function RecipeEditor({ id, start, onCreated }: Props) {
         <View style={layout.wrap}>
           <Button icon="resize" label={t('scale.open')} onPress={() => saveThen(calculatorFor)} />
           <Button
-            kind="main"
+            variant="primary"
             label={t('recipe.priceOrder')}
             onPress={() => saveThen(newOrderWith)}
             style={layout.grow}
@@ -79,9 +86,9 @@ export function RecipeEditor({ id, start, onCreated }: Props) {
       <TextField multiline control={control} name="notes" label={t('field.notes')} />
       {id !== null && (
         <Button
-          kind="danger"
+          variant="danger"
           label={t('action.delete')}
-          onPress={() => editor.remove(start.name, () => writes.deleteRecipe(id))}
+          onPress={() => editor.remove(start.name, () => deleteRecipe.mutateAsync(id))}
         />
       )}
     </EditorScreen>

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import { recipeCost } from '@/domain/costing';
-import { useCatalog } from '@/hooks/catalog';
-import { useFormat } from '@/hooks/settings';
-import { newRecipeHandoff } from '../shell/navigation';
+import { useCatalog, useRecipes } from '@/hooks/queries/catalog';
+import { useFormat } from '@/hooks/useFormat';
+import { newRecipeHandoff } from '../navigation/handoff';
 import { Picker } from '../ui/Picker';
 
 interface Props {
@@ -13,7 +13,8 @@ interface Props {
 
 export function RecipePicker({ onPick, onClose }: Props) {
   const format = useFormat();
-  const { recipeList, items } = useCatalog();
+  const { items } = useCatalog();
+  const recipeList = useRecipes();
 
   const create = (name: string) =>
     router.push({

@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useCatalog } from '@/hooks/catalog';
-import { NEW, newRecipeHandoff } from '../shell/navigation';
-import { NotFound } from '../shell/Trouble';
+import { useCatalog } from '@/hooks/queries/catalog';
+import { newRecipeHandoff } from '../navigation/handoff';
+import { NEW } from '../navigation/routes';
+import { NotFound } from '../ui/ErrorScreen';
 import { RecipeEditor } from './RecipeEditor';
 
 const BLANK = {

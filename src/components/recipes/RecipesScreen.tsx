@@ -1,26 +1,27 @@
+import { router } from 'expo-router';
+import { t } from 'i18next';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { recipeCost } from '@/domain/costing';
 import type { FullRecipe } from '@/domain/records';
 import { searchByName } from '@/domain/search';
-import { useCatalog } from '@/hooks/catalog';
-import { useFormat } from '@/hooks/settings';
-import { NEW, useShow } from '../shell/navigation';
+import { useCatalog, useRecipes } from '@/hooks/queries/catalog';
+import { useFormat } from '@/hooks/useFormat';
+import { cardRow, placeIn, type Place } from '../ui/cardRow';
 import { EmptyState, NoMatch } from '../ui/EmptyState';
 import { Figure } from '../ui/Figure';
 import { SearchField } from '../ui/Input';
 import { layout } from '../ui/layout';
-import { cardRow, List, placeIn, TabScreen, type Place } from '../ui/List';
+import { List } from '../ui/List';
+import { TabScreen } from '../ui/TabScreen';
 import { Touchable } from '../ui/Touchable';
 
 const RecipeRow = memo(function RecipeRow(props: { recipe: FullRecipe; cost: number } & Place) {
   const { recipe, cost } = props;
   const format = useFormat();
-  const show = useShow();
   return (
     <Touchable
       testID={`recipe-row-${recipe.id}`}
-      onPress={() => show('recipe/[id]', { id: recipe.id })}
+      onPress={() => router.push(`/recipe/${recipe.id}`)}
       style={[cardRow(props), layout.cell]}
     >
       <Figure label={recipe.name} detail={format.yieldOf(recipe)} value={format.money(cost)} />
@@ -29,12 +30,11 @@ const RecipeRow = memo(function RecipeRow(props: { recipe: FullRecipe; cost: num
 });
 
 export function RecipesScreen() {
-  const { t } = useTranslation();
-  const show = useShow();
-  const { recipeList, items } = useCatalog();
+  const { items } = useCatalog();
+  const recipeList = useRecipes();
   const [search, setSearch] = useState('');
   const recipes = searchByName(recipeList, search);
-  const addRecipe = () => show('recipe/[id]', { id: NEW });
+  const addRecipe = () => router.push('/recipe/new');
   const hasRecipes = recipeList.length > 0;
 
   return (

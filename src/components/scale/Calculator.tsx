@@ -1,17 +1,18 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import { useMemo } from 'react';
-import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useForm, useWatch } from 'react-hook-form';
 import { PAN_SHAPES, type CakeLine, type FullRecipe } from '@/domain/records';
 import { panOf, type Scale } from '@/domain/scaling';
-import { useFormat } from '@/hooks/settings';
+import { useFormat } from '@/hooks/useFormat';
 import { faultOfSize, SCALE_WAYS, scaleForm, scaleValues } from '@/schemas/forms/scale';
 import { ChoiceField } from '../form/ChoiceField';
 import { EditorScreen } from '../form/EditorScreen';
 import { NumberField } from '../form/NumberField';
 import { useAction } from '../form/useAction';
-import { useSchemaForm } from '../form/useSchemaForm';
+import { newOrderWith } from '../navigation/routes';
+import { useClose } from '../navigation/useClose';
 import { PanFields } from '../recipes/PanFields';
-import { newOrderWith, useClose } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/Input';
 import { SelectBox } from '../ui/Select';
@@ -28,13 +29,16 @@ interface Props {
 }
 
 export function Calculator({ recipe, start, onPickRecipe, onUse }: Props) {
-  const { t } = useTranslation();
   const format = useFormat();
   const { close, isClosed } = useClose('/more');
   const run = useAction();
 
-  const schema = useMemo(() => scaleForm(format.typing, recipe), [format, recipe]);
-  const form = useSchemaForm(schema, scaleValues(recipe, start, format.typing));
+  const schema = useMemo(() => scaleForm(format.numberStyle, recipe), [format, recipe]);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: scaleValues(recipe, start, format.numberStyle),
+    mode: 'onChange',
+  });
   const { control } = form;
   const by = useWatch({ control, name: 'by' });
   const basePan = panOf(recipe);
@@ -48,11 +52,13 @@ export function Calculator({ recipe, start, onPickRecipe, onUse }: Props) {
   }
 
   const submit = (action: (chosen: Scale) => unknown) =>
-    run(async () => {
-      const chosen = await form.read();
-      if (chosen) return action(chosen);
-      toast.error(faultOfSize(schema.safeParse(form.getValues()).error) ?? t('editor.checkFields'));
-    });
+    run(
+      form.handleSubmit(action, () =>
+        toast.error(
+          faultOfSize(schema.safeParse(form.getValues()).error) ?? t('editor.checkFields'),
+        ),
+      ),
+    );
 
   return (
     <EditorScreen
@@ -61,7 +67,7 @@ export function Calculator({ recipe, start, onPickRecipe, onUse }: Props) {
       footer={
         <>
           <ScaleFigures {...{ recipe, control, schema }} />
-          <Button kind="main" label={t('scale.use')} onPress={() => submit(putInOrder)} />
+          <Button variant="primary" label={t('scale.use')} onPress={() => submit(putInOrder)} />
         </>
       }
     >

@@ -1,31 +1,30 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
 import { useMemo } from 'react';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import type { FullRecipe, Pan } from '@/domain/records';
 import { missingHeight } from '@/domain/scaling';
-import { useFormat } from '@/hooks/settings';
-import { useWrites } from '@/hooks/writes';
+import { useSaveRecipe } from '@/hooks/mutations/recipes';
+import { useFormat } from '@/hooks/useFormat';
 import { heightForm } from '@/schemas/forms/pan';
 import { NumberField } from '../form/NumberField';
 import { useAction } from '../form/useAction';
-import { useSchemaForm } from '../form/useSchemaForm';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 
 function RecipeHeight({ recipe }: { recipe: FullRecipe }) {
-  const { typing } = useFormat();
-  const { saveRecipe } = useWrites();
+  const { numberStyle } = useFormat();
+  const saveRecipe = useSaveRecipe(recipe.id);
   const run = useAction();
-  const form = useSchemaForm(
-    useMemo(() => heightForm(typing), [typing]),
-    { heightCm: '' },
-  );
+  const form = useForm({
+    resolver: zodResolver(useMemo(() => heightForm(numberStyle), [numberStyle])),
+    defaultValues: { heightCm: '' },
+    mode: 'onChange',
+  });
 
-  async function keep() {
-    const height = await form.read();
-    if (height) await saveRecipe(recipe.id, { ...recipe, ...height });
-  }
+  const keep = form.handleSubmit((height) => saveRecipe.mutateAsync({ ...recipe, ...height }));
 
   return (
     <NumberField

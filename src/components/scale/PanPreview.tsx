@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import type { Pan } from '@/domain/records';
 import { panWidth } from '@/domain/scaling';
-import { useFormat } from '@/hooks/settings';
+import { useFormat } from '@/hooks/useFormat';
 import { colors, shareColors } from '@/theme';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { linesCost, priceIngredients } from '@/domain/costing';
 import { share } from '@/domain/pricing';
 import { servingsAt } from '@/domain/scaling';
-import { useCatalog } from '@/hooks/catalog';
-import { NO_FIGURE } from '@/hooks/format';
-import { useFormat } from '@/hooks/settings';
+import { useCatalog } from '@/hooks/queries/catalog';
+import { useFormat } from '@/hooks/useFormat';
+import { NO_FIGURE } from '@/i18n/format';
 import { BarFigure, barFigures } from '../form/BarFigure';
 import { useScale, type ScaleProps } from './useScale';
 
@@ -20,7 +20,7 @@ export function ScaleFigures(props: ScaleProps) {
     <View style={barFigures.line}>
       <BarFigure
         label={t('field.factor')}
-        value={scale ? `×${format.factor(scale.factor)}` : NO_FIGURE}
+        value={scale ? format.factor(scale.factor) : NO_FIGURE}
         testID="scale-factor"
       />
       <BarFigure label={t('scale.cost')} value={format.money(cost)} testID="scale-cost" />

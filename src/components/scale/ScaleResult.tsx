@@ -1,9 +1,8 @@
 import { t } from 'i18next';
 import { useState } from 'react';
 import { panOf, scaleRecipe, type Scale } from '@/domain/scaling';
-import { useTrailing } from '@/hooks/afterPaint';
-import { useFormat } from '@/hooks/settings';
-import { useWrites } from '@/hooks/writes';
+import { useSaveRecipe } from '@/hooks/mutations/recipes';
+import { useFormat } from '@/hooks/useFormat';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { toast } from '../ui/Toast';
@@ -21,10 +20,9 @@ interface Props extends ScaleProps {
 export function ScaleResult(props: Props) {
   const { recipe, onEnterHeight, submit } = props;
   const format = useFormat();
-  const { saveRecipe } = useWrites();
+  const saveRecipe = useSaveRecipe(null);
   const [savedName, setSavedName] = useState<string>();
   const { scale, outOfRange } = useScale(props);
-  const listedFactor = useTrailing(scale?.factor ?? 0, 0);
 
   const basePan = panOf(recipe);
   const targetPan = scale?.size?.by === 'pan' ? scale.size : null;
@@ -33,7 +31,7 @@ export function ScaleResult(props: Props) {
 
   async function saveAsRecipe(chosen: Scale) {
     const name = nameAt(chosen);
-    await saveRecipe(null, scaleRecipe(recipe, chosen, name));
+    await saveRecipe.mutateAsync(scaleRecipe(recipe, chosen, name));
     setSavedName(name);
     toast.success(t('scale.savedAs', { name }));
   }
@@ -47,7 +45,7 @@ export function ScaleResult(props: Props) {
           <PanPreview base={basePan} target={targetPan} />
         </>
       )}
-      {listedFactor > 0 && <ScaledIngredients recipe={recipe} factor={listedFactor} />}
+      {scale && <ScaledIngredients recipe={recipe} factor={scale.factor} />}
       <Button
         label={t('scale.saveAsRecipe')}
         disabled={scale && savedName !== undefined && nameAt(scale) === savedName}

@@ -1,18 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { unscaledCake } from '@/domain/scaling';
-import { useCatalog } from '@/hooks/catalog';
+import { useCatalog, useRecipes } from '@/hooks/queries/catalog';
 import { EditorScreen } from '../form/EditorScreen';
+import { sizedCakeHandoff } from '../navigation/handoff';
+import { readCakeParam } from '../navigation/routes';
+import { useClose } from '../navigation/useClose';
 import { RecipePicker } from '../recipes/RecipePicker';
-import { readCakeParam, sizedCakeHandoff, useClose } from '../shell/navigation';
 import { EmptyState } from '../ui/EmptyState';
 import { Calculator } from './Calculator';
 
 export function ScaleScreen() {
-  const { t } = useTranslation();
   const params = useLocalSearchParams<{ cake?: string; ticket?: string }>();
-  const { recipes, recipeList } = useCatalog();
+  const { recipes } = useCatalog();
+  const recipeList = useRecipes();
   const [cake, setCake] = useState(() => readCakeParam(params.cake));
   const { close } = useClose('/more');
   const [picking, setPicking] = useState(false);

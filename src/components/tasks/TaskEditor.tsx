@@ -1,19 +1,20 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useForm, useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { dayOf, momentOf } from '@/domain/days';
 import { TASK_CATEGORIES } from '@/domain/records';
-import { useOpenOrders } from '@/hooks/orders';
-import { useFormat } from '@/hooks/settings';
-import type { LinkedTask } from '@/hooks/tasks';
-import { useWrites, type OrderName } from '@/hooks/writes';
+import type { OrderName } from '@/hooks/mutations/items';
+import { useDeleteTask, useSaveTask } from '@/hooks/mutations/tasks';
+import { useOpenOrders } from '@/hooks/queries/orders';
+import type { LinkedTask } from '@/hooks/queries/tasks';
+import { useFormat } from '@/hooks/useFormat';
 import { taskForm } from '@/schemas/forms/task';
 import { ChoiceField } from '../form/ChoiceField';
 import { EditorScreen } from '../form/EditorScreen';
 import { TextField } from '../form/TextField';
 import { useEditor } from '../form/useEditor';
-import { useSchemaForm } from '../form/useSchemaForm';
 import { Button, IconButton } from '../ui/Button';
 import { DateInput } from '../ui/DateInput';
 import { FieldFrame } from '../ui/Input';
@@ -30,7 +31,6 @@ function Optional({
   onClear?: () => void;
   children: ReactNode;
 }) {
-  const { t } = useTranslation();
   return (
     <FieldFrame label={label}>
       <View style={layout.row}>
@@ -44,7 +44,6 @@ function Optional({
 }
 
 function OrderPicker(props: { onPick: (order: OrderName) => void; onClose: () => void }) {
-  const { t } = useTranslation();
   const format = useFormat();
   const orders = useOpenOrders().data ?? [];
   return (
@@ -58,16 +57,20 @@ function OrderPicker(props: { onPick: (order: OrderName) => void; onClose: () =>
 }
 
 export function TaskEditor({ saved }: { saved?: LinkedTask }) {
-  const { t } = useTranslation();
   const format = useFormat();
-  const writes = useWrites();
-  const form = useSchemaForm(taskForm, {
-    title: saved?.title ?? '',
-    category: saved?.category ?? 'other',
-    dueAt: saved ? saved.dueAt : momentOf(dayOf(new Date())).toISOString(),
-    orderId: saved?.orderId ?? null,
-    done: saved?.done ?? false,
-    notes: saved?.notes ?? '',
+  const saveTask = useSaveTask(saved?.id ?? null);
+  const deleteTask = useDeleteTask();
+  const form = useForm({
+    resolver: zodResolver(taskForm),
+    defaultValues: {
+      title: saved?.title ?? '',
+      category: saved?.category ?? 'other',
+      dueAt: saved ? saved.dueAt : momentOf(dayOf(new Date())).toISOString(),
+      orderId: saved?.orderId ?? null,
+      done: saved?.done ?? false,
+      notes: saved?.notes ?? '',
+    },
+    mode: 'onChange',
   });
   const { control } = form;
   const editor = useEditor(form, '/tasks');
@@ -83,12 +86,17 @@ export function TaskEditor({ saved }: { saved?: LinkedTask }) {
 
   const save = () =>
     editor.submit(async (task) => {
-      await writes.saveTask(saved?.id ?? null, task);
+      await saveTask.mutateAsync(task);
       editor.finish(t('task.saved'));
     });
 
   return (
-    <EditorScreen title={t(saved ? 'task.edit' : 'task.new')} {...editor.frame} onSave={save}>
+    <EditorScreen
+      title={t(saved ? 'task.edit' : 'task.new')}
+      onCancel={editor.cancel}
+      saving={saveTask.isPending}
+      onSave={save}
+    >
       <TextField control={control} name="title" label={t('task.title')} autoFocus={!saved} />
       <ChoiceField
         control={control}
@@ -119,9 +127,9 @@ export function TaskEditor({ saved }: { saved?: LinkedTask }) {
       <TextField multiline control={control} name="notes" label={t('field.notes')} />
       {saved && (
         <Button
-          kind="danger"
+          variant="danger"
           label={t('action.delete')}
-          onPress={() => editor.remove(saved.title, () => writes.deleteTask(saved.id))}
+          onPress={() => editor.remove(saved.title, () => deleteTask.mutateAsync(saved.id))}
         />
       )}
     </EditorScreen>

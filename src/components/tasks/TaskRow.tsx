@@ -1,14 +1,15 @@
+import { router } from 'expo-router';
 import { t } from 'i18next';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '@/hooks/settings';
-import { useToggleTask, type LinkedTask } from '@/hooks/tasks';
+import { useToggleTask } from '@/hooks/mutations/tasks';
+import type { LinkedTask } from '@/hooks/queries/tasks';
+import { useFormat } from '@/hooks/useFormat';
 import { space, TOUCH } from '@/theme';
 import { useAction } from '../form/useAction';
-import { useShow } from '../shell/navigation';
+import { cardRow, type Place } from '../ui/cardRow';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { cardRow, type Place } from '../ui/List';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -28,7 +29,6 @@ interface Props extends Place {
 
 export const TaskRow = memo(function TaskRow({ task, overdue, ...place }: Props) {
   const format = useFormat();
-  const show = useShow();
   const toggle = useToggleTask();
   const run = useAction();
   const facts = [
@@ -42,7 +42,7 @@ export const TaskRow = memo(function TaskRow({ task, overdue, ...place }: Props)
   return (
     <View style={[cardRow(place), layout.abreast]} testID={`task-row-${task.id}`}>
       <Touchable
-        onPress={() => show('task/[id]', { id: task.id })}
+        onPress={() => router.push(`/task/${task.id}`)}
         style={[layout.fill, layout.row, styles.words]}
       >
         <Icon name={ICONS[task.category]} />
@@ -59,7 +59,7 @@ export const TaskRow = memo(function TaskRow({ task, overdue, ...place }: Props)
         role="checkbox"
         aria-checked={task.done}
         aria-label={task.title}
-        onPress={() => run(() => toggle(task))}
+        onPress={() => run(() => toggle.mutateAsync(task))}
         style={styles.box}
       >
         <Icon name={task.done ? 'checkbox' : 'square-outline'} size="large" />

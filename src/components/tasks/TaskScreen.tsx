@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useSavedTask } from '@/hooks/tasks';
-import { Loaded } from '../shell/Loaded';
-import { NEW } from '../shell/navigation';
+import { useSavedTask } from '@/hooks/queries/tasks';
+import { NEW } from '../navigation/routes';
+import { Loaded } from '../ui/Loaded';
 import { TaskEditor } from './TaskEditor';
 
 function StoredTask({ id }: { id: string }) {

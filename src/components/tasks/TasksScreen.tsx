@@ -1,30 +1,30 @@
+import { router } from 'expo-router';
+import { t } from 'i18next';
 import groupBy from 'lodash/groupBy';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { dayOf } from '@/domain/days';
 import { isTaskOverdue } from '@/domain/planning';
 import { TASK_CATEGORIES } from '@/domain/records';
-import { useNow } from '@/hooks/now';
-import { useFormat } from '@/hooks/settings';
-import { useTasks, type TaskFilter } from '@/hooks/tasks';
-import { NEW, useShow } from '../shell/navigation';
+import { useTasks, type TaskFilter } from '@/hooks/queries/tasks';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import { placeIn } from '../ui/cardRow';
 import { Chips } from '../ui/Chips';
 import { EmptyState, NoMatch } from '../ui/EmptyState';
-import { List, ListHeading, placeIn, TabScreen } from '../ui/List';
+import { List, ListHeading } from '../ui/List';
 import { ReadError } from '../ui/ReadError';
+import { TabScreen } from '../ui/TabScreen';
 import { TaskRow } from './TaskRow';
 
 const PAGE = 50;
 const OPEN: TaskFilter = { done: false };
 
 export function TasksScreen() {
-  const { t } = useTranslation();
   const format = useFormat();
-  const show = useShow();
   const now = useNow();
   const [{ filter, limit }, setView] = useState({ filter: OPEN, limit: PAGE });
   const setFilter = (change: TaskFilter) => setView({ filter: change, limit: PAGE });
-  const addTask = () => show('task/[id]', { id: NEW });
+  const addTask = () => router.push('/task/new');
   const query = useTasks(filter, limit);
   const tasks = query.data ?? [];
 

@@ -1,31 +1,48 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, outline, radii, space, tints, TOUCH, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const TONES = { main: 'card', outlined: 'ink', add: 'ink', danger: 'bad', plain: 'ink' } as const;
+const TONES = {
+  primary: 'card',
+  outlined: 'ink',
+  add: 'ink',
+  danger: 'bad',
+  plain: 'ink',
+} as const;
 
-export type ButtonKind = keyof typeof TONES;
+export type ButtonVariant = keyof typeof TONES;
 
 interface Props {
   label: string;
   /** What a screen reader says, where the label alone does not tell one button from the next. */
   spoken?: string;
   onPress: () => void;
-  kind?: ButtonKind;
+  variant?: ButtonVariant;
   icon?: IconName;
   disabled?: boolean;
+  loading?: boolean;
   tight?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, spoken, kind = 'outlined', icon, tight, style, ...press }: Props) {
-  const tone = TONES[kind];
-  const shownIcon = kind === 'add' ? 'add' : icon;
+export function Button(props: Props) {
+  const { label, spoken, variant = 'outlined', icon, loading, tight, style, ...press } = props;
+  const tone = TONES[variant];
+  const shownIcon = icon ?? (variant === 'add' && 'add');
   return (
-    <Touchable aria-label={spoken ?? label} style={[styles.button, styles[kind], style]} {...press}>
-      {shownIcon && <Icon name={shownIcon} tone={tone} />}
+    <Touchable
+      aria-label={spoken ?? label}
+      aria-busy={loading}
+      style={[styles.button, styles[variant], style]}
+      {...press}
+    >
+      {loading ? (
+        <ActivityIndicator aria-hidden color={colors[tone]} />
+      ) : (
+        shownIcon && <Icon name={shownIcon} tone={tone} />
+      )}
       <Text variant="strong" tone={tone} tight={tight} style={styles.label}>
         {label}
       </Text>
@@ -45,7 +62,7 @@ interface IconButtonProps {
 
 export function IconButton({ icon, label, tone, filled, ...press }: IconButtonProps) {
   return (
-    <Touchable aria-label={label} style={[styles.round, filled && styles.main]} {...press}>
+    <Touchable aria-label={label} style={[styles.round, filled && styles.primary]} {...press}>
       <Icon name={icon} size={filled ? 'large' : 'usual'} tone={filled ? 'card' : tone} />
     </Touchable>
   );
@@ -64,7 +81,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
   },
   label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
-  main: { backgroundColor: colors.ink },
+  primary: { backgroundColor: colors.ink },
   outlined: { ...outline, backgroundColor: colors.card },
   add: { ...outline, borderStyle: 'dashed' },
   danger: { ...outline, borderColor: colors.bad, backgroundColor: tints.bad },

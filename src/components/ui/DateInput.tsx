@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { clockOf, dayOf, momentOf } from '@/domain/days';
-import { useFormat } from '@/hooks/settings';
+import { useFormat } from '@/hooks/useFormat';
 import { Button } from './Button';
 import { SelectBox } from './Select';
 import { Sheet } from './Sheet';
@@ -51,7 +51,7 @@ export function DateInput({ label, mode, value, onChange }: DateInputProps) {
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>
           <DateTimePicker {...picker} display="spinner" themeVariant="light" />
-          <Button kind="main" label={t('action.done')} onPress={accept} />
+          <Button variant="primary" label={t('action.done')} onPress={accept} />
         </Sheet>
       )}
     </>

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Button, type ButtonKind } from './Button';
+import { Button, type ButtonVariant } from './Button';
 import { layout } from './layout';
 import { ProgressBar } from './ProgressBar';
 import { Sheet } from './Sheet';
@@ -11,14 +11,14 @@ interface Question<Answer> {
   title: string;
   message?: string;
   body?: ReactNode;
-  choices: { answer: Answer; label: string; kind: ButtonKind }[];
+  choices: { answer: Answer; label: string; variant: ButtonVariant }[];
   /** The label of the way out. */
   dismiss?: string;
 }
 
 interface Shown {
   question?: Omit<Question<never>, 'choices'> & {
-    buttons: { label: string; kind: ButtonKind; onPress: () => void }[];
+    buttons: { label: string; variant: ButtonVariant; onPress: () => void }[];
     onDismiss: () => void;
   };
   progress?: { title: string; percent: number };

@@ -23,7 +23,7 @@ export function EmptyState({ icon, title, line, action }: Props) {
       <Text tone="muted" style={layout.centred}>
         {line}
       </Text>
-      {action && <Button kind="main" style={styles.action} {...action} />}
+      {action && <Button variant="primary" style={styles.action} {...action} />}
     </View>
   );
 }

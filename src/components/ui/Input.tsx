@@ -1,10 +1,20 @@
 import { t } from 'i18next';
-import { memo, useState, type ComponentType, type ReactNode, type Ref } from 'react';
 import {
+  memo,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
   type StyleProp,
+  type TextInputInstance,
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
@@ -14,6 +24,7 @@ import { Icon } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useKeyboardAfterSheet } from './useKeyboardAfterSheet';
 
 export interface FieldLook {
   label: string;
@@ -77,11 +88,20 @@ export function Input({
   suffix,
   onFocusChange,
   style,
+  ref,
+  selectTextOnFocus,
   as: Native = TextInput,
   ...props
 }: InputProps) {
   const [focused, setFocused] = useState(false);
+  const input = useRef<TextInputInstance>(null);
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
+  useKeyboardAfterSheet(input, props.autoFocus);
+
   function setFocus(hasFocus: boolean) {
+    if (hasFocus && selectTextOnFocus && Platform.OS === 'android') {
+      input.current?.setSelection(0, props.value?.length ?? 0);
+    }
     setFocused(hasFocus);
     onFocusChange?.(hasFocus);
   }
@@ -100,7 +120,10 @@ export function Input({
         </Text>
       )}
       <Native
+        {...{ ref: input }}
         aria-label={label}
+        // Android and the web can select again after the first digit, which the second replaces.
+        selectTextOnFocus={selectTextOnFocus && Platform.OS === 'ios'}
         placeholderTextColor={colors.muted}
         style={[
           inputStyles.text,

@@ -56,7 +56,7 @@ export function Picker<Row extends { id: string; name: string }>(props: Props<Ro
       />
       {create && (
         <Button
-          kind="add"
+          variant="add"
           label={name ? t('action.createNamed', { name }) : create.label}
           onPress={() => {
             onClose();

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -27,6 +27,8 @@ export function FormScroll({ children, footer }: FormScrollProps) {
         style={layout.fill}
         bottomOffset={footerHeight + space.xl}
         keyboardShouldPersistTaps="handled"
+        // The number pad on iOS has no return key.
+        keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
       >
         {children}
       </KeyboardAwareScrollView>

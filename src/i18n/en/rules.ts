@@ -10,8 +10,8 @@ export const rules = {
     tooLarge: 'This is too large. The limit is one billion.',
     whole: 'This must be a whole number.',
     atMost: 'This can be {{max}} at most.',
-    atLeast: 'This must be at least {{min}}.',
-    factor: 'The factor must be from {{min}} to {{max}}.',
+    atLeast: 'This must be at least {{min, number}}.',
+    factor: 'The factor must be from {{min, number}} to {{max}}.',
     sizeOutOfRange:
       'That is ×{{factor}} of the recipe. The factor must be from {{min}} to {{max}}.',
     tooLong: 'This is too long. The limit is {{max}} characters.',

@@ -4,26 +4,26 @@ import { readNumber, withoutCurrency, type DecimalMark } from '@/domain/typedNum
 import * as rule from '../rules';
 
 /** How this baker writes numbers. */
-export interface Typing {
+export interface NumberStyle {
   mark: DecimalMark;
   currency: string;
 }
 
 export type Measure = 'plain' | 'money' | 'percent';
 
-export function readTyped(text: string, measure: Measure, { mark, currency }: Typing) {
+export function readTyped(text: string, measure: Measure, { mark, currency }: NumberStyle) {
   if (measure === 'money') return readNumber(withoutCurrency(text, currency), mark);
   return readNumber(measure === 'percent' ? text.replace(/%\s*$/, '') : text, mark);
 }
 
 /** Schemas that turn a field's text into a number that keeps a rule. */
-export function numberFields(typing: Typing) {
+export function numberFields(numberStyle: NumberStyle) {
   const typed = (measure: Measure) =>
     z.string().transform((text, context) => {
-      const reading = readTyped(text, measure, typing);
+      const reading = readTyped(text, measure, numberStyle);
       if (reading.kind === 'number') return reading.value;
       if (reading.kind === 'blank') return null;
-      context.addIssue(t(`rule.${reading.kind}`, { example: `2${typing.mark}5` }));
+      context.addIssue(t(`rule.${reading.kind}`, { example: `2${numberStyle.mark}5` }));
       return z.NEVER;
     });
 

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { ADJUST_REASONS, BASE_UNITS, ITEM_KINDS, UNITS, type Item } from '@/domain/records';
+import { fromBase, toBase } from '@/domain/specUnits';
 import { shownStock } from '@/domain/stock';
 import { writeNumber } from '@/domain/typedNumbers';
-import { fromBase, toBase } from '@/domain/specUnits';
 import * as rule from '../rules';
-import { numberFields, trimmed, within, type Typing } from './fields';
+import { numberFields, trimmed, within, type NumberStyle } from './fields';
 
 /** The part of the item form that gives the unit cost. */
-export function packForm(typing: Typing) {
-  const number = numberFields(typing);
+export function packForm(numberStyle: NumberStyle) {
+  const number = numberFields(numberStyle);
   return z
     .object({
       packQty: number.required(rule.quantity),
@@ -21,13 +21,13 @@ export function packForm(typing: Typing) {
     }));
 }
 
-export function itemForm(typing: Typing) {
-  const number = numberFields(typing);
+export function itemForm(numberStyle: NumberStyle) {
+  const number = numberFields(numberStyle);
   return z.object({
     name: trimmed(rule.itemName),
     kind: z.enum(ITEM_KINDS),
     baseUnit: z.enum(BASE_UNITS),
-    pack: packForm(typing),
+    pack: packForm(numberStyle),
     stock: number.orZero(rule.signed),
     lowThreshold: number.orZero(rule.amount),
   });
@@ -38,28 +38,32 @@ export type ItemForm = ReturnType<typeof itemForm>;
 export type ItemStart = Pick<Item, 'name' | 'kind' | 'baseUnit' | 'packUnit' | 'lowThreshold'> &
   Partial<Item>;
 
-export const stockText = (stock: number, { mark }: Typing) => writeNumber(shownStock(stock), mark);
+export const stockText = (stock: number, { mark }: NumberStyle) =>
+  writeNumber(shownStock(stock), mark);
 
-export const itemValues = (item: ItemStart, typing: Typing): z.input<ItemForm> => ({
+export const itemValues = (item: ItemStart, numberStyle: NumberStyle): z.input<ItemForm> => ({
   name: item.name,
   kind: item.kind,
   baseUnit: item.baseUnit,
   pack: {
-    packQty: writeNumber(item.packQty ? fromBase(item.packQty, item.packUnit) : null, typing.mark),
+    packQty: writeNumber(
+      item.packQty ? fromBase(item.packQty, item.packUnit) : null,
+      numberStyle.mark,
+    ),
     packUnit: item.packUnit,
-    packPrice: writeNumber(item.packPrice ?? null, typing.mark),
+    packPrice: writeNumber(item.packPrice ?? null, numberStyle.mark),
   },
-  stock: item.stock === undefined ? '' : stockText(item.stock, typing),
-  lowThreshold: writeNumber(item.lowThreshold || null, typing.mark),
+  stock: item.stock === undefined ? '' : stockText(item.stock, numberStyle),
+  lowThreshold: writeNumber(item.lowThreshold || null, numberStyle.mark),
 });
 
 export const DIRECTIONS = ['add', 'remove'] as const;
 
-export function adjustmentForm(typing: Typing) {
+export function adjustmentForm(numberStyle: NumberStyle) {
   return z
     .object({
       direction: z.enum(DIRECTIONS),
-      qty: numberFields(typing).required(rule.signed),
+      qty: numberFields(numberStyle).required(rule.signed),
       unit: z.enum(UNITS),
       reason: z.enum(ADJUST_REASONS),
     })

@@ -10,10 +10,10 @@ import {
 } from '@/domain/records';
 import { writeNumber } from '@/domain/typedNumbers';
 import * as rule from '../rules';
-import { notesField, numberFields, trimmed, within, type Typing } from './fields';
+import { notesField, numberFields, trimmed, within, type NumberStyle } from './fields';
 
-function buildOrderForm(typing: Typing) {
-  const number = numberFields(typing);
+function buildOrderForm(numberStyle: NumberStyle) {
+  const number = numberFields(numberStyle);
   const extraValue = {
     amount: number.required(rule.amount, 'money'),
     percent: number.required(rule.amount, 'percent'),
@@ -53,18 +53,18 @@ export const orderForm = memoize(buildOrderForm);
 export type OrderForm = ReturnType<typeof orderForm>;
 export type OrderValues = z.input<OrderForm>;
 
-export const cakeValues = (cake: CakeLine, { mark }: Typing) => ({
+export const cakeValues = (cake: CakeLine, { mark }: NumberStyle) => ({
   ...cake,
   factor: writeNumber(cake.factor, mark),
 });
 
-export function orderValues(order: OrderDraft, typing: Typing): OrderValues {
-  const text = (value: number | null) => writeNumber(value, typing.mark);
+export function orderValues(order: OrderDraft, numberStyle: NumberStyle): OrderValues {
+  const text = (value: number | null) => writeNumber(value, numberStyle.mark);
   return {
     customerLabel: order.customerLabel,
     dueAt: order.dueAt,
     status: order.status,
-    cakes: order.cakes.map((cake) => cakeValues(cake, typing)),
+    cakes: order.cakes.map((cake) => cakeValues(cake, numberStyle)),
     materials: order.materials.map((line) => ({ ...line, qty: text(line.qty) })),
     labourHours: text(order.labourHours || null),
     hourlyRate: text(order.hourlyRate || null),

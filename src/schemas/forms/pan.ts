@@ -3,11 +3,11 @@ import { PAN_SHAPES, type Recipe } from '@/domain/records';
 import { writeNumber } from '@/domain/typedNumbers';
 import { checkPan } from '../records';
 import * as rule from '../rules';
-import { numberFields, within, type Typing } from './fields';
+import { numberFields, within, type NumberStyle } from './fields';
 
 /** Only the sides that the shape has are read: the others are hidden and may hold anything. */
-export function panForm(typing: Typing) {
-  const side = numberFields(typing).orNull(rule.quantity);
+export function panForm(numberStyle: NumberStyle) {
+  const side = numberFields(numberStyle).orNull(rule.quantity);
   const shape = z.enum([...PAN_SHAPES, 'none']);
   const sides = z
     .object({ panShape: shape, panA: side, panB: side, heightCm: side })
@@ -24,12 +24,15 @@ export function panForm(typing: Typing) {
 
 export type PanValues = z.input<ReturnType<typeof panForm>>;
 
-export const panValues = (pan: Pick<Recipe, keyof PanValues>, { mark }: Typing): PanValues => ({
+export const panValues = (
+  pan: Pick<Recipe, keyof PanValues>,
+  { mark }: NumberStyle,
+): PanValues => ({
   panShape: pan.panShape,
   panA: writeNumber(pan.panA, mark),
   panB: writeNumber(pan.panB, mark),
   heightCm: writeNumber(pan.heightCm, mark),
 });
 
-export const heightForm = (typing: Typing) =>
-  z.object({ heightCm: numberFields(typing).required(rule.quantity) });
+export const heightForm = (numberStyle: NumberStyle) =>
+  z.object({ heightCm: numberFields(numberStyle).required(rule.quantity) });

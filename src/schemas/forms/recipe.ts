@@ -4,11 +4,11 @@ import { UNITS, type RecipeDraft } from '@/domain/records';
 import { writeNumber } from '@/domain/typedNumbers';
 import { unitProblem } from '../records';
 import * as rule from '../rules';
-import { notesField, numberFields, trimmed, type Typing } from './fields';
+import { notesField, numberFields, trimmed, type NumberStyle } from './fields';
 import { panForm, panValues } from './pan';
 
-export function recipeForm(typing: Typing, items: Catalog['items']) {
-  const number = numberFields(typing);
+export function recipeForm(numberStyle: NumberStyle, items: Catalog['items']) {
+  const number = numberFields(numberStyle);
   const line = z
     .object({ itemId: z.string(), qty: number.required(rule.quantity), unit: z.enum(UNITS) })
     .superRefine(({ itemId, unit }, context) => {
@@ -20,7 +20,7 @@ export function recipeForm(typing: Typing, items: Catalog['items']) {
   return z.object({
     name: trimmed(rule.title),
     baseServings: number.required(rule.servings),
-    pan: panForm(typing),
+    pan: panForm(numberStyle),
     lines: z.array(line),
     notes: notesField,
   });
@@ -28,10 +28,13 @@ export function recipeForm(typing: Typing, items: Catalog['items']) {
 
 export type RecipeForm = ReturnType<typeof recipeForm>;
 
-export const recipeValues = (recipe: RecipeDraft, typing: Typing): z.input<RecipeForm> => ({
+export const recipeValues = (
+  recipe: RecipeDraft,
+  numberStyle: NumberStyle,
+): z.input<RecipeForm> => ({
   name: recipe.name,
-  baseServings: writeNumber(recipe.baseServings, typing.mark),
-  pan: panValues(recipe, typing),
-  lines: recipe.lines.map((line) => ({ ...line, qty: writeNumber(line.qty, typing.mark) })),
+  baseServings: writeNumber(recipe.baseServings, numberStyle.mark),
+  pan: panValues(recipe, numberStyle),
+  lines: recipe.lines.map((line) => ({ ...line, qty: writeNumber(line.qty, numberStyle.mark) })),
   notes: recipe.notes,
 });

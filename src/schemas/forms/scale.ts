@@ -13,17 +13,17 @@ import {
 } from '@/domain/scaling';
 import { writeNumber } from '@/domain/typedNumbers';
 import * as rule from '../rules';
-import { numberFields, within, type Typing } from './fields';
+import { numberFields, within, type NumberStyle } from './fields';
 import { panForm, panValues, type PanValues } from './pan';
 
 export const SCALE_WAYS = ['pan', 'servings', 'multiplier'] as const;
 
 /** Reads the target that is chosen and ignores the other two. */
-export function scaleForm(typing: Typing, recipe: Recipe) {
-  const number = numberFields(typing);
+export function scaleForm(numberStyle: NumberStyle, recipe: Recipe) {
+  const number = numberFields(numberStyle);
   const multiplier = number.required(rule.factor);
   const servings = number.required(rule.servings);
-  const pan = panForm(typing);
+  const pan = panForm(numberStyle);
 
   return z
     .object({
@@ -54,7 +54,7 @@ export function scaleForm(typing: Typing, recipe: Recipe) {
 
       const factor = size && factorFor(recipe, size);
       if (factor !== null && isAllowedFactor(factor)) return { factor, size };
-      const written = (value: number) => writeNumber(roundTo(value, 4), typing.mark);
+      const written = (value: number) => writeNumber(roundTo(value, 4), numberStyle.mark);
       context.addIssue({
         code: 'custom',
         path: ['by'],
@@ -77,13 +77,17 @@ export type ScaleForm = ReturnType<typeof scaleForm>;
 export const faultOfSize = (error?: z.ZodError) =>
   error?.issues.find((issue) => issue.path[0] === 'by')?.message;
 
-export function scaleValues(recipe: Recipe, scale: Scale, typing: Typing): z.input<ScaleForm> {
+export function scaleValues(
+  recipe: Recipe,
+  scale: Scale,
+  numberStyle: NumberStyle,
+): z.input<ScaleForm> {
   const { size, factor } = scale;
   const usualWay = panOf(recipe) ? 'pan' : 'servings';
   return {
     by: size?.by ?? (factor === 1 ? usualWay : 'multiplier'),
-    pan: panValues(size?.by === 'pan' ? size : recipe, typing),
-    servings: writeNumber(servingsAt(recipe, factor), typing.mark),
-    multiplier: writeNumber(factor, typing.mark),
+    pan: panValues(size?.by === 'pan' ? size : recipe, numberStyle),
+    servings: writeNumber(servingsAt(recipe, factor), numberStyle.mark),
+    multiplier: writeNumber(factor, numberStyle.mark),
   };
 }

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import type { Settings } from '@/domain/records';
 import { writeNumber } from '@/domain/typedNumbers';
 import * as rule from '../rules';
-import { numberFields, trimmed, type Typing } from './fields';
+import { numberFields, trimmed, type NumberStyle } from './fields';
 
-export function settingsForm(typing: Typing) {
-  const number = numberFields(typing);
+export function settingsForm(numberStyle: NumberStyle) {
+  const number = numberFields(numberStyle);
   return z.object({
     currency: trimmed(rule.currency),
     defaultHourlyRate: number.orZero(rule.amount, 'money'),
@@ -15,7 +15,7 @@ export function settingsForm(typing: Typing) {
   });
 }
 
-export const settingsValues = (settings: Settings, { mark }: Typing) => ({
+export const settingsValues = (settings: Settings, { mark }: NumberStyle) => ({
   currency: settings.currency,
   defaultHourlyRate: writeNumber(settings.defaultHourlyRate, mark),
   defaultLowThreshold: writeNumber(settings.defaultLowThreshold, mark),

@@ -30,15 +30,6 @@ export function createRepository({ storage, clock, newId }: Parts) {
   const write = <Args extends unknown[], Result>(call: Call<Args, Result>) =>
     read<Args, Result>((context, ...args) => storage.transaction(() => call(context, ...args)));
 
-  /** A write that is always rolled back. Nobody waits for it, so it reports no failure. */
-  const rehearsal =
-    <Args extends unknown[]>(call: Call<Args, unknown>) =>
-    (...args: Args) =>
-      write(async (context) => {
-        await call(context, ...args);
-        throw new Error('Only a rehearsal');
-      })().catch(() => {});
-
   return {
     listItems: read(items.listItems),
     saveItem: write(items.saveItem),
@@ -56,7 +47,6 @@ export function createRepository({ storage, clock, newId }: Parts) {
     listOverdue: read(orderLists.listOverdue),
     listOpenOrders: read(orderLists.listOpenOrders),
     createOrder: write(orders.createOrder),
-    rehearseOrder: rehearsal(orders.createOrder),
     updateOrder: write(orders.updateOrder),
     setStatus: write(orders.setStatus),
     deleteOrder: write(orders.deleteOrder),

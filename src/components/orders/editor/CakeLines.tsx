@@ -4,9 +4,8 @@ import { useFieldArray } from 'react-hook-form';
 import { lookUp } from '@/domain/catalog';
 import type { CakeSize } from '@/domain/records';
 import { unscaledCake } from '@/domain/scaling';
-import { useUnfolded } from '@/hooks/afterPaint';
-import { useCatalog } from '@/hooks/catalog';
-import { useFormat } from '@/hooks/settings';
+import { useCatalog } from '@/hooks/queries/catalog';
+import { useFormat } from '@/hooks/useFormat';
 import { cakeValues } from '@/schemas/forms/order';
 import { RecipePicker } from '../../recipes/RecipePicker';
 import { Button } from '../../ui/Button';
@@ -14,14 +13,11 @@ import { Card, Section } from '../../ui/Card';
 import { CakeRow } from './CakeRow';
 import type { OrderFormProps } from './quote';
 
-const FIRST_SCREENFUL = 4;
-
 export function CakeLines({ control }: OrderFormProps) {
   const format = useFormat();
   const { fields, append, update, remove } = useFieldArray({ control, name: 'cakes' });
   const [picking, setPicking] = useState(false);
   const { recipes } = useCatalog();
-  const shown = useUnfolded() ? fields : fields.slice(0, FIRST_SCREENFUL);
 
   const sizes = useMemo(() => {
     const sized = fields.flatMap(({ size }): CakeSize[] => (size ? [size] : []));
@@ -29,12 +25,12 @@ export function CakeLines({ control }: OrderFormProps) {
   }, [fields, format]);
 
   const add = (recipeId: string) =>
-    append(cakeValues(unscaledCake(recipeId), format.typing), { shouldFocus: false });
+    append(cakeValues(unscaledCake(recipeId), format.numberStyle), { shouldFocus: false });
 
   return (
     <Section title={t('order.cakes')}>
       <Card>
-        {shown.map(({ id, recipeId, size }, index) => (
+        {fields.map(({ id, recipeId, size }, index) => (
           <CakeRow
             key={id}
             recipe={lookUp(recipes, recipeId)}
@@ -42,7 +38,7 @@ export function CakeLines({ control }: OrderFormProps) {
           />
         ))}
       </Card>
-      <Button kind="add" label={t('order.addCake')} onPress={() => setPicking(true)} />
+      <Button variant="add" label={t('order.addCake')} onPress={() => setPicking(true)} />
       {picking && <RecipePicker onPick={add} onClose={() => setPicking(false)} />}
     </Section>
   );

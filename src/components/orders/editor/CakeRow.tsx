@@ -5,19 +5,20 @@ import { View } from 'react-native';
 import { linesCost } from '@/domain/costing';
 import type { CakeLine, CakeSize, FullRecipe } from '@/domain/records';
 import { scaleTo, unscaledCake } from '@/domain/scaling';
-import { useFormat } from '@/hooks/settings';
+import { useFormat } from '@/hooks/useFormat';
 import { cakeValues, type OrderValues } from '@/schemas/forms/order';
 import { NumberField } from '../../form/NumberField';
 import { RemoveLine } from '../../form/RemoveLine';
+import { sizedCakeHandoff } from '../../navigation/handoff';
+import { calculatorFor } from '../../navigation/routes';
 import { CostLines } from '../../recipes/CostLines';
-import { calculatorFor, sizedCakeHandoff } from '../../shell/navigation';
 import { Button, IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/Chips';
 import { Figure } from '../../ui/Figure';
 import { layout } from '../../ui/layout';
 import { SelectBox } from '../../ui/Select';
 import { Text } from '../../ui/Text';
-import { hasGap, useLineCosts, type OrderFormProps } from './quote';
+import { hasGap, useQuote, type OrderFormProps } from './quote';
 
 interface LineProps {
   index: number;
@@ -26,13 +27,13 @@ interface LineProps {
 
 function CakeCost({ index, recipe }: LineProps) {
   const format = useFormat();
-  const costs = useLineCosts();
+  const costs = useQuote();
   const lines = hasGap(costs, 'cakes', index) ? undefined : costs.sheet.cakes[index];
   return <Figure label={recipe.name} value={format.money(lines ? linesCost(lines) : null)} />;
 }
 
 function CakeIngredients({ index }: Pick<LineProps, 'index'>) {
-  const costs = useLineCosts();
+  const costs = useQuote();
   const lines = costs.sheet.cakes[index];
   return lines && !hasGap(costs, 'cakes', index) && <CostLines lines={lines} />;
 }
@@ -43,7 +44,7 @@ function ScaleButton({
   onSized,
 }: LineProps & { onSized: (cake: CakeLine) => void }) {
   const format = useFormat();
-  const costs = useLineCosts();
+  const costs = useQuote();
   const typed = hasGap(costs, 'cakes', index) ? undefined : costs.cakes[index];
   const cake = typed ?? unscaledCake(recipe.id);
   const label = t('scale.openFor', { name: recipe.name });
@@ -67,7 +68,7 @@ export const CakeRow = memo(function CakeRow(props: Props) {
   const [open, setOpen] = useState(false);
 
   const { id: recipeId, name } = recipe;
-  const setCake = (cake: CakeLine) => update(index, cakeValues(cake, format.typing));
+  const setCake = (cake: CakeLine) => update(index, cakeValues(cake, format.numberStyle));
   const reusable = size ? [] : sizes.flatMap((other) => scaleTo(recipe, other) ?? []);
   const scaleButton = <ScaleButton index={index} recipe={recipe} onSized={setCake} />;
   const lineButtons = (

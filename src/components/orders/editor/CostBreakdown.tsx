@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { Quote } from '@/domain/quote';
-import { useFormat } from '@/hooks/settings';
+import { useFormat } from '@/hooks/useFormat';
 import { shareColors } from '@/theme';
 import { RoundingNote } from '../../recipes/CostLines';
 import { Card, Section } from '../../ui/Card';

@@ -2,8 +2,8 @@ import { t } from 'i18next';
 import { useMemo } from 'react';
 import { standingCost } from '@/domain/costing';
 import type { SavedOrder } from '@/domain/quote';
-import { useCatalog } from '@/hooks/catalog';
-import { useFormat } from '@/hooks/settings';
+import { useCatalog } from '@/hooks/queries/catalog';
+import { useFormat } from '@/hooks/useFormat';
 import { Notice } from '../../ui/Notice';
 import { useQuote } from './quote';
 

@@ -4,18 +4,18 @@ import { useFieldArray } from 'react-hook-form';
 import { lookUp } from '@/domain/catalog';
 import { lineCost } from '@/domain/costing';
 import type { Item } from '@/domain/records';
-import { useCatalog } from '@/hooks/catalog';
-import { useFormat } from '@/hooks/settings';
+import { useCatalog } from '@/hooks/queries/catalog';
+import { useFormat } from '@/hooks/useFormat';
 import { NumberField } from '../../form/NumberField';
 import { RemoveLine } from '../../form/RemoveLine';
 import { AddItemLine } from '../../inventory/AddItemLine';
 import { Card, Section } from '../../ui/Card';
 import { Figure } from '../../ui/Figure';
-import { hasGap, useLineCosts, type OrderFormProps } from './quote';
+import { hasGap, useQuote, type OrderFormProps } from './quote';
 
 function MaterialCost({ index, item }: { index: number; item: Item }) {
   const format = useFormat();
-  const costs = useLineCosts();
+  const costs = useQuote();
   const line = costs.sheet.materials[index];
   return (
     <Figure

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import type { Catalog } from '@/domain/catalog';
 import { earningsOf } from '@/domain/pricing';
 import type { SavedOrder } from '@/domain/quote';
-import { useCatalog } from '@/hooks/catalog';
-import { useFormat } from '@/hooks/settings';
+import { useCatalog } from '@/hooks/queries/catalog';
+import { useFormat } from '@/hooks/useFormat';
 import { BarFigure, barFigures } from '../../form/BarFigure';
 import { Text } from '../../ui/Text';
-import { useLiveCosts, useQuote, type TypedQuote } from './quote';
+import { useQuote, type TypedQuote } from './quote';
 
 interface Props {
   saved: SavedOrder | null;
@@ -50,7 +50,7 @@ function Cautions({ saved }: Props) {
 
 function Figures() {
   const format = useFormat();
-  const { order, gaps, breakdown } = useLiveCosts();
+  const { order, gaps, breakdown } = useQuote();
   const total = gaps.length > 0 ? null : breakdown.total;
   const { margin, marginPercent, isLoss } = earningsOf(
     total ?? 0,

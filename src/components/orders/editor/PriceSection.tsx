@@ -4,7 +4,8 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { suggestPrice } from '@/domain/pricing';
 import { writeNumber } from '@/domain/typedNumbers';
-import { useFormat, useSettings } from '@/hooks/settings';
+import { useSettings } from '@/hooks/queries/settings';
+import { useFormat } from '@/hooks/useFormat';
 import { NumberField } from '../../form/NumberField';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Card';
@@ -27,7 +28,7 @@ function SuggestedPrice({ control }: OrderFormProps) {
         price: format.money(price),
         margin: format.number(targetMarginPercent),
       })}
-      onPress={() => field.onChange(writeNumber(price, format.typing.mark))}
+      onPress={() => field.onChange(writeNumber(price, format.numberStyle.mark))}
     />
   );
 }

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { EXTRA_KINDS } from '@/domain/records';
-import { useFormat } from '@/hooks/settings';
+import { useFormat } from '@/hooks/useFormat';
 import { ChoiceField } from '../../form/ChoiceField';
 import { NumberField } from '../../form/NumberField';
 import { RemoveLine } from '../../form/RemoveLine';
@@ -19,7 +19,7 @@ interface RowProps extends OrderFormProps {
 }
 
 const ExtraRow = memo(function ExtraRow({ control, index, remove }: RowProps) {
-  const { currency } = useFormat().typing;
+  const { currency } = useFormat().numberStyle;
   const isPercent = useWatch({ control, name: `extras.${index}.kind` }) === 'percent';
   const name = t('order.extraRow', { place: index + 1 });
   return (
@@ -47,6 +47,7 @@ const ExtraRow = memo(function ExtraRow({ control, index, remove }: RowProps) {
           bare
           control={control}
           name={`extras.${index}.kind`}
+          deps={`extras.${index}.value`}
           label={t('order.extraKind', { name })}
           options={EXTRA_KINDS}
           labelOf={(kind) => (kind === 'percent' ? '%' : currency)}
@@ -76,7 +77,7 @@ export function Production({ control }: OrderFormProps) {
         ))}
       </Card>
       <Button
-        kind="add"
+        variant="add"
         label={t('order.addExtra')}
         onPress={() => append({ name: '', kind: 'amount', value: '' })}
       />

@@ -3,7 +3,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { sum } from '@/domain/rounding';
 import { shownStock, type StockEffect } from '@/domain/stock';
-import { useFormat } from '@/hooks/settings';
+import { useFormat } from '@/hooks/useFormat';
 import { LevelBadge } from '../../inventory/LevelBadge';
 import { Card, Section } from '../../ui/Card';
 import { Disclosure } from '../../ui/Disclosure';

@@ -1,16 +1,16 @@
 import { t } from 'i18next';
 import type { SavedOrder } from '@/domain/quote';
 import { isStarted, type Holdings } from '@/domain/stock';
-import { useCatalog } from '@/hooks/catalog';
-import { useFormat } from '@/hooks/settings';
-import type { Release } from '@/hooks/writes';
+import type { Release } from '@/hooks/mutations/orders';
+import { useItems } from '@/hooks/queries/catalog';
+import { useFormat } from '@/hooks/useFormat';
 import { Card } from '../../ui/Card';
 import { ask } from '../../ui/Dialog';
 import { Figure } from '../../ui/Figure';
 
 function Returning({ held }: { held: Holdings }) {
   const format = useFormat();
-  const { itemList } = useCatalog();
+  const itemList = useItems();
   return (
     <Card>
       {itemList.map(({ id, name, baseUnit }) => {
@@ -30,9 +30,9 @@ export function confirmRelease({ held, status }: SavedOrder, action: 'cancel' | 
     message: mayBeUsed ? t('release.started') : returns,
     body: <Returning held={held} />,
     choices: [
-      { answer: {}, label: t(`release.${action}`), kind: 'danger' },
+      { answer: {}, label: t(`release.${action}`), variant: 'danger' },
       ...(mayBeUsed
-        ? [{ answer: { used: true }, label: t('release.used'), kind: 'danger' } as const]
+        ? [{ answer: { used: true }, label: t('release.used'), variant: 'danger' } as const]
         : []),
     ],
     dismiss: action === 'cancel' ? t('release.keep') : undefined,

@@ -2,20 +2,22 @@ import { t } from 'i18next';
 import { dayOf } from '@/domain/days';
 import { quoteOrder, type SavedOrder } from '@/domain/quote';
 import type { OrderDraft } from '@/domain/records';
-import { useCatalog } from '@/hooks/catalog';
-import { useRemember } from '@/hooks/remembered';
-import { useGenerateTasks } from '@/hooks/tasks';
-import { useWrites, type Release } from '@/hooks/writes';
+import { useDeleteOrder, useSaveOrder, type Release } from '@/hooks/mutations/orders';
+import { useGenerateTasks } from '@/hooks/mutations/tasks';
+import { useCatalog } from '@/hooks/queries/catalog';
+import { useRemember } from '@/hooks/queries/remembered';
 import type { OrderForm } from '@/schemas/forms/order';
-import { confirmSave, useEditor } from '../../form/useEditor';
-import type { FormOf } from '../../form/useSchemaForm';
+import type { FormOf } from '../../form/bound';
+import { confirmSave } from '../../form/confirmations';
+import { useEditor } from '../../form/useEditor';
 import { toast } from '../../ui/Toast';
 import { confirmRelease } from './confirmRelease';
 
 export function useOrderActions(form: FormOf<OrderForm>, saved: SavedOrder | null) {
   const editor = useEditor(form, '/orders');
   const catalog = useCatalog();
-  const writes = useWrites();
+  const saveOrder = useSaveOrder(saved?.id ?? null);
+  const deleteOrder = useDeleteOrder();
   const generateTasks = useGenerateTasks();
   const showDay = useRemember('calendarDay');
 
@@ -27,15 +29,13 @@ export function useOrderActions(form: FormOf<OrderForm>, saved: SavedOrder | nul
     }
     if (!release) return null;
 
-    const id = await (saved
-      ? writes.updateOrder(saved.id, draft, release)
-      : writes.createOrder(draft));
+    const id = await saveOrder.mutateAsync({ draft, release });
     if (draft.dueAt !== saved?.dueAt) showDay(dayOf(draft.dueAt));
     return id;
   }
 
   async function addTasks(id: string) {
-    const count = await generateTasks(id);
+    const count = await generateTasks.mutateAsync(id);
     toast.success(count > 0 ? t('order.tasksAdded', { count }) : t('order.tasksExist'));
   }
 
@@ -49,7 +49,8 @@ export function useOrderActions(form: FormOf<OrderForm>, saved: SavedOrder | nul
     });
 
   return {
-    frame: editor.frame,
+    cancel: editor.cancel,
+    saving: saveOrder.isPending,
 
     save: () =>
       editor.submit(async (draft) => {
@@ -59,7 +60,7 @@ export function useOrderActions(form: FormOf<OrderForm>, saved: SavedOrder | nul
 
     generateTasks() {
       // An edited recipe leaves stock to apply, and the shopping list depends on it.
-      const isSettled = saved && !editor.isDirty() && !quoteOrder(saved, saved, catalog).movesStock;
+      const isSettled = saved && !editor.isDirty && !quoteOrder(saved, saved, catalog).movesStock;
       if (isSettled) return editor.run(() => addTasks(saved.id));
       afterSaving(t('order.saveAndGenerate'), (id) => {
         editor.leave();
@@ -68,7 +69,7 @@ export function useOrderActions(form: FormOf<OrderForm>, saved: SavedOrder | nul
     },
 
     duplicate() {
-      if (saved && !editor.isDirty()) editor.run(() => openCopy(saved.id));
+      if (saved && !editor.isDirty) editor.run(() => openCopy(saved.id));
       else afterSaving(t('order.saveAndDuplicate'), openCopy);
     },
 
@@ -76,7 +77,7 @@ export function useOrderActions(form: FormOf<OrderForm>, saved: SavedOrder | nul
       editor.run(async () => {
         const release = saved && (await confirmRelease(saved, 'delete'));
         if (!release) return;
-        await writes.deleteOrder(saved.id, release);
+        await deleteOrder.mutateAsync({ id: saved.id, release });
         editor.finish(t('editor.deleted'));
       }),
   };

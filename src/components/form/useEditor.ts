@@ -1,0 +1,54 @@
+import { usePreventRemove, type Href } from 'expo-router';
+import { t } from 'i18next';
+import { useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useClose } from '../navigation/useClose';
+import { toast } from '../ui/Toast';
+import { confirmDelete, confirmDiscard } from './confirmations';
+import { useAction } from './useAction';
+
+/** What every editor does: save once, report a failure, and ask before typing is thrown away. */
+export function useEditor<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  home: Href,
+) {
+  const runOnce = useAction();
+  const { close, isClosed } = useClose(home);
+  const [isLeaving, setLeaving] = useState(false);
+  const { isDirty } = form.formState;
+  const allowLeaving = usePreventRemove(isDirty && !isLeaving, async ({ repeat }) => {
+    if (!(await confirmDiscard())) return;
+    setLeaving(true);
+    repeat();
+  });
+
+  function leave(next?: Href) {
+    setLeaving(true);
+    allowLeaving();
+    close(next);
+  }
+
+  function finish(news: string, next?: Href) {
+    leave(next);
+    toast.success(news);
+  }
+
+  const run = (action: () => unknown) => runOnce(() => isClosed() || action());
+
+  return {
+    isDirty,
+    leave,
+    finish,
+    run,
+    cancel: () => run(async () => (!isDirty || (await confirmDiscard())) && leave()),
+    submit: (save: (values: Output) => unknown) =>
+      run(form.handleSubmit(save, () => toast.error(t('editor.checkFields')))),
+    /** Deletes after a plain confirmation. */
+    remove: (name: string, remove: () => Promise<unknown>) =>
+      run(async () => {
+        if (!(await confirmDelete(name))) return;
+        await remove();
+        finish(t('editor.deleted'));
+      }),
+  };
+}
