@@ -15,12 +15,17 @@ const SOURCES: Partial<Record<Unit, (keyof Weighed['grams'])[]>> = {
 
 const inAnyOrder = (words: string[]) => words.sort().join(' ');
 
-/** Every word must be accounted for: rice flour is not flour. */
-function isNamed({ names, kinds = '' }: Weighed, words: string[]) {
-  const optional = singularWordsOf(`${kinds} ${ANY_KIND}`);
-  const rest = inAnyOrder(words.filter((word) => !optional.includes(word)));
-  return names.some((name) => inAnyOrder(singularWordsOf(name)) === rest);
-}
+const KNOWN = WEIGHED.map(({ names, kinds = '', grams }) => ({
+  grams,
+  keys: names.map((name) => inAnyOrder(singularWordsOf(name))),
+  optional: singularWordsOf(`${kinds} ${ANY_KIND}`),
+}));
+
+/** The table's entry for a name's singular words. Each must be known: rice flour is not flour. */
+export const weighedAs = (words: string[]) =>
+  KNOWN.find(({ keys, optional }) =>
+    keys.includes(inAnyOrder(words.filter((word) => !optional.includes(word)))),
+  );
 
 function asAScaleShows(grams: number) {
   let steps = 1;
@@ -34,8 +39,7 @@ export function suggestCupWeight(
   itemName: string,
   cup: Pick<Measure, 'unit' | 'system'>,
 ): number | null {
-  const words = singularWordsOf(itemName);
-  const published = WEIGHED.find((entry) => isNamed(entry, words))?.grams;
+  const published = weighedAs(singularWordsOf(itemName))?.grams;
   for (const unit of SOURCES[cup.unit] ?? []) {
     const grams = published?.[unit];
     if (grams) return asAScaleShows((grams * sizeOf(cup)) / sizeOf({ unit, system: 'us' }));
