@@ -20,9 +20,11 @@ const HARMLESS = new RegExp(
 );
 const JOINING = ['and', '&', 'or', 'of', 'the', 'for', 'in', 'with', 'a'];
 
+const coreOf = (name: string) => singularWordsOf(name.replace(HARMLESS, ''));
+
 function profileOf(name: string) {
   const words = singularWordsOf(name);
-  const core = singularWordsOf(name.replace(HARMLESS, ''));
+  const core = coreOf(name);
   return {
     key: nameKey(name),
     coreKey: keyOfWords(core),
@@ -74,7 +76,7 @@ export function itemMatcher<Item extends { name: string }>(items: Item[]) {
       ].find((found) => found.length > 0) ?? [];
 
     // "Flour (rye)" is not surely Flour where she also has Rye flour.
-    const noted = notes.map((note) => profileOf(`${note} ${name}`).coreKey);
+    const noted = same ? notes.map((note) => keyOfWords(coreOf(`${note} ${name}`))) : [];
     const rival = known.find(({ coreKey }) => coreKey !== line.coreKey && noted.includes(coreKey));
     if (same && !twin && !rival) return { match: same.item, near: [] };
 

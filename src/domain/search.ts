@@ -12,12 +12,16 @@ export function searchKey(name: string): string {
 
 export const searchWords = (search: string): string[] => wordsOf(search).map(withoutFinalS);
 
+// A list is searched again at every keystroke, and its rows are never changed in place.
+const keys = new WeakMap<object, string>();
+
 /** The rows that match, whatever the case, accents, punctuation or plural. */
 export function searchByName<Row extends { name: string }>(rows: Row[], search: string): Row[] {
   const words = searchWords(search);
   if (words.length === 0) return rows;
   return rows.filter((row) => {
-    const key = searchKey(row.name);
+    const key = keys.get(row) ?? searchKey(row.name);
+    keys.set(row, key);
     return words.every((word) => key.includes(word));
   });
 }
