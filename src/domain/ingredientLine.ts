@@ -20,7 +20,7 @@ export interface IngredientLine {
 type Parts = Named & { quantity: Quantity };
 
 const BY_THE_PIECE = pattern`\b${COUNTED}$`;
-const NOT_A_PIECE = pattern`^\W|\b(?:of|${CONTAINER}|${VAGUE}) |^(?:zest|juice|min(?:ute)?s?|hours?|servings?)$`;
+const NOT_A_PIECE = pattern`^\W|\b(?:of|half|quarters?|${CONTAINER}|${VAGUE}) |^(?:zest|juice|min(?:ute)?s?|hours?|servings?)$`;
 const OF_FRUIT =
   /^(?:[a-z]+,? ){0,5}(?:zest|rind|juice|peel|seeds|pulp|flesh)(?: only)? (?:of |from |(?=\d))/i;
 const FRUIT_PART = / (?:zest|rind|juice)(?: (?:and|&) (?:zest|rind|juice))?(?: only)?$/i;
@@ -66,8 +66,8 @@ const NO_NAME = pattern`^(?:$|[^a-z\u00C0-\uFFFF]+$|[/|]|(?:each|or|and|plus|min
 // Names that start with the name of a unit.
 const NOT_A_UNIT =
   /\b(?:pound cakes?(?! flour)|cup cakes?(?! |\/)|cup cake (?:case|liner|box|topper))/i;
-// Not the figures in 00 flour, 70 % chocolate or a 9 inch crust.
-const STRAY_FIGURE = /(?:^| )(?:[1-9][\d.,/]* (?!in\b|inch|cm|%|per)|x ?\d+$)/i;
+// A second count or a multiple, but not the figure in 00 flour, 70 % chocolate or a 9 inch crust.
+const STRAY_FIGURE = /(?:^| )(?:[1-9][\d.,/]* (?!in\b|inch|cm|%|per)|x ?\d+$|per (?!cent))/i;
 // More than this many "C" is an oven.
 const MOST_CUPS = 99;
 const IN_STICKS = /butter|margarine|shortening|crisco|oleo/i;

@@ -1,4 +1,5 @@
 import { singleSpaced, withLatinDigits, withPlainFractions } from './numerals';
+import { COUNTED, pattern, PREPARED, SIZE } from './recipeWords';
 import { unitNamed } from './unitWords';
 
 // Dashes, bullets, tick boxes, arrows and emoji, then a list's own numbering.
@@ -8,11 +9,16 @@ const PINCHES = /^(?:a |(\d) )?(?:(?:big|large|good|generous|small|tiny) )?pinch
 
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 
+const DESCRIBING = pattern`^(?:extra|additional|further|${SIZE}|${PREPARED})$`;
+const COUNTABLE = pattern`^${COUNTED}`;
+
 function withFigureForWord(line: string) {
-  const [first = '', second = ''] = line.toLowerCase().split(' ');
-  const isOne = /^an?$/.test(first) && (/^\d/.test(second) || unitNamed(second) !== null);
-  const figure = isOne ? 1 : NUMBER_WORDS.indexOf(first) + 1;
-  return figure > 0 && second !== 'spice' ? figure + line.slice(first.length) : line;
+  const [first = '', ...others] = line.toLowerCase().split(' ');
+  const noun = others.find((word) => !DESCRIBING.test(word)) ?? '';
+  // "A cup" and "an extra yolk" are one, and "a little milk" is not.
+  const isOne = /^an?$/.test(first) && (COUNTABLE.test(noun) || unitNamed(noun) !== null);
+  const figure = isOne || /^an? \d/i.test(line) ? 1 : NUMBER_WORDS.indexOf(first) + 1;
+  return figure > 0 && noun !== 'spice' ? figure + line.slice(first.length) : line;
 }
 
 /** Writes "two", "half a", "a cup" and "pinch" at the start of a line with a figure. */
@@ -32,5 +38,10 @@ export function plainLine(text: string): string {
     .replace(/[[{]/g, '(')
     .replace(/[\]}]/g, ')')
     .replace(/×/g, 'x');
-  return singleSpaced(plain).replace(/^\*/, '').replace(BULLET, '').replace(LABEL, '');
+  const line = singleSpaced(plain).replace(/^\*/, '').replace(BULLET, '').replace(LABEL, '');
+  // As a figure, the second quantity in "2 eggs plus a yolk" cannot go unnoticed.
+  return line
+    .split(/( (?:plus|and|minus|less|\+) )/i)
+    .map(withFigureForWord)
+    .join('');
 }

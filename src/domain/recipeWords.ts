@@ -3,10 +3,11 @@ const anyOf = (words: string) => `(?:${words.trim().split(/\s+/).join('|')})\\b`
 
 /** What the baker does to an ingredient. Not "ground" or "flaked", which she buys as such. */
 export const PREPARED = anyOf(`
-  beaten whisked melted softened sifted sieved packed chilled cooled warmed cold warm lukewarm tepid
+  beaten whisked melted softened sifted sieved packed chilled cooled warmed warm lukewarm tepid
   boiling chopped diced cubed grated mashed peeled cored squeezed zested juiced separated drained
   halved quartered hulled thawed defrosted divided room[-\\s]temp(?:erature)?
-  finely roughly coarsely thinly lightly firmly loosely tightly freshly slightly very well
+  cold(?!.brew|.pressed) slightly(?!.salted)
+  finely roughly coarsely thinly lightly firmly loosely tightly freshly very well
 `);
 
 /** Preparation where it follows the name, though before it, it may name a product. */
