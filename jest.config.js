@@ -6,7 +6,7 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  resolver: 'react-native-worklets/jest/resolver.js',
+  resolver: 'react-native-reanimated/jest/resolver.js',
   testMatch: [SCREEN_TESTS],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/phone.ts'],
   transformIgnorePatterns: [
@@ -22,7 +22,7 @@ module.exports = {
       ...shared,
       displayName: 'rules',
       testEnvironment: '<rootDir>/__tests__/support/timeZoneEnvironment.js',
-      testMatch: ['<rootDir>/__tests__/{domain,schemas,services,i18n}/**/*.test.ts'],
+      testMatch: ['<rootDir>/__tests__/{config,domain,schemas,services,i18n}/**/*.test.ts'],
     },
     phone('ios'),
     phone('android'),

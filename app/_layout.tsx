@@ -1,2 +1,2 @@
 export { AppRoot as default } from '@/components/app/AppRoot';
-export { Crash as ErrorBoundary } from '@/components/ui/ErrorScreen';
+export { Crash as ErrorBoundary } from '@/components/app/RootFailure';

@@ -1,47 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { connectionTo as mockConnectionTo } from './bakery';
+import 'expo-router/testing-library';
+import { TextInput } from 'react-native';
 import { device as mockDevice, resetDevice } from './device';
+import { dialogs } from './native/dateDialog';
 
 // Stand-ins for the native modules, which cannot run under Node. The SQL itself is real.
 
-jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: async () =>
-    mockConnectionTo(mockDevice.database, async (sql) => {
-      if (mockDevice.lagMs) await new Promise((resume) => setTimeout(resume, mockDevice.lagMs));
-      if (mockDevice.failOn?.test(sql)) throw new Error('database or disk is full');
-    }),
-}));
+jest.mock('expo-sqlite', () => jest.requireActual('./native/sqlite'));
+jest.mock('expo-file-system', () => jest.requireActual('./native/fileSystem'));
+jest.mock('expo-sharing', () => jest.requireActual('./native/sharing'));
+jest.mock('expo-document-picker', () => jest.requireActual('./native/documentPicker'));
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [mockDevice.locale],
   getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
-}));
-
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: class {
-    constructor(...parts) {
-      this.uri = parts.join('/');
-    }
-    get size() {
-      return mockDevice.files.get(this.uri).length;
-    }
-    create() {
-      mockDevice.files.set(this.uri, '');
-    }
-    async write(text, { append }) {
-      mockDevice.files.set(this.uri, (append ? mockDevice.files.get(this.uri) : '') + text);
-    }
-    async arrayBuffer() {
-      return new TextEncoder().encode(mockDevice.files.get(this.uri));
-    }
-  },
-}));
-
-jest.mock('expo-sharing', () => ({ shareAsync: async (uri) => void mockDevice.shared.push(uri) }));
-
-jest.mock('expo-document-picker', () => ({
-  getDocumentAsync: async () => ({ assets: mockDevice.picked && [{ uri: mockDevice.picked }] }),
 }));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -50,14 +22,21 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
+
+// The real stock sheet needs makeMutable, which is hollow in the mock of Reanimated that the
+// router's test library installs.
+jest.requireMock('react-native-reanimated').makeMutable =
+  jest.requireActual('react-native-reanimated').makeMutable;
 
 for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
-  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({}));
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${picker}`,
+    () => dialogs[picker],
+  );
 }
+
+// React Native's own mock leaves this method out.
+TextInput.prototype.setSelection = () => {};
 
 // Hermes has none, and the strings must read well without it.
 delete Intl.PluralRules;

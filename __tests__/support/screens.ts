@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
+import { replacement } from '@/components/backup/replacement';
 import { openSqliteStorage } from '@/services/storage/sqlite';
 import { connectionTo, newDatabase, repositoryOn } from './bakery';
 import { device } from './device';
@@ -20,6 +21,8 @@ export async function settle(roundMs = 70) {
 }
 
 export async function openApp(initialUrl = '/') {
+  // A phone would start with nothing in memory.
+  replacement.reported();
   const app = await renderRouter('./app', { initialUrl });
   await settle();
   return { restart: async (url) => (await app.unmount(), openApp(url)) };

@@ -1,41 +1,48 @@
-import { useMutation } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { use } from 'react';
 import { dayOf } from '@/domain/days';
-import type { Backup } from '@/schemas/backup/complete';
-import { checkBackup } from '@/schemas/backup/read';
-import { openBackupFile, pickBackupFile } from '@/services/device/backupFile';
-import { shareFile } from '@/services/device/files';
-import type { Repository } from '@/services/repository';
-import { useReloadAll } from './mutations/useReloadAll';
-import { useRepository } from './useRepository';
+import { pickBackupFile, shareBackup } from '@/services/device/backupFile';
+import { findUndoCopy } from '@/services/device/undoCopy';
+import { importBackup, importUnopened, type ImportSteps } from '@/services/importBackup';
+import { noteExport, noteWork } from './exportHistory';
+import { RepositoryContext, useRepository } from './useRepository';
 
-export type RecordCounts = Awaited<ReturnType<Repository['countRecords']>>;
+export type { Proposal } from '@/services/importBackup';
 
-interface ImportSteps {
-  onProgress: (step: 'checking' | 'replacing', done: number) => void;
-  confirm: (backup: Backup, current: RecordCounts) => Promise<boolean>;
+/** Replaces all the data, after which the app must restart. False where the baker backed out. */
+export type Replace = (steps: ImportSteps) => Promise<boolean>;
+
+export function useExport() {
+  const repository = useRepository();
+  const client = useQueryClient();
+  return async () => {
+    await shareBackup(`bakery-backup-${dayOf(new Date())}.json`, repository);
+    noteExport(client);
+  };
 }
 
-export function useBackup() {
-  const repository = useRepository();
-  const replaceData = useMutation({
-    mutationFn: (args: Parameters<Repository['replaceData']>) => repository.replaceData(...args),
-    onSuccess: useReloadAll(),
-  });
-
-  return {
-    exportData: () => shareFile(`bakery-backup-${dayOf(new Date())}.json`, repository.exportData),
-
-    /** False where the baker backed out. */
-    async importData({ onProgress, confirm }: ImportSteps) {
-      const file = await pickBackupFile();
-      if (!file) return false;
-      onProgress('checking', 0);
-      const opened = await openBackupFile(file);
-      const backup = await checkBackup(opened, (done) => onProgress('checking', done));
-      if (!(await confirm(backup, await repository.countRecords()))) return false;
-      onProgress('replacing', 0);
-      await replaceData.mutateAsync([backup.bakery, (done) => onProgress('replacing', done)]);
-      return true;
-    },
+/** Also for the error screens, which may be shown with no database open. */
+export function useImport(): Replace {
+  const open = use(RepositoryContext);
+  return async (steps) => {
+    const file = await pickBackupFile();
+    if (!file) return false;
+    return open ? importBackup(file, open, steps) : importUnopened(file, steps);
   };
+}
+
+/** Null where there is no import to undo. */
+export function useLastImport() {
+  const repository = useRepository();
+  const client = useQueryClient();
+  const copy = useQuery({ queryKey: ['undoCopy'], queryFn: findUndoCopy }).data;
+  if (!copy) return null;
+
+  const undo: Replace = async (steps) => {
+    if (!(await importBackup(copy, repository, { ...steps, undoable: false }))) return false;
+    await copy.discard();
+    noteWork(client);
+    return true;
+  };
+  return { at: copy.keptAt, undo };
 }

@@ -8,11 +8,11 @@ export const FormatContext = createContext<Format | null>(null);
 
 export const useFormat = () => useRequiredContext(FormatContext);
 
+export const phoneFormat = (currency: string) =>
+  createFormat({ ...phoneLocale(), ...phoneCalendar(), currency });
+
 /** The value for FormatContext. */
 export function usePhoneFormat() {
   const { currency } = useSettings();
-  return useMemo(
-    () => createFormat({ ...phoneLocale(), ...phoneCalendar(), currency }),
-    [currency],
-  );
+  return useMemo(() => phoneFormat(currency), [currency]);
 }

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
-import type { Repository } from '@/services/repository';
+import type { OpenBakery } from '@/services/openBakery';
 import { useRequiredContext } from './useRequiredContext';
 
-export const RepositoryContext = createContext<Repository | null>(null);
+export const RepositoryContext = createContext<OpenBakery | null>(null);
 
 export const useRepository = () => useRequiredContext(RepositoryContext);

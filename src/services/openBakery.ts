@@ -1,11 +1,13 @@
-import { openDatabaseAsync } from 'expo-sqlite';
 import uuid from 'react-native-uuid';
+import { deleteDatabase, openDatabase } from './device/database';
+import { databaseNames, setAside } from './device/databaseNames';
 import { phoneLocale } from './device/locale';
-import { createRepository } from './repository';
+import { createRepository, type Repository } from './repository';
 import { openSqliteStorage } from './storage/sqlite';
+import { hasSoundPages } from './storage/sqlite/connection';
 
-export async function openBakery() {
-  const opening = openDatabaseAsync('bakery.db');
+async function openFile(name: string) {
+  const opening = openDatabase(name);
   // Slow the first time, so it is read while the database opens.
   const { currency } = phoneLocale();
   const db = await opening;
@@ -16,9 +18,43 @@ export async function openBakery() {
       newId: () => uuid.v4(),
     });
     await repository.startSettings(currency);
-    return repository;
+    return {
+      ...repository,
+      fileName: name,
+      /** Whether every record and index can be read. */
+      isWhole: () =>
+        repository
+          .exportData(() => {})
+          .then(() => hasSoundPages(db))
+          .catch(() => false),
+      // What was committed stands without it, so a failure is no news for the baker.
+      close: () => db.closeAsync().catch(() => {}),
+    };
   } catch (error) {
     await db.closeAsync();
     throw error;
   }
 }
+
+export type OpenBakery = Awaited<ReturnType<typeof openFile>>;
+
+/** Keeps the one that is `open` already, unless it has been set aside. */
+export async function openBakery(open?: OpenBakery) {
+  const { current } = await databaseNames();
+  if (open?.fileName === current) return open;
+  await open?.close();
+  return openFile(current);
+}
+
+/** Fills a new database, and only then sets the current one aside. `openBakery` opens the new one. */
+export const replaceDatabase: Repository['replaceData'] = async (...data) => {
+  const { current, next } = await databaseNames();
+  try {
+    const fresh = await openFile(next);
+    await fresh.replaceData(...data).finally(fresh.close);
+    await setAside(current);
+  } catch (error) {
+    await deleteDatabase(next).catch(() => {});
+    throw error;
+  }
+};

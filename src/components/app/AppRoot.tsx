@@ -1,20 +1,17 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useStartUp } from '@/hooks/startUp';
-import { FormatContext, usePhoneFormat } from '@/hooks/useFormat';
+import { usePhoneFormat } from '@/hooks/useFormat';
 import { RepositoryContext } from '@/hooks/useRepository';
 import '@/i18n';
 import { colors, fonts } from '@/theme';
-import { DialogHost } from '../ui/Dialog';
-import { Failure } from '../ui/ErrorScreen';
 import { iconFont } from '../ui/Icon';
-import { KeyboardProvider } from '../ui/keyboard';
-import { ToastHost } from '../ui/Toast';
+import { AppFrame } from './AppFrame';
+import { RootFailure } from './RootFailure';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -37,34 +34,31 @@ const SCREEN_OPTIONS = {
   contentStyle: { backgroundColor: colors.paper },
 } as const;
 
-function Screens() {
+function Screens({ restart }: { restart: () => unknown }) {
   const format = usePhoneFormat();
   // Screens import `t` from i18next, so another language has to draw them afresh.
   const { language } = useTranslation().i18n;
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
-    <FormatContext value={format}>
-      <KeyboardProvider>
-        <StatusBar style="dark" />
-        <Stack key={language} screenOptions={SCREEN_OPTIONS} />
-        <DialogHost />
-        <ToastHost />
-      </KeyboardProvider>
-    </FormatContext>
+    <AppFrame format={format} restart={restart}>
+      <Stack key={language} screenOptions={SCREEN_OPTIONS} />
+    </AppFrame>
   );
 }
 
 export function AppRoot() {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const { started, error, isNewer, retry } = useStartUp();
+  const { started, error, isNewer, restart } = useStartUp();
 
   if (!fontsLoaded && !fontError) return null;
-  if (error) return <Failure kind={isNewer ? 'newer' : 'open'} error={error} retry={retry} />;
+  if (error) {
+    return <RootFailure kind={isNewer ? 'newer' : 'open'} error={error} retry={restart} />;
+  }
   if (!started) return null;
   return (
     <QueryClientProvider client={started.client}>
       <RepositoryContext value={started.repository}>
-        <Screens />
+        <Screens restart={restart} />
       </RepositoryContext>
     </QueryClientProvider>
   );

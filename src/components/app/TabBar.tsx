@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space, TOUCH } from '@/theme';
+import { ReminderDot } from '../backup/ExportReminder';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -33,6 +34,7 @@ const Tab = memo(function Tab(props: (typeof TABS)[number] & { selected: boolean
       <Text variant="caption" tone={tone} tight>
         {label}
       </Text>
+      {name === 'more' && <ReminderDot />}
     </Touchable>
   );
 });

@@ -1,101 +1,81 @@
+import { useNavigation } from 'expo-router';
 import { t } from 'i18next';
-import { useState } from 'react';
-import { useBackup, type RecordCounts } from '@/hooks/backup';
+import { useEffect, useState } from 'react';
+import { useExport, useImport, useLastImport } from '@/hooks/backup';
+import { useLastExport } from '@/hooks/exportHistory';
 import { useFormat } from '@/hooks/useFormat';
-import type { Backup } from '@/schemas/backup/complete';
-import { explain } from '../form/failure';
+import { ExportReminder } from '../backup/ExportReminder';
+import { replacement } from '../backup/replacement';
+import { useReplace } from '../backup/useReplace';
 import { useAction } from '../form/useAction';
 import { Card, Section } from '../ui/Card';
-import { ask, hideProgress, showProgress } from '../ui/Dialog';
-import { Figure } from '../ui/Figure';
 import { Notice } from '../ui/Notice';
 import { MenuRow } from './MenuRow';
 
-const COUNTED = ['items', 'recipes', 'orders', 'tasks'] as const;
-const NAMES_SHOWN = 5;
-
-function Comparison({ backup, current }: { backup: Backup; current: RecordCounts }) {
-  const format = useFormat();
-  const { bakery, recounted } = backup;
-  const names =
-    recounted.slice(0, NAMES_SHOWN).join(', ') + (recounted.length > NAMES_SHOWN ? ', …' : '');
-  return (
-    <>
-      <Card>
-        {COUNTED.map((table) => (
-          <Figure
-            key={table}
-            label={t(`backup.counted.${table}`)}
-            value={t('backup.counts', {
-              now: format.number(current[table]),
-              file: format.number(bakery[table].length),
-            })}
-          />
-        ))}
-      </Card>
-      {recounted.length > 0 && (
-        <Notice meaning="low" text={t('backup.recounted', { count: recounted.length, names })} />
-      )}
-    </>
-  );
-}
-
-const confirm = async (backup: Backup, current: RecordCounts) =>
-  (await ask({
-    title: t('backup.confirmTitle'),
-    message: t('backup.confirm'),
-    body: <Comparison backup={backup} current={current} />,
-    choices: [{ answer: true, label: t('backup.replace'), variant: 'danger' }],
-  })) ?? false;
-
 export function BackupSection() {
-  const { exportData, importData } = useBackup();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const exportData = useExport();
+  const importData = useImport();
+  const exportedOn = useLastExport();
+  const lastImport = useLastImport();
+  const replace = useReplace();
   const run = useAction();
-  const [outcome, setOutcome] = useState<{ done?: boolean; error?: string }>({});
+  const [done, setDone] = useState(replacement.toReport);
   const [exporting, setExporting] = useState(false);
 
-  // No progress sheet here: iOS cannot show the share sheet while another is closing.
-  async function startExport() {
-    setOutcome({});
-    setExporting(true);
-    await exportData().finally(() => setExporting(false));
+  function clearNotices() {
+    replacement.reported();
+    setDone(null);
+    replace.clearFailure();
   }
 
-  async function startImport() {
-    setOutcome({});
-    try {
-      const onProgress = (step: 'checking' | 'replacing', done: number) =>
-        showProgress(t(`backup.${step}`), done);
-      setOutcome({ done: await importData({ confirm, onProgress }) });
-    } catch (error) {
-      setOutcome({ error: t('backup.refused', { cause: explain(error) }) });
-    } finally {
-      hideProgress();
-    }
+  useEffect(() => navigation.addListener('blur', clearNotices));
+
+  function start(action: () => Promise<void>) {
+    clearNotices();
+    run(action);
   }
+
+  // No progress sheet here: iOS cannot show the share sheet while another is closing.
+  function runExport() {
+    setExporting(true);
+    return exportData().finally(() => setExporting(false));
+  }
+
+  const lastExport = exportedOn
+    ? t('backup.export.last', { day: format.day(exportedOn) })
+    : t('backup.export.never');
 
   return (
     <Section title={t('backup.title')}>
+      <ExportReminder />
       <Card>
         <MenuRow
           icon="share-outline"
-          label={t('backup.export')}
-          detail={t(exporting ? 'backup.exporting' : 'backup.exportDetail')}
-          onPress={() => run(startExport)}
+          label={t('backup.export.label')}
+          detail={exporting ? t('backup.export.writing') : lastExport}
+          onPress={() => start(runExport)}
         />
         <MenuRow
           icon="download-outline"
-          label={t('backup.import')}
-          detail={t('backup.importDetail')}
-          onPress={() => run(startImport)}
+          label={t('backup.import.label')}
+          detail={t('backup.import.detail')}
+          onPress={() => start(() => replace.start('import', importData))}
         />
+        {lastImport && (
+          <MenuRow
+            icon="arrow-undo-outline"
+            label={t('backup.undo.label')}
+            detail={t('backup.undo.detail', { when: format.moment(lastImport.at) })}
+            onPress={() => start(() => replace.start('undo', lastImport.undo))}
+          />
+        )}
       </Card>
-      {outcome.done && (
-        <Notice role="status" meaning="good" testID="import-done" text={t('backup.done')} />
+      {done && (
+        <Notice role="status" meaning="good" testID="import-done" text={t(`backup.${done}.done`)} />
       )}
-      {outcome.error && (
-        <Notice role="alert" meaning="bad" testID="import-error" text={outcome.error} />
-      )}
+      {replace.failure}
     </Section>
   );
 }

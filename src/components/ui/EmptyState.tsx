@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import { Button } from './Button';
@@ -11,9 +12,10 @@ interface Props {
   title: string;
   line: string;
   action?: { label: string; onPress: () => void };
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, line, action }: Props) {
+export function EmptyState({ icon, title, line, action, children }: Props) {
   return (
     <View style={styles.empty}>
       <Icon name={icon} size="picture" />
@@ -24,6 +26,7 @@ export function EmptyState({ icon, title, line, action }: Props) {
         {line}
       </Text>
       {action && <Button variant="primary" style={styles.action} {...action} />}
+      {children}
     </View>
   );
 }

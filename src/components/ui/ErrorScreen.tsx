@@ -1,8 +1,9 @@
-import type { ErrorBoundaryProps, Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import { router, SplashScreen } from 'expo-router';
 import { t } from 'i18next';
 import { useEffect, type ComponentProps } from 'react';
 import { ScrollView } from 'react-native';
+import { RestoreButton } from '../backup/RestoreButton';
 import { causeOf } from '../form/failure';
 import { EmptyState } from './EmptyState';
 import { layout } from './layout';
@@ -28,12 +29,10 @@ export function Failure({ kind, error, retry }: FailureProps) {
       title={t(`trouble.${kind}Title`)}
       line={t(`trouble.${kind}`, { cause: causeOf(error) })}
       action={{ label: t('action.retry'), onPress: retry }}
-    />
+    >
+      {kind !== 'newer' && <RestoreButton />}
+    </TroubleScreen>
   );
-}
-
-export function Crash({ error, retry }: ErrorBoundaryProps) {
-  return <Failure kind="crash" error={error} retry={retry} />;
 }
 
 export function NotFound({ home = '/inventory' }: { home?: Href }) {

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { View } from 'react-native';
+import { RestoreButton } from '../backup/RestoreButton';
 import { Button } from './Button';
 import { layout } from './layout';
 import { Notice } from './Notice';
@@ -17,6 +18,7 @@ export function ReadError({ queries }: { queries: UseQueryResult[] }) {
         label={t('action.retry')}
         onPress={() => failed.forEach((query) => query.refetch())}
       />
+      <RestoreButton />
     </View>
   );
 }

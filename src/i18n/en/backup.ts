@@ -1,26 +1,51 @@
 export const backup = {
   backup: {
     title: 'Backup',
-    export: 'Export data',
-    exportDetail: 'This file is your only backup. Keep it off the phone.',
-    exporting: 'Writing the file…',
-    import: 'Import data',
-    importDetail: 'Replaces everything here with a backup.',
+    export: {
+      label: 'Export data',
+      never: 'Not exported yet. Keep the file somewhere off this phone.',
+      last: 'Last exported {{day}}. Check that the file arrived where you sent it.',
+      writing: 'Writing the file…',
+    },
+    reminder: 'Your work since {{day}} is in no export. Make one, in case this phone is lost.',
+    import: {
+      label: 'Import data',
+      detail: 'Replaces everything here with a backup. You can undo it.',
+      confirmTitle: 'Replace your data?',
+      confirm: '“{{name}}”, exported on {{when}}, replaces all your data and settings.',
+      counts: '{{now}} now, {{file}} in the file',
+      agree: 'Replace data',
+      done: 'Import complete. Your data now matches the file.',
+    },
+    undo: {
+      label: 'Undo import',
+      detail: 'Brings back what was here on {{when}}.',
+      confirmTitle: 'Undo the import?',
+      confirm:
+        'Your data goes back to how it was on {{when}}. This discards what you imported and every change since, for good.',
+      counts: '{{now}} now, {{file}} after',
+      agree: 'Undo import',
+      done: 'Import undone. Your earlier data is back.',
+    },
+    restore: 'Restore a backup',
     checking: 'Checking the file',
     replacing: 'Replacing your data',
-    confirmTitle: 'Replace your data?',
-    confirm: 'The file replaces all current data and settings. This cannot be undone.',
-    replace: 'Replace data',
+    unknownDate: 'an unknown date',
     counted: { items: 'Items', recipes: 'Recipes', orders: 'Orders', tasks: 'Tasks' },
-    counts: '{{now}} now, {{file}} in the file',
+    countInFile: '{{file}} in the file',
+    setsAside:
+      'The data that is here cannot be read in full, so this cannot be undone. Its file will be set aside, not deleted.',
+    endsEarlierUndo: 'You will be able to undo this import, but no longer the one before it.',
     recounted_one:
       'The stock of {{names}} differs from the sum of its movements. The movements will be used.',
     recounted_other:
       'The stock of {{count}} items differs from the sum of their movements ({{names}}). The movements will be used.',
-    done: 'Import complete. Your data now matches the file.',
     refused: '{{cause}}\nYour data is unchanged.',
     tooLarge: 'The file is over {{max}} MB, which is too large to import.',
-    notUtf8: 'The file is not UTF-8 text. Choose the file as it was exported, or save it as UTF-8.',
+    tooLargeToExport:
+      'No backup was made. Your data comes to over {{max}} MB, which is too large to import again.',
+    notUtf8:
+      'The file is not UTF-8 text, so it is not a backup. It may be a photo or a document. Choose the file as it was exported.',
     notJson: 'The file is not JSON, so it is not a backup from this app.',
     damaged: 'The backup is cut short or damaged: its JSON cannot be read.',
     foreign: 'The file is not a Bakery Cost Planner backup.',
@@ -46,9 +71,10 @@ export const backup = {
   },
   trouble: {
     crashTitle: 'Something went wrong',
-    crash: 'What you saved is safe. ({{cause}})',
+    crash:
+      'Nothing that you saved has been changed. If this keeps happening, your data may be damaged. ({{cause}})',
     openTitle: 'Your data could not be opened',
-    open: 'It has been left untouched. Check that the device has free space and that the app is not open twice. ({{cause}})',
+    open: 'It has been left untouched. Check that the device has free space and that the app is not open twice. If it still will not open, it may be damaged. ({{cause}})',
     newerTitle: 'Update the app',
     newer:
       'Your data was saved by a newer release. It has been left untouched, and will open once you update.',

@@ -64,6 +64,7 @@ export const common = {
   perUnit: { g: 'g', kg: 'kg', ml: 'ml', l: 'l', pcs: 'piece' },
   format: {
     per: '{{figure}} per {{unit}}',
+    moment: '{{date}} at {{time}}',
     pan: '{{shape}} {{sides}} cm',
     panHigh: '{{pan}}, {{height}} high',
     servings_one: '1 serving',

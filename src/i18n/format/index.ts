@@ -51,6 +51,7 @@ export function createFormat({ tag, mark, firstWeekday, uses24Hours, currency }:
     uses24Hours,
     ...numbers,
     ...dates,
+    moment: (at: Date) => t('format.moment', { date: dates.date(at), time: dates.time(at) }),
     drift: (value: number) =>
       t(value > 0 ? 'history.up' : 'history.down', { amount: money(Math.abs(value)) }),
     qty,

@@ -13,14 +13,16 @@ const WORK_BETWEEN_PAINTS_MS = 200;
 const schemas: { [Table in RecordTable]: z.ZodType<FileRecords[Table]> } = fileRecords;
 
 /** The fields of a backup that this release can read. Its records are not checked yet. */
-export function openBackup(text: string): Partial<Record<string, unknown>> {
+export type OpenedBackup = Partial<Record<string, unknown>>;
+
+export function openBackup(text: string): OpenedBackup {
   let json: unknown;
   try {
     json = JSON.parse(text);
   } catch {
     throw new Refusal(t(text.includes(BACKUP_FORMAT) ? 'backup.damaged' : 'backup.notJson'));
   }
-  const file: Partial<Record<string, unknown>> = Object(json);
+  const file: OpenedBackup = Object(json);
   if (file.format !== BACKUP_FORMAT) throw new Refusal(t('backup.foreign'));
   if (file.version !== BACKUP_VERSION) {
     const isNewer = typeof file.version === 'number' && file.version > BACKUP_VERSION;
@@ -29,9 +31,15 @@ export function openBackup(text: string): Partial<Record<string, unknown>> {
   return file;
 }
 
+/** The date is only shown, so a file without a good one still imports. */
+export function exportDateOf({ exportedAt }: OpenedBackup) {
+  const date = new Date(typeof exportedAt === 'string' ? exportedAt : NaN);
+  return Number.isNaN(date.getTime()) ? null : date;
+}
+
 /** Checks an opened backup in full, or refuses it with the cause. */
 export async function checkBackup(
-  opened: ReturnType<typeof openBackup>,
+  opened: OpenedBackup,
   onProgress?: (done: number) => void,
 ): Promise<Backup> {
   function listOf(table: RecordTable): unknown[] {

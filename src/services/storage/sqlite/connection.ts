@@ -28,13 +28,23 @@ export function keptStatements(db: Connection) {
 
 export async function inTransaction<Result>(db: Connection, work: () => Promise<Result>) {
   await db.execAsync('BEGIN IMMEDIATE');
+  let isCommitting = false;
   try {
     const result = await work();
+    isCommitting = true;
     await db.execAsync('COMMIT');
     return result;
   } catch (error) {
     // After some errors, such as a full disk, SQLite has rolled back already and refuses this.
     await db.execAsync('ROLLBACK').catch(() => {});
+    // A commit can fail with all of it in the log, where the next start would find it. A write that
+    // changes nothing takes its place there.
+    if (isCommitting) await db.execAsync('PRAGMA application_id = 0').catch(() => {});
     throw error;
   }
+}
+
+export async function hasSoundPages(db: Connection) {
+  const [row] = await keptStatements(db)<[string]>('PRAGMA quick_check(1)');
+  return row?.[0] === 'ok';
 }

@@ -1,6 +1,7 @@
 import type { Rows, Storage, Table } from '../storage';
 import { COLUMNS, decodeRows } from './columns';
 import { inTransaction, keptStatements, type Connection, type SqlValue } from './connection';
+import { startLog } from './log';
 import { migrate } from './migrations';
 import { insert, select, upsert, whereClause } from './statements';
 
@@ -15,17 +16,11 @@ const PAGES_AHEAD = [0, 1, 2, 3];
 const TABLES = Object.keys(COLUMNS) as Table[];
 
 export async function openSqliteStorage(db: Connection): Promise<Storage> {
-  // The web has no shared memory, so it can use a write-ahead log only under an exclusive lock.
-  await db.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA foreign_keys = ON');
+  await db.execAsync('PRAGMA foreign_keys = ON');
   await migrate(db);
-  await db.execAsync(`
-    PRAGMA journal_mode = WAL;
-    PRAGMA synchronous = FULL;
-    PRAGMA journal_size_limit = 8000000;
-    PRAGMA cache_size = -16000;
-  `);
+  await db.execAsync('PRAGMA cache_size = -16000');
+  const log = await startLog(db);
   const query = keptStatements(db);
-  let logIsLarge = false;
 
   async function write<Name extends Table>(
     statement: typeof insert,
@@ -43,13 +38,7 @@ export async function openSqliteStorage(db: Connection): Promise<Storage> {
   }
 
   return {
-    async transaction(work) {
-      const result = await inTransaction(db, work);
-      // Left as it is, the log of a whole import would be read again at every start.
-      if (logIsLarge) await db.execAsync('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => {});
-      logIsLarge = false;
-      return result;
-    },
+    transaction: (work) => inTransaction(db, work).finally(log.afterTransaction),
 
     async find(table, wanted = {}) {
       const fields = wanted.fields?.map(String) ?? COLUMNS[table];
@@ -91,7 +80,7 @@ export async function openSqliteStorage(db: Connection): Promise<Storage> {
     },
 
     async replaceAll(contents, onRows) {
-      logIsLarge = true;
+      log.markLarge();
       // Building an index once is far quicker than keeping it up over rows with random ids.
       const indexes = await query<[string, string]>(
         "SELECT name, sql FROM sqlite_master WHERE type = 'index' AND sql IS NOT NULL",

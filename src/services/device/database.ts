@@ -1,0 +1,4 @@
+export {
+  deleteDatabaseAsync as deleteDatabase,
+  openDatabaseAsync as openDatabase,
+} from 'expo-sqlite';

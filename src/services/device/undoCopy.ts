@@ -1,0 +1,36 @@
+import { openBackup } from '@/schemas/backup/read';
+import type { Repository } from '../repository';
+import { backupOf, textOf } from './backupFile';
+import { keptFiles } from './files';
+
+const NAME = /^before-import-(\d+)\.json$/;
+
+const copies = async () => (await keptFiles.names()).filter((name) => NAME.test(name)).sort();
+
+/** A copy that stays behind costs only space, so it must not change what the baker is told. */
+const discard = (name: string) => keptFiles.remove(name).catch(() => {});
+
+/** Keeps a backup of what `replace` overwrites. The copy before it goes once that has succeeded. */
+export async function withUndoCopy(repository: Repository, replace: () => Promise<void>) {
+  const earlier = await copies();
+  const name = `before-import-${Date.now()}.json`;
+  await keptFiles.add(name, backupOf(repository));
+  try {
+    await replace();
+  } catch (error) {
+    await discard(name);
+    throw error;
+  }
+  await Promise.all(earlier.map(discard));
+}
+
+export async function findUndoCopy() {
+  const name = (await copies()).at(-1);
+  if (!name) return null;
+  return {
+    name,
+    keptAt: new Date(Number(name.replace(NAME, '$1'))),
+    open: async () => openBackup(await textOf(await keptFiles.open(name))),
+    discard: () => discard(name),
+  };
+}
