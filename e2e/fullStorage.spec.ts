@@ -54,7 +54,7 @@ for (const [where, test] of Object.entries({ 'in memory': inMemory, 'on disk': o
       return false;
     }
 
-    await closeInOnFull(app, { most: 2 ** 17, step: 2 ** 11 }, save, ({ orders }, saved, room) =>
+    await closeInOnFull(app, { most: 2 ** 21, step: 2 ** 11 }, save, ({ orders }, saved, room) =>
       expect(orders.filter((order) => order.customerLabel === `${room}`)).toHaveLength(
         Number(saved),
       ),
