@@ -16,20 +16,14 @@ const daysOn = (days) => new Date(Date.now() + days * 86_400_000).toISOString();
 /** A 12-line order, 60-character names and prices in the millions. */
 async function awkwardBakery(bakery) {
   await bakery.saveSettings({ currency: 'Rp', defaultHourlyRate: 250_000, defaultLowThreshold: 0 });
-  const item = await bakery.saveItem(
-    null,
+  const item = await bakery.createItem(
     anItem({ name: longName('Chocolate'), packPrice: 4_567_890.12 }),
   );
-  const unbroken = await bakery.saveItem(
-    null,
+  const unbroken = await bakery.createItem(
     anItem({ name: 'W'.repeat(60), stock: 98_765_432.1, packPrice: 0 }),
   );
-  const box = await bakery.saveItem(
-    null,
-    aMaterial({ name: longName('Box'), packPrice: 1_250_000 }),
-  );
-  const recipe = await bakery.saveRecipe(
-    null,
+  const box = await bakery.createItem(aMaterial({ name: longName('Box'), packPrice: 1_250_000 }));
+  const recipe = await bakery.createRecipe(
     aRecipe([line(item, 1234.5), line(unbroken, 2, 'kg')], {
       name: longName('Torte'),
       heightCm: null,

@@ -92,7 +92,7 @@ test.describe('in Los Angeles', () => {
 test('a covered screen is out of the keyboard’s reach, and keeps its place', async ({ app }) => {
   const { page } = app;
   await app.seed(async (bakery) => {
-    for (let n = 10; n < 40; n++) await bakery.saveItem(null, anItem({ name: `Item ${n}` }));
+    for (let n = 10; n < 40; n++) await bakery.createItem(anItem({ name: `Item ${n}` }));
   });
   await app.tab('Inventory');
   await app.text('Item 25').scrollIntoViewIfNeeded();

@@ -38,7 +38,7 @@ test('1. an empty inventory prompts, and flour at 2.00 for 1000 g costs 0.002 pe
 });
 
 test('2. a line of 0.5 kg of flour costs 1.00, and so does the recipe', async () => {
-  await bakery.saveItem(null, anItem());
+  await bakery.createItem(anItem());
   await openApp('/recipes');
   await tap('Create a recipe');
   await fill('Name', 'Sponge');
@@ -105,7 +105,7 @@ test('7. low stock goes negative after a warning', async () => {
 
 test('8. cakes of 10, materials of 3 and 2 h at 15, sold at 60, earn 17.00 or 28.3%', async () => {
   await flourAndSponge(bakery, { packPrice: 20 });
-  await bakery.saveItem(null, aMaterial());
+  await bakery.createItem(aMaterial());
   await openApp('/order/new');
   await pick('Add cake', 'Sponge');
   await pick('Add material', 'Box');
@@ -120,7 +120,7 @@ test('8. cakes of 10, materials of 3 and 2 h at 15, sold at 60, earn 17.00 or 28
 });
 
 test('9. a line in ml of an item in g is rejected with a unit message', async () => {
-  await bakery.saveItem(null, anItem());
+  await bakery.createItem(anItem());
   await openApp('/recipe/new');
   await fill('Name', 'Sponge');
   await pick('Add ingredient', 'Flour');
@@ -157,14 +157,15 @@ test('11. going from factor 1 to 2 takes exactly one more recipe', async () => {
   const { flour, sponge } = await flourAndSponge(bakery, { stock: 2000 });
   await openApp(`/order/${await bakery.createOrder(anOrder([cake(sponge)]))}`);
   await fill('Factor for Sponge', '2');
+  await tap('1 item changes, and it is not short');
   expect(byId(`stock-row-${flour}`)).toHaveTextContent('Flour−500 gNow 1500 g, after 1000 g');
   await tap('Save');
   expect(await stockOf(bakery, flour)).toBe(1000);
 });
 
 test('12. a malformed file shows an error and changes nothing', async () => {
-  const flour = await bakery.saveItem(null, anItem());
-  await bakery.saveRecipe(null, aRecipe([line(flour, 1)]));
+  const flour = await bakery.createItem(anItem());
+  await bakery.createRecipe(aRecipe([line(flour, 1)]));
   await openApp('/more');
   const { exportedAt: _, ...before } = await dump(bakery);
   device.files.set(

@@ -7,7 +7,6 @@ import {
   openApp,
   phoneBakery,
   pick,
-  press,
   screen,
   shows,
   tap,
@@ -18,15 +17,17 @@ test('a three-tier order gives every figure', async () => {
   const { butter, eggs } = await tierPantry(bakery);
   await openApp('/order/new');
 
-  for (const cm of ['15', '20', '30']) {
-    await pick('Add cake', 'Sponge');
-    await tap('Scale Sponge');
-    await fill('Diameter', cm);
-    await tap('Use in order');
-    await pick('Add cake', 'Buttercream');
-    await tap(`Make Buttercream Round ${cm} cm`);
-  }
-  expect(screen.getAllByText('Round 30 cm, ×2.25')).toHaveLength(2);
+  await pick('Add cake', 'Sponge');
+  await pick('Add filling or icing', 'Buttercream');
+  await choose('15 cm');
+  await tap('Add tier');
+  await tap('Add tier');
+  await tap('Scale Sponge (3): Round 25 cm');
+  await fill('Diameter', '30');
+  await tap('Use in order');
+  expect(byId('tier-stack')).toHaveTextContent(
+    'Round 15 cm7Round 20 cm12Round 30 cm27Servings in all46',
+  );
 
   await pick('Add material', 'Board');
   await fill('Quantity of Board', '3');
@@ -55,25 +56,26 @@ test('a three-tier order gives every figure', async () => {
   expect(byId('earnings-pricePerServing')).toHaveTextContent('$4.38');
   expect(byId('earnings-perHour')).toHaveTextContent('$31.23');
 
+  shows('2 items short, $12.00 to buy');
   expect(byId(`stock-row-${butter}`)).toHaveTextContent(
-    /Short 715\.625 g: buy 3 packs of 250 g, \$7\.80/,
+    /Short 716 g: buy 3 packs of 250 g, \$7\.80/,
   );
   expect(byId(`stock-row-${eggs}`)).toHaveTextContent(
     /Short 3\.25 pcs: buy 1 pack of 12 pcs, \$4\.20/,
   );
-  const firstRows = screen.getAllByTestId(/^stock-row-/).slice(0, 2);
+  const firstRows = screen.getAllByTestId(/^stock-row-/);
   expect(firstRows.map((row) => row.props.testID)).toEqual([
     `stock-row-${butter}`,
     `stock-row-${eggs}`,
   ]);
 
-  await press(screen.getAllByLabelText('Ingredients of Sponge')[2]);
-  shows('1125 g × $0.002');
+  await tap('Ingredients of Sponge');
+  shows('1125 g at $0.002 per g');
 
   await tap('Save');
   const [order] = (await dump(bakery)).orders;
   expect(order.extraCost).toBeCloseTo(39.42, 2);
   expect(byId(`order-row-${order.id}`)).toHaveTextContent(
-    /Cost \$183\.62Margin \$79\.38 \(30\.2%\)/,
+    /\$263\.00.*Cost \$183\.62 · Margin \$79\.38 \(30\.2%\)/,
   );
 });

@@ -6,6 +6,7 @@ import {
   choose,
   field,
   fill,
+  fillAll,
   hides,
   openApp,
   phoneBakery,
@@ -21,8 +22,8 @@ beforeEach(async () => {
 });
 
 test('filters and search narrow the list, and the filter outlives a restart', async () => {
-  await bakery.saveItem(null, anItem({ name: 'Crème fraîche' }));
-  await bakery.saveItem(null, aMaterial({ name: '100% {{x}} $t(tab.more)', stock: 0 }));
+  await bakery.createItem(anItem({ name: 'Crème fraîche' }));
+  await bakery.createItem(aMaterial({ name: '100% {{x}} $t(tab.more)', stock: 0 }));
   const app = await openApp();
   await fill('Search items', 'creme');
   shows('Crème fraîche');
@@ -72,17 +73,19 @@ test('1.005 kg saved, reopened and saved is still 1005 g on a comma phone', asyn
 });
 
 test('a slip to another base unit and back leaves a pack in kg', async () => {
-  await openApp(`/item/${await bakery.saveItem(null, anItem({ packUnit: 'kg' }))}`);
+  await openApp(`/item/${await bakery.createItem(anItem({ packQty: 1, packUnit: 'kg' }))}`);
   await choose('ml');
-  expect(byId('item-unit-cost')).toHaveTextContent('$0.002 per ml');
+  expect(field('Pack size')).toHaveDisplayValue('');
   await choose('pcs');
   await choose('g');
   await tap('Save');
-  expect(await bakery.listItems()).toMatchObject([{ packQty: 1000, packUnit: 'kg' }]);
+  expect(await bakery.listItems()).toMatchObject([
+    { packQty: 1000, packMeasure: { unit: 'kg' }, stock: 1000 },
+  ]);
 });
 
 test('the stock field writes a correction only when it is changed', async () => {
-  const flour = await bakery.saveItem(null, anItem({ stock: 0.12345 }));
+  const flour = await bakery.createItem(anItem({ stock: 0.12345 }));
   await openApp(`/item/${flour}`);
   await fill('Name', 'Plain flour');
   await tap('Save');
@@ -99,27 +102,53 @@ test('a blocked delete lists what uses the item', async () => {
   await bakery.createOrder(anOrder([cake(sponge)]));
   await openApp(`/item/${flour}`);
   await tap('Delete');
-  await tap('Delete');
+  hides(/cannot be undone/);
   shows('“Flour” cannot be deleted while these use it:');
   shows('Sponge');
   shows(/^Birthday, /);
   expect(await bakery.listItems()).toHaveLength(1);
 });
 
-test('the stock sheet removes stock, and says what the shelf should hold', async () => {
-  const { flour, sponge } = await flourAndSponge(bakery, { stock: 2000 });
-  await bakery.createOrder(anOrder([cake(sponge)]));
-  await bakery.createOrder(anOrder([cake(sponge)], { status: 'ready' }));
-  await openApp(`/item/${flour}`);
-  await tap('Adjust stock');
-  shows(/already taken 500 g from this figure, so the shelf should hold 1500 g/);
-  await choose('Remove');
-  await fill('Quantity', '0,25');
-  await choose('kg');
-  await tap('Apply');
-
-  expect(field('Current stock')).toHaveDisplayValue('750');
-  expect(byId('item-movements')).toHaveTextContent(/^Waste.*−250 g/);
+test('an unused item that goes from g to pcs asks for its pack and count anew', async () => {
+  await openApp(`/item/${await bakery.createItem(anItem({ stock: 486 }))}`);
+  await choose('pcs');
   await tap('Save');
-  expect(await stockOf(bakery, flour)).toBe(750);
+  expect(screen.getAllByText('This needs filling in.')).toHaveLength(2);
+  await fill('Pack size', '1 dozen');
+  await fill('Current stock', '9');
+  await tap('Save');
+  expect(await bakery.listItems()).toMatchObject([{ baseUnit: 'pcs', packQty: 12, stock: 9 }]);
+});
+
+test('a used item keeps its base unit', async () => {
+  await openApp(`/item/${(await flourAndSponge(bakery)).flour}`);
+  await choose('ml');
+  shows('The base unit of “Flour” cannot change while these use it:');
+});
+
+test('a saved item stays in sight, whatever the filter', async () => {
+  await bakery.createItem(anItem());
+  await openApp();
+  await choose('Low/Negative');
+  await tap('Add item');
+  await fillAll({
+    Name: 'Sugar',
+    'Pack size': '1kg',
+    'Pack price': '7.5',
+    'Current stock': '2 kg',
+  });
+  await tap('Save');
+  expect(screen.getByTestId(/^item-row-/)).toHaveTextContent(/^Sugar2000 g/);
+  await press(screen.getByTestId(/^item-row-/));
+  expect(field('Pack price')).toHaveDisplayValue('7.50');
+});
+
+test('a second Butter asks first, and offers the one she has', async () => {
+  await bakery.createItem(anItem({ name: 'Butter' }));
+  await openApp('/item/new');
+  await fillAll({ Name: 'butter', 'Pack size': '250', 'Pack price': '3' });
+  await tap('Save');
+  await tap('Use the existing one');
+  expect(field('Pack size')).toHaveDisplayValue('1000');
+  expect(await bakery.listItems()).toHaveLength(1);
 });

@@ -40,12 +40,12 @@ test('settings reach new items, new orders and the suggested price', async () =>
 });
 
 test('the shared file imports again, after a confirmation with both counts', async () => {
-  const flour = await bakery.saveItem(null, anItem());
+  const flour = await bakery.createItem(anItem());
   await openApp('/more');
   await tap('Export data');
   expect(device.shared).toEqual(['file:///cache/bakery-backup-2027-03-01.json']);
 
-  await bakery.saveItem(null, anItem({ name: 'Sugar' }));
+  await bakery.createItem(anItem({ name: 'Sugar' }));
   [device.picked] = device.shared;
   device.files.set(
     device.picked,

@@ -52,7 +52,7 @@ test('a half-typed line holds back the total and is named', async () => {
 });
 
 test('a loss and an ingredient priced at zero are each said plainly', async () => {
-  await bakery.saveItem(null, aMaterial({ name: 'Ribbon', packPrice: 0 }));
+  await bakery.createItem(aMaterial({ name: 'Ribbon', packPrice: 0 }));
   await openApp('/order/new');
   await pick('Add material', 'Ribbon');
   await fill('Labour hours', '1');
@@ -137,8 +137,8 @@ test('a new price moves an open order at once and leaves a delivered one', async
   await fill('Pack price', '3');
   await tap('Save');
 
-  expect(byId(`order-row-${open}`)).toHaveTextContent(/Cost \$1\.20up \$0\.40 since saved/);
-  expect(byId(`order-row-${delivered}`)).toHaveTextContent(/Cost \$0\.80Margin/);
+  expect(byId(`order-row-${open}`)).toHaveTextContent(/Cost \$1\.20.*up \$0\.40 since saved/);
+  expect(byId(`order-row-${delivered}`)).toHaveTextContent(/Cost \$0\.80 · Margin —$/);
   await press(byId(`order-row-${open}`));
   shows(/up \$0\.40 since saved/);
   await tap('Cancel');
@@ -147,8 +147,8 @@ test('a new price moves an open order at once and leaves a delivered one', async
   await fill('Sale price', '20');
   expect(total()).toHaveTextContent('$0.80');
   await fill('Factor for Sponge', '2');
-  expect(total()).toHaveTextContent('$2.40');
-  shows(/costs it again at today’s prices/);
+  expect(total()).toHaveTextContent('$1.60');
+  hides('Use today’s recipes and prices');
 });
 
 test('cancelling says what returns, and reactivating takes it again', async () => {
@@ -157,7 +157,7 @@ test('cancelling says what returns, and reactivating takes it again', async () =
   await setStatus('Cancelled');
   await tap('Save');
   shows('+400 g');
-  hides('Ingredients were used');
+  shows(/open generated tasks are removed/);
   await tap('Cancel the order');
   expect(await stockOf(bakery, flour)).toBe(1000);
 
@@ -182,10 +182,10 @@ test('Duplicate opens a planned copy at today’s prices', async () => {
   const id = await bakery.createOrder(
     anOrder([cake(sponge, 1.44, round(24))], { status: 'delivered' }),
   );
-  await bakery.saveItem(flour, anItem({ packPrice: 4, stock: undefined }));
+  await bakery.updateItem(flour, anItem({ packPrice: 4, stock: undefined }));
   await openApp(`/order/${id}`);
   await tap('Duplicate');
-  shows('Round 24 cm, ×1.44');
+  shows('Round 24 cm');
   expect(total()).toHaveTextContent('$2.30');
   await tap('Save');
   expect(await savedOrders()).toMatchObject([{ id, status: 'delivered' }, { status: 'planned' }]);

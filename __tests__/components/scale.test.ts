@@ -1,8 +1,8 @@
-import { fireEvent } from '@testing-library/react-native';
 import { anItem, aRecipe, line } from '../support/drafts';
 import {
   byId,
   choose,
+  field,
   fill,
   go,
   hides,
@@ -17,11 +17,8 @@ import {
 let bakery;
 async function openCalculator(recipe) {
   bakery = await phoneBakery();
-  const butter = await bakery.saveItem(
-    null,
-    anItem({ name: 'Butter', packQty: 250, packPrice: 2.6 }),
-  );
-  await bakery.saveRecipe(null, aRecipe([line(butter, 200)], recipe));
+  const butter = await bakery.createItem(anItem({ name: 'Butter', packQty: 250, packPrice: 2.6 }));
+  await bakery.createRecipe(aRecipe([line(butter, 200)], recipe));
   await openApp('/more');
   await tap('Cake size calculator');
 }
@@ -39,17 +36,20 @@ test('a line added to a recipe is saved, after asking, on the way to the calcula
   await openCalculator();
   await go(`/recipe/${(await bakery.listRecipes())[0].id}`);
   await pick('Add ingredient', 'Butter');
-  await fireEvent.changeText(screen.getAllByLabelText('Quantity of Butter')[1], '50');
+  await fill('Quantity of Butter (2)', '50');
   await tap('Scale');
   expect((await bakery.listRecipes())[0].lines).toHaveLength(1);
   await tap('Save and go on');
   expect(byId('scale-cost')).toHaveTextContent('$2.60');
+  await tap('Cancel');
+  expect(byId('recipe-total-cost')).toHaveTextContent('$2.60');
 });
 
 test('with one height missing, the screen says so and offers to enter it', async () => {
   await openCalculator({ heightCm: null });
-  await fill('Height (optional)', '10');
-  shows('Height is ignored, because the recipe’s pan has no height.');
+  await fill('Height', '10');
+  shows('Height is ignored, because the pan of “Sponge” has none.');
+  hides(/high$/);
   expect(byId('scale-factor')).toHaveTextContent('×1');
 
   await fill('How high is the recipe’s pan?', '5');
@@ -57,7 +57,7 @@ test('with one height missing, the screen says so and offers to enter it', async
   hides(/Height is ignored/);
   expect(byId('scale-factor')).toHaveTextContent('×2');
 
-  await fill('Height (optional)', '');
+  await fill('Height', '');
   shows('Height is ignored, because the new pan has no height.');
 });
 
@@ -78,5 +78,33 @@ test('a size beyond the allowed range is refused, and a good one saves as a new 
     panB: 20,
     heightCm: 7.5,
   });
-  expect(copy.lines[0].qty).toBeCloseTo((200 * 600) / (Math.PI * 100), 6);
+  expect(copy.lines[0].qty).toBe(382);
+
+  await tap('Save as new recipe');
+  await tap('Keep both');
+  expect(await bakery.listRecipes()).toHaveLength(3);
+});
+
+test('the typed pan outlasts a change of recipe, and inches leave the recipe’s height alone', async () => {
+  await openCalculator();
+  await go('/recipe/new');
+  await fill('Name', 'Torte');
+  await choose('Round');
+  await fill('Diameter', '5 in');
+  await tap('Save');
+
+  await fill('Diameter', '10"');
+  expect(byId('scale-factor')).toHaveTextContent('×1.6129');
+  await pick('Recipe: Sponge', 'Torte');
+  expect(field('Diameter')).toHaveDisplayValue('10"');
+  expect(byId('scale-factor')).toHaveTextContent('×4');
+});
+
+test('30 guests are ×1.5, and one tap gives the pan that serves them', async () => {
+  await openCalculator({ baseServings: 20 });
+  await choose('Servings');
+  await fill('Servings wanted', '30');
+  expect(byId('scale-factor')).toHaveTextContent('×1.5');
+  await tap('Round 25 cm gives 31 servings');
+  expect(byId('scale-factor')).toHaveTextContent('×1.5625');
 });

@@ -1,6 +1,6 @@
 import { dump } from '../support/bakery';
 import { device } from '../support/device';
-import { anItem, anOrder, aTask, cake, flourAndSponge } from '../support/drafts';
+import { anItem, anOrder, aTask, cake, flourAndSponge, material } from '../support/drafts';
 import {
   byId,
   control,
@@ -107,22 +107,21 @@ test('a task ticked while its edit is being stored keeps the edit', async () => 
   expect(await bakery.getTask(id)).toMatchObject({ title: 'Bake twice', done: true });
 });
 
-test('writes that wait together all reach the inventory', async () => {
-  const flour = await bakery.saveItem(null, anItem());
-  const sugar = await bakery.saveItem(null, anItem({ name: 'Sugar' }));
+test('writes that wait together all reach the inventory, each once', async () => {
+  const flour = await bakery.createItem(anItem({ stock: 0 }));
+  const sugar = await bakery.createItem(anItem({ name: 'Sugar', stock: 0 }));
+  await bakery.createOrder(
+    anOrder([], { materials: [flour, sugar].map((id) => material(id, 100, 'g')) }),
+  );
   await openApp('/inventory');
+  await tap('Shopping list');
   await whileBusy(async () => {
-    for (const id of [flour, sugar]) {
-      await press(byId(`item-row-${id}`));
-      await tap('Adjust stock');
-      await fill('Quantity', '100');
-      await tap('Apply');
-      await tap('Close');
-      await tap('Cancel');
-    }
+    for (const name of ['Flour', 'Flour', 'Sugar'])
+      await press(control('checkbox', `Bought ${name}`));
+    await tap('Close');
   });
-  expect(byId(`item-row-${flour}`)).toHaveTextContent(/1100 g/);
-  expect(byId(`item-row-${sugar}`)).toHaveTextContent(/1100 g/);
+  expect(byId(`item-row-${flour}`)).toHaveTextContent(/Flour900 g/);
+  expect(byId(`item-row-${sugar}`)).toHaveTextContent(/Sugar900 g/);
 });
 
 /** Saves while the read that follows fails, sees that reported, and tries again. */

@@ -1,6 +1,7 @@
-import { suggestPrice } from '@/domain/pricing';
-import { factorFor, scaleRecipe, scaleTo } from '@/domain/scaling';
-import { aRecipe, line, round } from '../support/drafts';
+import { panOf } from '@/domain/pans';
+import { byPan, factorFor, panServing, scaleRecipe, scaleTo, servingsAt } from '@/domain/scaling';
+import { scaleParts } from '@/domain/tiers';
+import { aRecipe, inches, line, round } from '../support/drafts';
 
 const tin = (panA, heightCm = null) => aRecipe([], { panA, heightCm });
 
@@ -16,6 +17,7 @@ test.each([
     { ...round(30), panShape: 'rect', panB: 20 },
     1.5,
   ],
+  ['20 cm to 10 in', tin(20), byPan(inches(10)), 1.6129],
   ['12 to 18 servings', tin(20), { by: 'servings', servings: 18 }, 1.5],
 ])('%s', (_, recipe, size, factor) => expect(scaleTo(recipe, size).factor).toBe(factor));
 
@@ -34,15 +36,51 @@ test('a recipe scaled by a multiplier no longer claims its old pan', () => {
   ).toMatchObject({
     baseServings: 1,
     panShape: 'none',
-    lines: [{ qty: 0.025 }],
+    lines: [{ measure: { amount: 0.025 } }],
   });
 });
 
+test('250 g from 12 to 20 servings is saved as the 417 g that was shown', () => {
+  const size = { by: 'servings', servings: 20 };
+  const recipe = aRecipe([line('flour', 250)]);
+  expect(scaleRecipe(recipe, scaleTo(recipe, size), 'Large').lines[0].measure.amount).toBe(417);
+});
+
+describe('a covering of 700 g for round 8 × 4 in', () => {
+  const fondant = aRecipe([], { ...inches(8, 4), isCovering: true });
+
+  test.each([
+    [6, 481],
+    [12, 1225],
+    [16, 1867],
+  ])('takes, at %d in, %d g', (across, grams) => {
+    expect(Math.round(700 * factorFor(fondant, byPan(inches(across, 4))))).toBe(grams);
+  });
+
+  test.each([
+    ['8 × 6 in high', inches(8, 6), 1.3333],
+    ['square 8 × 4 in', inches(8, 4, 'square'), 1.2732],
+    ['12 in with no height, which takes the recipe’s', inches(12), 1.75],
+  ])('at %s', (_, pan, factor) => expect(factorFor(fondant, byPan(pan))).toBeCloseTo(factor, 4));
+});
+
 test.each([
-  [70, 30, 1, 100],
-  [70.01, 30, 1, 101],
-  [21, 30, 5, 30],
-  [0.1 + 0.2, 0, 0.1, 0.3],
-])('a cost of %d at a %d%% margin in steps of %d is priced %d', (cost, margin, step, price) => {
-  expect(suggestPrice(cost, margin, step)).toBe(price);
+  [inches(8, 6), 24],
+  [inches(10, 4), 38],
+  [inches(6, 4), 14],
+])('servings go by area: %j serves %d', (pan, servings) => {
+  const recipe = aRecipe([], { ...inches(8, 4), baseServings: 24 });
+  expect(servingsAt(recipe, scaleTo(recipe, byPan(pan)))).toBe(servings);
+});
+
+test('the smallest whole pan for 30 guests, from round 20 cm for 20, is 25 cm for 31', () => {
+  const recipe = aRecipe([], { baseServings: 20 });
+  expect(panServing(recipe, panOf(recipe), 30)).toMatchObject({ pan: { panA: 25 }, servings: 31 });
+  expect(panServing(recipe, panOf(recipe), 20).pan.panA).toBe(20);
+  expect(panServing(recipe, panOf(recipe), 1e9)).toBeNull();
+});
+
+test('a tier’s filling with no pan follows the servings of its cake', () => {
+  const jam = aRecipe([], { panShape: 'none', baseServings: 9 });
+  expect(scaleParts([jam, tin(20)], round(30)).map(({ factor }) => factor)).toEqual([3, 2.25]);
 });

@@ -2,6 +2,7 @@ import { roundingShows } from '@/domain/rounding';
 import { createFormat } from '@/i18n/format';
 import { factor } from '@/schemas/rules';
 
+const boughtBy = (unit) => ({ packMeasure: { unit, system: 'us' } });
 const formatIn = (tag = 'en-US', currency = '$') => createFormat({ tag, currency });
 
 test.each([
@@ -23,10 +24,7 @@ test.each([
   [11 / 25000, '$0.00044 per g', '$0.44 per kg'],
   [0, '$0.00 per g', '$0.00 per kg'],
 ])('a unit cost of %d shows as %s beside %s', (cost, perGram, perKilo) => {
-  expect([formatIn().unitCost(cost, 'g'), formatIn().bulkCost(cost, 'g')]).toEqual([
-    perGram,
-    perKilo,
-  ]);
+  expect(formatIn().unitCosts(cost, boughtBy('g'))).toEqual([perGram, perKilo]);
 });
 
 test('figures follow the locale and the currency setting', () => {
@@ -45,9 +43,9 @@ test.each([
 });
 
 test('small quantities keep their digits', () => {
-  expect(formatIn().qty(0.5 * 0.05, 'g')).toBe('0.025 g');
-  expect(formatIn().qty(0.0002, 'g')).toBe('0.0002 g');
-  expect(formatIn().stock(-0.0002, 'g')).toBe('0 g');
+  expect(formatIn().qty(0.5 * 0.05, boughtBy('g'))).toBe('0.025 g');
+  expect(formatIn().qty(0.0002, boughtBy('g'))).toBe('0.0002 g');
+  expect(formatIn().stock(-0.0002, boughtBy('g'))).toBe('0 g');
   expect(formatIn().factor(1.3225)).toBe('×1.3225');
 });
 
@@ -68,4 +66,20 @@ test.each([
 test('a message writes its numbers as the phone does', () => {
   formatIn('de-DE');
   expect(factor.safeParse(51).error.issues[0].message).toMatch('from 0,05 to 50');
+});
+
+test.each([
+  [546.875, 'kg', '547 g'],
+  [12.46, 'g', '12.5 g'],
+  [4.32, 'dozen', '4.32 pcs'],
+  [-1500, 'lb', '−3 lb 4.9 oz'],
+])('%d of an item bought in %s shows as %s', (qty, unit, text) => {
+  expect(formatIn().stock(qty, boughtBy(unit))).toBe(text);
+});
+
+test('flour bought by the pound is priced per oz and per lb', () => {
+  expect(formatIn().unitCosts(4 / 453.59237, boughtBy('lb'))).toEqual([
+    '$0.25 per oz',
+    '$4.00 per lb',
+  ]);
 });

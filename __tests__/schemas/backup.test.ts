@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { BACKUP_VERSION } from '@/schemas/backup/format';
 import { checkBackup } from '@/schemas/backup/read';
 import { Refusal } from '@/schemas/refusal';
 import { openBackupFile } from '@/services/device/backupFile';
@@ -16,7 +17,7 @@ let bakery, text;
 beforeEach(async () => {
   bakery = await newBakery();
   const ids = await tierPantry(bakery);
-  await bakery.saveItem(null, anItem({ name: AWKWARD, packPrice: 1 / 3 }));
+  await bakery.createItem(anItem({ name: AWKWARD, packPrice: 1 / 3 }));
   const orderId = await bakery.createOrder(
     tierOrder(ids, { status: 'delivered', notes: `${AWKWARD}\r\n` }),
   );
@@ -67,7 +68,7 @@ test.each([
   [/not a Bakery Cost Planner backup/, () => '{"recipes":[]}'],
   [/not a Bakery Cost Planner backup/, () => 'null'],
   [/not a Bakery Cost Planner backup/, () => '['.repeat(100_000) + ']'.repeat(100_000)],
-  [/newer version/, () => changed((file) => (file.version = 2))],
+  [/newer version/, () => changed((file) => (file.version = BACKUP_VERSION + 1))],
   [/no “tasks” list/, () => changed((file) => delete file.tasks)],
   [/Item 2 “Butter”.*duplicate/, () => changed(({ items }) => (items[1].id = items[0].id))],
   [/Recipe line 1.*item \(id-1\) is missing/, () => changed(({ items }) => items.shift())],
@@ -117,19 +118,32 @@ test('movements win over an item’s stock, and the item is named', async () => 
 });
 
 test('a file with the basic fields alone is costed at its own prices', async () => {
-  const basic = changed(({ items, orders, orderCakes, settings }) => {
+  const basic = changed(({ orders, recipes, tasks, ...file }) => {
     const added = [
-      'packUnit',
+      'packMeasure',
+      'lowMeasure',
+      'cupWeight',
+      'panUnit',
+      'heightUnit',
+      'isCovering',
+      'measure',
+      'customerKey',
+      'rateGiven',
+      'count',
+      'tier',
+      'origin',
+      'measures',
+      'usualExtras',
       'extras',
       'servings',
-      'notes',
       'costSheet',
       'size',
       'targetMarginPercent',
       'priceStep',
     ];
-    for (const record of [...items, ...orders, ...orderCakes, settings])
+    for (const record of [orders, recipes, tasks, ...Object.values(file)].flat())
       added.forEach((key) => delete record[key]);
+    delete orders[0].notes;
     orders[0].extraCost = 5;
   });
   const [order] = (await importText(bakery, basic)).bakery.orders;
@@ -183,4 +197,12 @@ test('a mutated file is imported whole or refused clearly', async () => {
     { seed: 1, numRuns: Number(process.env.MUTATIONS ?? 300), endOnFailure: true },
   );
   expect(outcomes.size).toBe(2);
+});
+
+test('a quantity that was edited in the file wins over the measure beside it', async () => {
+  const { bakery: read } = await importText(
+    bakery,
+    changed(({ recipeLines }) => (recipeLines[0].qty = 7)),
+  );
+  expect(read.recipeLines[0].measure).toMatchObject({ amount: 7, unit: 'g' });
 });

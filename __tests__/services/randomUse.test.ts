@@ -1,132 +1,133 @@
-import { ORDER_STATUSES } from '@/domain/records';
+import { shelfOf } from '@/domain/shelf';
 import { Refusal } from '@/schemas/refusal';
-import { dump, exportText, importText, newBakery } from '../support/bakery';
-import { anItem, anOrder, aRecipe, cake, line, round } from '../support/drafts';
-import { listed, quote } from '../support/quotes';
+import { dump, exportText, importText, newBakery, nowOf, stockOf } from '../support/bakery';
+import { listed, opened, quote, shopping } from '../support/quotes';
 import { seeded } from '../support/random';
+import { nextAction } from '../support/randomActions';
 
 const STEPS = 100;
 const RUNS = Math.ceil(Number(process.env.OPERATIONS ?? 600) / STEPS);
+const STARTED = ['in_progress', 'ready', 'delivered'];
 
-/** One thing that a baker might do next. `draft` is the order that it saves, if any. */
-function nextAction(random, { items, recipes, orders }, fullOrder) {
-  const qty = () => random.pick([0.1, 1 / 3, 1.005, 110, random.int(1, 900)]);
-  const item = () =>
-    anItem({
-      packPrice: random.int(0, 999) / 100,
-      packQty: qty(),
-      stock: random.pick([undefined, qty()]),
-    });
-  if (items.length < 3) return { call: ['saveItem', null, item()] };
-
-  const itemId = () => random.pick(items).id;
-  const recipe = () =>
-    aRecipe(
-      random.list(0, 4, () => line(itemId(), qty(), random.pick(['g', 'g', 'kg']))),
-      { panA: random.pick([18, 20]) },
-    );
-  if (recipes.length < 2) return { call: ['saveRecipe', null, recipe()] };
-
-  const recipeId = () => random.pick(recipes).id;
-  const draft = anOrder(
-    random.list(0, 3, () =>
-      cake(recipeId(), random.pick([0.05, 1, 1.1, 2 / 3, 50]), random.pick([null, round(23)])),
-    ),
-    {
-      status: random.pick(ORDER_STATUSES),
-      materials: random.list(0, 2, () => ({ itemId: itemId(), qty: qty() })),
-      labourHours: qty(),
-      hourlyRate: 15,
-      extras: [{ name: 'Overhead', kind: 'percent', value: 10 }],
-    },
-  );
-  const create = { call: ['createOrder', draft], draft };
-  if (orders.length === 0) return create;
-
-  const { id } = fullOrder;
-  const status = random.pick(ORDER_STATUSES);
-  const relabelled = { ...fullOrder, customerLabel: 'Renamed', salePrice: qty() };
-  return random.pick([
-    create,
-    create,
-    { call: ['updateOrder', id, draft], id, draft, mayRecost: true },
-    { call: ['updateOrder', id, relabelled], id, draft: relabelled },
-    { call: ['setStatus', id, status], id, draft: { ...fullOrder, status } },
-    { call: ['setStatus', id, 'delivered'], id, draft: { ...fullOrder, status: 'delivered' } },
-    { call: ['setStatus', id, 'cancelled', { used: true }] },
-    { call: ['deleteOrder', id, { used: random.chance(0.3) }] },
-    { call: ['adjustStock', itemId(), random.pick([1, -1]) * qty(), 'correction'] },
-    { call: ['saveItem', random.pick([null, itemId(), itemId()]), item()] },
-    { call: ['saveRecipe', random.pick([null, recipeId(), recipeId()]), recipe()] },
-    {
-      call: random.pick([
-        ['deleteItem', itemId()],
-        ['deleteRecipe', recipeId()],
-      ]),
-    },
-    { call: ['generateTasks', id, (title) => ({ title, notes: '' })] },
-    { call: ['restore'] },
-  ]);
-}
-
-async function perform(bakery, [name, ...args]) {
+async function perform(bakery, { call: [name, ...args], mayRefuse }) {
   try {
     await (name === 'restore'
       ? importText(bakery, await exportText(bakery))
       : bakery[name](...args));
   } catch (error) {
-    if (!(error instanceof Refusal) || !name.match(/^delete(Item|Recipe)$/)) throw error;
+    if (!(error instanceof Refusal && mayRefuse)) throw error;
   }
-  return exportText(bakery);
+  return dump(bakery);
+}
+
+const total = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
+
+function expectMovementsAddUp({ items, orders, stockMovements }) {
+  for (const item of items) {
+    const own = stockMovements.filter(({ itemId }) => itemId === item.id);
+    expect(item.stock).toBeCloseTo(total(own.map(({ delta }) => delta)), 4);
+  }
+  expect(stockMovements.filter(({ reason, delta }) => reason === 'waste' && delta > 0)).toEqual([]);
+
+  for (const { id, status, costSheet } of orders) {
+    const taken = stockMovements.filter(
+      ({ orderId, reason }) => orderId === id && reason.startsWith('order'),
+    );
+    const lines = ['quote', 'cancelled'].includes(status)
+      ? []
+      : [...costSheet.cakes.flatMap((cake) => cake.lines), ...costSheet.materials];
+    expect(total([...taken.map(({ delta }) => delta), ...lines.map(({ qty }) => qty)])).toBeCloseTo(
+      0,
+      3,
+    );
+  }
+}
+
+async function expectPreviewKept(bakery, preview, id, before, after) {
+  expect((await listed(bakery, id ?? after.orders.at(-1).id)).total).toBe(preview.breakdown.total);
+  // A quote previews what it would need.
+  if (preview.status === 'quote') return;
+  for (const item of after.items) {
+    const promised = preview.stock.find((row) => row.item.id === item.id);
+    expect(item.stock).toBeCloseTo(
+      promised ? promised.after : before.items.find((old) => old.id === item.id).stock,
+      2,
+    );
+  }
+}
+
+function expectStartedLinesKept({ id, edited = [] }, before, after) {
+  const entriesOf = ({ costSheet }) => [...costSheet.cakes, ...costSheet.materials];
+  for (const order of after.orders) {
+    const was = before.orders.find((old) => old.id === order.id);
+    if (![order.status, was?.status].every((status) => STARTED.includes(status))) continue;
+    for (const entry of entriesOf(order)) {
+      if (order.id === id && (edited === true || edited.includes(entry.id))) continue;
+      expect(entriesOf(was)).toContainEqual(entry);
+    }
+  }
+}
+
+async function expectCountIsShelf(bakery, [name, itemId, draft]) {
+  if (name !== 'updateItem' || !draft.count || Object.keys(draft.count.used).length > 0) return;
+  const [item] = await bakery.listItems([itemId]);
+  expect(shelfOf(item, await bakery.listHolders(itemId), nowOf(bakery)).shelf).toBeCloseTo(
+    draft.count.qty,
+    3,
+  );
+}
+
+/** Shops in a copy, so that the run itself stays short of things. */
+async function expectListIsExact(original) {
+  const bakery = await newBakery('memory', () => nowOf(original));
+  await importText(bakery, await exportText(original));
+  const list = await shopping(bakery);
+
+  const packsOfOrders = {};
+  for (const { id } of await bakery.listToBeMade()) {
+    for (const { item, purchase } of (await opened(bakery, id)).stock) {
+      if (purchase) packsOfOrders[item.id] = (packsOfOrders[item.id] ?? 0) + purchase.packs;
+    }
+  }
+  expect(packsOfOrders).toEqual(
+    Object.fromEntries(list.map(({ item, packs }) => [item.id, packs])),
+  );
+
+  for (const { item, packs } of list) {
+    await bakery.buyPacks({ itemId: item.id, packs, packPrice: 1, clearUnrecorded: true });
+    const stock = await stockOf(bakery, item.id);
+    expect([stock > -0.0005, stock - item.packQty < -0.0004]).toEqual([true, true]);
+  }
+  expect(await shopping(bakery)).toEqual([]);
 }
 
 test.each(Array.from({ length: RUNS }, (_, run) => run + 1))(
   'random use with seed %d loses nothing',
   async (seed) => {
     const random = seeded(seed * 7919);
-    const [sqlite, memory] = [await newBakery('sqlite'), await newBakery('memory')];
-    const deliveredCosts = new Map();
+    let now = Date.parse('2027-03-01T10:00:00Z');
+    const clock = () => new Date(now);
+    const [sqlite, memory] = [await newBakery('sqlite', clock), await newBakery('memory', clock)];
     let state = await dump(sqlite);
 
     for (let step = 0; step < STEPS; step++) {
       const before = state;
       const order =
         before.orders.length > 0 && (await sqlite.getOrder(random.pick(before.orders).id));
-      const { call, id, draft, mayRecost } = nextAction(random, before, order);
-      const preview = draft && (await quote(sqlite, draft, id));
+      const action = nextAction(random, before, order, now);
+      now += (action.hoursPass ?? 0) * 3_600_000;
+      const preview =
+        action.draft && (await quote(sqlite, action.draft, action.id, action.choices));
 
-      state = JSON.parse(await perform(sqlite, call));
-      expect(JSON.parse(await perform(memory, call))).toEqual(state);
-      if (call[0] === 'restore') expect(state).toEqual(before);
+      state = await perform(sqlite, action);
+      expect(await perform(memory, action)).toEqual(state);
+      if (action.call[0] === 'restore') expect(state).toEqual(before);
 
-      for (const item of state.items) {
-        const movements = state.stockMovements.filter(({ itemId }) => itemId === item.id);
-        expect(item.stock).toBeCloseTo(
-          movements.reduce((sum, { delta }) => sum + delta, 0),
-          4,
-        );
-        if (!preview) continue;
-        const promised = preview.stock.find((row) => row.item.id === item.id)?.after;
-        expect(item.stock).toBeCloseTo(
-          promised ?? before.items.find((old) => old.id === item.id).stock,
-          3,
-        );
-      }
-      if (preview)
-        expect((await listed(sqlite, id ?? state.orders.at(-1).id)).total).toBe(
-          preview.breakdown.total,
-        );
-
-      if (mayRecost) deliveredCosts.delete(id);
-      for (const stored of state.orders) {
-        if (stored.status !== 'delivered') {
-          deliveredCosts.delete(stored.id);
-          continue;
-        }
-        const { total } = await listed(memory, stored.id);
-        expect(total).toBe(deliveredCosts.get(stored.id) ?? total);
-        deliveredCosts.set(stored.id, total);
-      }
+      expectMovementsAddUp(state);
+      expectStartedLinesKept(action, before, state);
+      await expectCountIsShelf(sqlite, action.call);
+      if (preview) await expectPreviewKept(sqlite, preview, action.id, before, state);
+      if (step % 5 === 4) await expectListIsExact(memory);
     }
   },
 );

@@ -52,9 +52,15 @@ export const STORAGES = {
   sqlite: async () => openSqliteStorage(connectionTo(await newDatabase())),
 };
 
+const clocks = new WeakMap();
+
+export const nowOf = (bakery) => clocks.get(bakery)();
+
 export function repositoryOn(storage, clock = () => NOW) {
   let count = 0;
-  return createRepository({ storage, clock, newId: () => `id-${++count}` });
+  const repository = createRepository({ storage, clock, newId: () => `id-${++count}` });
+  clocks.set(repository, clock);
+  return repository;
 }
 
 export const newBakery = async (kind = 'sqlite', clock) =>

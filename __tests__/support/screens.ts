@@ -15,7 +15,7 @@ export async function phoneBakery() {
   return repositoryOn(await openSqliteStorage(connectionTo(device.database)), () => new Date());
 }
 
-/** Lets reads, writes and whatever trails a paint finish. */
+/** Lets reads and writes finish. */
 export async function settle(roundMs = 70) {
   for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(roundMs));
 }
@@ -54,6 +54,10 @@ export const field = (label) => screen.getByLabelText(label);
 export async function fill(label, text) {
   await fireEvent.changeText(field(label), text);
   await settle();
+}
+
+export async function fillAll(texts) {
+  for (const [label, text] of Object.entries(texts)) await fill(label, text);
 }
 
 export const byId = (testID) => screen.getByTestId(testID);

@@ -8,11 +8,16 @@ import type {
   RecipeLine,
 } from './records';
 
-export function withIngredients(recipes: Recipe[], lines: RecipeLine[]): FullRecipe[] {
+export function withIngredients(recipes: Recipe[], lines: Omit<RecipeLine, 'id'>[]): FullRecipe[] {
   const linesOf = byParent(lines, (line) => line.recipeId);
   return recipes.map((recipe) => ({
     ...recipe,
-    lines: linesOf(recipe.id).map(({ itemId, qty, unit }) => ({ itemId, qty, unit })),
+    lines: linesOf(recipe.id).map(({ itemId, qty, unit, measure }) => ({
+      itemId,
+      qty,
+      unit,
+      measure,
+    })),
   }));
 }
 
@@ -20,7 +25,7 @@ export function linesByOrder(cakes: OrderCake[], materials: OrderMaterial[]) {
   const cakesOf = byParent(cakes, (cake) => cake.orderId);
   const materialsOf = byParent(materials, (material) => material.orderId);
   return (orderId: string): OrderLines => ({
-    cakes: cakesOf(orderId).map(({ recipeId, factor, size }) => ({ recipeId, factor, size })),
-    materials: materialsOf(orderId).map(({ itemId, qty }) => ({ itemId, qty })),
+    cakes: cakesOf(orderId).map(({ orderId: _, ...line }) => line),
+    materials: materialsOf(orderId).map(({ orderId: _, ...line }) => line),
   });
 }

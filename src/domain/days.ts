@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 
 /** A local calendar day, written 2027-03-14. Days sort as text. */
@@ -19,17 +20,29 @@ export const isDay = (text: unknown): text is Day =>
 
 export const daysAfter = (day: Day, count: number) => dayOf(addDays(momentOf(day), count));
 
+export const daysBetween = (from: Day, to: Day) =>
+  differenceInCalendarDays(momentOf(to), momentOf(from));
+
 /** The first day of a day's month, or of a month some way from it. */
 export const monthOf = (day: Day, monthsOn = 0) =>
   dayOf(addMonths(momentOf(`${day.slice(0, -2)}01`), monthsOn));
 
+export const startOf = (day: Day) => momentOf(day, '00:00').toISOString();
+
 /** The stored moments from the start of one day up to, and not including, another. */
 export const spanOf = (first: Day, end: Day) => ({
-  from: momentOf(first, '00:00').toISOString(),
-  before: momentOf(end, '00:00').toISOString(),
+  from: startOf(first),
+  before: startOf(end),
 });
 
 export type Span = ReturnType<typeof spanOf>;
+
+export const monthSpan = (day: Day) => spanOf(monthOf(day), monthOf(day, 1));
+
+export const dueWithin =
+  ({ from, before }: Span) =>
+  ({ dueAt }: { dueAt: string }) =>
+    dueAt >= from && dueAt < before;
 
 /** The whole weeks that cover a month. `firstWeekday` is 0 for Sunday. */
 export function weeksOf(month: Day, firstWeekday: number): Day[][] {

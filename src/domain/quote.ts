@@ -1,36 +1,99 @@
-import type { Catalog } from './catalog';
-import { costOrder } from './costing';
-import { earnedPerHour, earningsOf, servingsOf, share, unpricedNames } from './pricing';
-import type { FullOrder, OrderDraft } from './records';
-import { planStock, previewStock, type Holdings } from './stock';
+import { lookUp, type Catalog } from './catalog';
+import { linesCost } from './costing';
+import type { OrderDraft } from './drafts';
+import { planOrder, type Circumstances } from './orderLife';
+import { planTaking } from './orderStock';
+import { panOf } from './pans';
+import { earnedPerHour, earningsOf, share, unpricedNames } from './pricing';
+import type { CakeLine, CostSheet } from './records';
+import { sum } from './rounding';
+import { panServing } from './scaling';
+import { isQuote } from './statuses';
+import { stockEffects, type Shelves } from './stockEffect';
+import { costedSize, mainPart, tierSize, tiersOf } from './tiers';
 
-export interface SavedOrder extends FullOrder {
-  held: Holdings;
+export type Quotable = Omit<OrderDraft, 'customerLabel' | 'notes'>;
+
+/** A tier's servings are counted once, from the part that it is sized by. */
+function costTiers(cakes: CakeLine[], sheet: CostSheet, recipes: Catalog['recipes']) {
+  const parts = cakes.map((cake, index) => {
+    const { lines = [], servings = 0 } = sheet.cakes[index] ?? {};
+    return { ...cake, lines, servings, cost: linesCost(lines) };
+  });
+  return tiersOf(parts).map((tier) => {
+    const { count } = tier[0];
+    const size = costedSize(tier);
+    // Half of a recipe as it is written is in no pan that we know.
+    const shape = size ?? (Number.isInteger(count) ? tierSize(tier, recipes) : null);
+    const main = mainPart(tier.map((part) => ({ ...lookUp(recipes, part.recipeId), part }))).part;
+    return {
+      parts: tier,
+      size,
+      pan: shape?.by === 'pan' ? panOf(shape) : null,
+      count,
+      cost: sum(tier.map(({ cost }) => cost)),
+      servings: main.servings,
+    };
+  });
 }
 
-export type Quotable = Omit<OrderDraft, 'customerLabel' | 'dueAt' | 'notes'>;
-
 /** Every figure that the order editor shows for an order as it is being typed. */
-export function quoteOrder(order: Quotable, saved: SavedOrder | null, catalog: Catalog) {
-  const costing = costOrder(order, saved, catalog);
-  const earnings = earningsOf(costing.breakdown.total, order.salePrice);
-  const cakeServings = servingsOf(costing.cakes, catalog);
-  const servings = order.servings ?? cakeServings;
-  const held = saved?.held ?? new Map<string, number>();
-  const moves = planStock({ status: order.status, costing, held, catalog });
+export function quoteOrder(order: Quotable, at: Circumstances & Pick<Shelves, 'toBeMade'>) {
+  const { saved, catalog, now, toBeMade } = at;
+  const { items } = catalog;
+  const plan = planOrder(order, at);
+  const { sheet, breakdown } = plan;
+  const tiers = costTiers(plan.cakes, sheet, catalog.recipes);
+  const tierServings = sum(tiers.map((tier) => tier.servings)) || null;
+  const servings = order.servings ?? tierServings;
+
+  const holdings = saved?.holdings ?? new Map<string, number>();
+  const heading = {
+    id: saved?.id ?? '',
+    customerLabel: '',
+    dueAt: order.dueAt,
+    status: plan.status,
+  };
+  // A quote takes nothing, and shows what it would need.
+  const moves = isQuote(order)
+    ? planTaking({ sheet, takenFor: null, holdings, items })
+    : plan.moves;
 
   return {
-    ...costing,
-    ...earnings,
+    ...plan,
+    ...earningsOf(breakdown.total, order),
     order,
-    cakeServings,
-    costPerServing: share(costing.breakdown.total, servings),
+    tiers,
+    tierServings,
+    servings,
+    costPerServing: share(breakdown.total, servings),
     pricePerServing: share(order.salePrice, servings),
-    earnedPerHour: earnedPerHour(costing.breakdown, earnings.margin, order.labourHours),
-    unpriced: unpricedNames(costing.sheet),
-    movesStock: moves.length > 0,
-    stock: costing.asDelivered ? [] : previewStock(moves, held, catalog.items),
+    earnedPerHour: earnedPerHour(breakdown, order),
+    unpriced: unpricedNames(sheet),
+    stock: stockEffects({ ...heading, holdings }, moves, { items, toBeMade, now }),
   };
 }
 
 export type Quote = ReturnType<typeof quoteOrder>;
+export type CostedTier = Quote['tiers'][number];
+
+/** Where the order is for more guests than its tiers serve: the pan that its largest tier needs. */
+export function largerTierFor(
+  { tiers, tierServings, servings }: Quote,
+  recipes: Catalog['recipes'],
+) {
+  const lacking = (servings ?? 0) - (tierServings ?? Infinity);
+  const [tier] = tiers.filter(({ pan }) => pan).sort((a, b) => b.servings - a.servings);
+  if (lacking <= 0 || !tier?.pan || !tier.servings) return null;
+
+  const main = mainPart(tier.parts.map(({ recipeId }) => lookUp(recipes, recipeId)));
+  const found = panServing(main, tier.pan, Math.ceil((tier.servings + lacking) / tier.count));
+  const others = (tierServings ?? 0) - tier.servings;
+  return (
+    found && {
+      index: tiers.indexOf(tier),
+      pan: found.pan,
+      servings: others + Math.round(found.servings * tier.count),
+    }
+  );
+}

@@ -10,6 +10,9 @@ export function roundTo(value: number, decimals: number): number {
 
 export const roundMoney = (amount: number) => roundTo(amount, 2);
 
+/** The difference of two amounts as they are shown, so that all three add up on paper. */
+export const shownDifference = (a: number, b: number) => roundMoney(roundMoney(a) - roundMoney(b));
+
 /** Drops the noise of a product or quotient: 1.005 × 1000 is 1005, not 1004.9999999999999. */
 export const tidy = (value: number) => Number(value.toPrecision(14));
 

@@ -1,68 +1,89 @@
-import type { CakeLine, CakeSize, Pan, Recipe, RecipeDraft } from './records';
+import type { RecipeDraft } from './drafts';
+import { scaleMeasure } from './kitchenMeasures';
+import { areaOf, noPan, panOf, sideOf, surfaceOf, withSide } from './pans';
+import type { CakeSize, Pan, Recipe } from './records';
 import { roundTo, tidy } from './rounding';
 
 export const MIN_FACTOR = 0.05;
 export const MAX_FACTOR = 50;
 
-type Yield = Pick<Recipe, 'baseServings' | 'panShape' | 'panA' | 'panB' | 'heightCm'>;
-export type Scale = Pick<CakeLine, 'factor' | 'size'>;
+export type Yield = Omit<Recipe, 'id' | 'name' | 'notes'>;
 
-export const unscaledCake = (recipeId: string): CakeLine => ({ recipeId, factor: 1, size: null });
-
-export const isAllowedFactor = (factor: number) => factor >= MIN_FACTOR && factor <= MAX_FACTOR;
-
-export function panOf({ panShape, panA, panB, heightCm }: Omit<Yield, 'baseServings'>): Pan | null {
-  return panShape === 'none' || panA === null ? null : { panShape, panA, panB, heightCm };
+/** One cake of a recipe. Without a size, the factor is a plain multiplier. */
+export interface Scale {
+  factor: number;
+  size: CakeSize | null;
 }
 
-export const panWidth = (pan: Pan) => (pan.panShape === 'rect' && pan.panB ? pan.panB : pan.panA);
+export const AS_WRITTEN: Scale = { factor: 1, size: null };
 
-const areaOf = (pan: Pan) =>
-  pan.panShape === 'round' ? Math.PI * (pan.panA / 2) ** 2 : pan.panA * panWidth(pan);
+export const byPan = (pan: Pan): CakeSize => ({ ...pan, by: 'pan' });
+
+export const isAllowedFactor = (factor: number) => factor >= MIN_FACTOR && factor <= MAX_FACTOR;
 
 /** Null where a pan is asked of a recipe that has none. The result may be out of range. */
 export function factorFor(recipe: Yield, size: CakeSize): number | null {
   if (size.by === 'servings') return size.servings / recipe.baseServings;
   const base = panOf(recipe);
   if (!base) return null;
-  const heights = size.heightCm && base.heightCm ? size.heightCm / base.heightCm : 1;
-  return tidy((areaOf(size) / areaOf(base)) * heights);
+  if (base.heightCm === null) return tidy(areaOf(size) / areaOf(base));
+
+  const height = size.heightCm ?? base.heightCm;
+  return tidy(
+    recipe.isCovering
+      ? surfaceOf(size, height) / surfaceOf(base, base.heightCm)
+      : (areaOf(size) / areaOf(base)) * (height / base.heightCm),
+  );
 }
 
-/** Null where the recipe cannot be made in that size. */
-export function scaleTo(recipe: Yield, size: CakeSize) {
+/** Null where the recipe cannot be made in that size. A height that is not costed is not kept. */
+export function scaleTo(recipe: Yield, size: CakeSize): Scale | null {
   const factor = factorFor(recipe, size);
-  return factor !== null && isAllowedFactor(factor) ? { factor, size } : null;
+  if (factor === null || !isAllowedFactor(factor)) return null;
+  const ignoresHeight = size.by === 'pan' && recipe.heightCm === null;
+  return { factor, size: ignoresHeight ? { ...size, heightCm: null } : size };
 }
 
-/** A cake ordered as "Round 24 cm" stays that cake when its recipe is rewritten for another pan. */
-export function followRecipe(cake: CakeLine, recipe: Yield): CakeLine {
-  return cake.size ? { ...cake, ...(scaleTo(recipe, cake.size) ?? { size: null }) } : cake;
+/** A pan's servings go by its area, since a taller cake is cut the same. */
+export function servingsAt(recipe: Yield, { factor, size }: Scale): number {
+  if (size?.by === 'servings') return size.servings;
+  const base = panOf(recipe);
+  const times = size && base ? areaOf(size) / areaOf(base) : factor;
+  return Math.max(1, roundTo(recipe.baseServings * times, 0));
 }
 
-/** Whose height is missing, where only one of the two is known and height is therefore ignored. */
-export function missingHeight(base: Pan, target: Pan): 'recipe' | 'target' | null {
-  if ((base.heightCm === null) === (target.heightCm === null)) return null;
-  return base.heightCm === null ? 'recipe' : 'target';
+/** The smallest pan like `like` that serves the guests and is a whole number across. */
+export function panServing(recipe: Yield, like: Pan, guests: number) {
+  const servingsOf = (pan: Pan) => servingsAt(recipe, { factor: 1, size: byPan(pan) });
+  if (guests > recipe.baseServings * MAX_FACTOR) return null;
+  // Servings are rounded, so the search starts well short of the estimate.
+  const estimate = sideOf(like) * Math.sqrt(guests / servingsOf(like));
+  let side = Math.max(1, Math.floor(estimate / 2));
+  while (servingsOf(withSide(like, side)) < guests && side < estimate * 2) side++;
+
+  const pan = withSide(like, side);
+  const servings = servingsOf(pan);
+  return servings >= guests && scaleTo(recipe, byPan(pan)) ? { pan, servings } : null;
 }
 
-export const servingsAt = (recipe: Yield, factor: number) =>
-  Math.max(1, roundTo(recipe.baseServings * factor, 0));
-
-function scaledPan(recipe: Yield, { factor, size }: Scale): Omit<Yield, 'baseServings'> {
-  if (size?.by === 'pan') {
-    // An ignored height leaves the cake as high as the recipe's.
-    const heightCm = recipe.heightCm === null ? null : (size.heightCm ?? recipe.heightCm);
-    return { panShape: size.panShape, panA: size.panA, panB: size.panB, heightCm };
-  }
-  const noPan = { panShape: 'none', panA: null, panB: null, heightCm: null } as const;
-  return (factor === 1 && panOf(recipe)) || noPan;
+function scaledPan(recipe: Yield, { factor, size }: Scale): Pan | null {
+  if (size?.by !== 'pan') return factor === 1 ? panOf(recipe) : null;
+  // An ignored height leaves the cake as high as the recipe's.
+  const { heightCm, heightUnit } = recipe.heightCm && size.heightCm ? size : recipe;
+  return panOf({ ...size, heightCm, heightUnit });
 }
 
-export const scaleRecipe = (recipe: RecipeDraft, scale: Scale, name: string): RecipeDraft => ({
-  name,
-  notes: recipe.notes,
-  baseServings: servingsAt(recipe, scale.factor),
-  ...scaledPan(recipe, scale),
-  lines: recipe.lines.map((line) => ({ ...line, qty: tidy(line.qty * scale.factor) })),
-});
+export function scaleRecipe(recipe: RecipeDraft, scale: Scale, name: string): RecipeDraft {
+  const pan = scaledPan(recipe, scale);
+  return {
+    name,
+    notes: recipe.notes,
+    baseServings: servingsAt(recipe, scale),
+    ...(pan ?? noPan(recipe.panUnit)),
+    isCovering: recipe.isCovering && pan !== null,
+    lines: recipe.lines.map(({ itemId, measure }) => ({
+      itemId,
+      measure: scaleMeasure(measure, scale.factor),
+    })),
+  };
+}

@@ -102,6 +102,11 @@ export function quantityOf(measure: Omit<Measure, 'fraction'>, item: Measurable)
   return tidy((measure.amount * size * item.cupWeight.grams) / sizeOf(item.cupWeight));
 }
 
+export function toBase(qty: number, unit: MetricUnit): number {
+  const { size } = FACTS[unit];
+  return size === 1 ? qty : tidy(qty * size);
+}
+
 export const metricMeasure = (amount: number, unit: MetricUnit): Measure => ({
   amount,
   unit,

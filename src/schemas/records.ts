@@ -1,185 +1,114 @@
-import { parseISO } from 'date-fns/parseISO';
-import { t } from 'i18next';
 import { z } from 'zod';
 import {
-  BASE_UNITS,
   DEFAULT_SETTINGS,
-  EXTRA_KINDS,
-  ITEM_KINDS,
   MOVEMENT_REASONS,
-  ORDER_STATUSES,
-  PAN_SHAPES,
-  TASK_CATEGORIES,
-  UNITS,
+  TASK_ORIGINS,
+  type CostLine,
   type Item,
+  type Order,
+  type OrderCake,
+  type OrderMaterial,
   type Recipe,
-  type Unit,
+  type RecipeLine,
+  type Settings,
+  type StockMovement,
+  type Task,
 } from '@/domain/records';
-import { convertsTo } from '@/domain/specUnits';
-import * as rule from './rules';
-
-const ISO_MOMENT = /^[12]\d{3}-\d\d-\d\d([T ][\d:.]{5,18}(Z|[+-]\d\d(:?\d\d)?)?)?$/;
-const STORED_MOMENT = z.regexes.datetime({ precision: 3 });
-
-/** Any ISO date, stored in UTC with milliseconds so that moments compare as text. */
-const moment = z.string().transform((text, context) => {
-  if (ISO_MOMENT.test(text)) {
-    if (STORED_MOMENT.test(text)) return text;
-    const date = parseISO(text);
-    if (!Number.isNaN(date.getTime())) return date.toISOString();
-  }
-  context.addIssue(t('rule.date'));
-  return z.NEVER;
-});
-
-export function unitProblem(unit: Unit, item: Pick<Item, 'name' | 'baseUnit'>): string | null {
-  if (convertsTo(unit, item.baseUnit)) return null;
-  const why = unit === 'pcs' || item.baseUnit === 'pcs' ? 'rule.unitPieces' : 'rule.unitDensity';
-  return t(why, { name: item.name, unit, base: item.baseUnit });
-}
-
-type PanFields = Pick<Recipe, 'panShape' | 'panA' | 'panB'>;
-
-export function checkPan(pan: PanFields, context: z.RefinementCtx) {
-  const need = (side: string) =>
-    context.addIssue({ code: 'custom', path: [side], message: t('rule.panSide') });
-  if (pan.panShape !== 'none' && pan.panA === null) need('panA');
-  if (pan.panShape === 'rect' && pan.panB === null) need('panB');
-}
-
-function checkPack(
-  item: Pick<Item, 'name' | 'baseUnit'> & { packUnit?: Unit },
-  context: z.RefinementCtx,
-) {
-  const message = item.packUnit && unitProblem(item.packUnit, item);
-  if (message) context.addIssue({ code: 'custom', path: ['packUnit'], message });
-}
-
-const itemFields = {
-  name: rule.itemName,
-  kind: z.enum(ITEM_KINDS),
-  baseUnit: z.enum(BASE_UNITS),
-  packQty: rule.quantity,
-  packUnit: z.enum(UNITS),
-  packPrice: rule.amount,
-  lowThreshold: rule.amount,
-};
-
-const panFields = {
-  panShape: z.enum([...PAN_SHAPES, 'none']),
-  panA: rule.quantity.nullable(),
-  panB: rule.quantity.nullable(),
-  heightCm: rule.quantity.nullable(),
-};
-
-const recipeFields = {
-  name: rule.title,
-  baseServings: rule.servings,
-  ...panFields,
-  notes: rule.notes,
-};
-
-const ingredient = z.object({ itemId: rule.id, qty: rule.quantity, unit: z.enum(UNITS) });
-
-export const cakeSize = z.discriminatedUnion('by', [
-  z.object({ by: z.literal('servings'), servings: rule.servings }),
-  z
-    .object({
-      by: z.literal('pan'),
-      ...panFields,
-      panShape: z.enum(PAN_SHAPES),
-      panA: rule.quantity,
-    })
-    .superRefine(checkPan),
-]);
-
-export const cakeLine = z.object({
-  recipeId: rule.id,
-  factor: rule.factor,
-  size: cakeSize.nullable().default(null),
-});
-const materialLine = z.object({ itemId: rule.id, qty: rule.quantity });
-const extras = z.array(
-  z.object({ name: rule.label, kind: z.enum(EXTRA_KINDS), value: rule.amount }),
-);
-
-const orderFields = {
-  customerLabel: rule.label,
-  dueAt: moment,
-  status: z.enum(ORDER_STATUSES),
-  labourHours: rule.amount,
-  hourlyRate: rule.amount,
-  salePrice: rule.amount.nullable(),
-  servings: rule.servings.nullable().default(null),
-  notes: rule.notes.default(''),
-};
-
-const costLines = z.array(
-  z.object({
-    name: rule.itemName,
-    unit: z.enum(BASE_UNITS),
-    qty: rule.derivedAmount,
-    unitCost: rule.derivedAmount,
-  }),
-);
-
-export const itemDraft = z
-  .object({ ...itemFields, stock: rule.signed.optional() })
-  .superRefine(checkPack);
-
-export const recipeDraft = z
-  .object({ ...recipeFields, lines: z.array(ingredient) })
-  .superRefine(checkPan);
-
-export const orderDraft = z.object({
-  ...orderFields,
+import { BASE_UNITS, MEASURE_SYSTEMS, METRIC_UNITS } from '@/domain/units';
+import {
+  cakeLine,
+  checkPan,
   extras,
-  cakes: z.array(cakeLine),
-  materials: z.array(materialLine),
-});
+  itemFields,
+  orderFields,
+  recipeFields,
+  taskDraft,
+} from './drafts';
+import { cupWeight, measure } from './measures';
+import * as rule from './rules';
+import type { FieldsOf } from './shape';
 
-export const taskDraft = z.object({
-  title: rule.title,
-  category: z.enum(TASK_CATEGORIES),
-  dueAt: moment.nullable(),
-  orderId: rule.id.nullable(),
-  done: z.boolean(),
-  notes: rule.notes,
-});
+const { id, moment } = rule;
 
-export const settings = z.object({
-  currency: rule.currency,
-  defaultHourlyRate: rule.amount,
-  defaultLowThreshold: rule.amount,
-  targetMarginPercent: rule.targetMargin.default(DEFAULT_SETTINGS.targetMarginPercent),
-  priceStep: rule.priceStep.default(DEFAULT_SETTINGS.priceStep),
-});
+export const settings = z
+  .object({
+    currency: rule.storedCurrency,
+    defaultHourlyRate: rule.amount,
+    rateGiven: z.boolean().default(false),
+    defaultLowThreshold: rule.amount,
+    targetMarginPercent: rule.targetMargin.default(DEFAULT_SETTINGS.targetMarginPercent),
+    priceStep: rule.priceStep.default(DEFAULT_SETTINGS.priceStep),
+    measures: z.enum(MEASURE_SYSTEMS).nullable().default(null),
+    usualExtras: extras.default([]),
+  } satisfies FieldsOf<Settings>)
+  .transform((fields) => ({
+    ...fields,
+    rateGiven: fields.rateGiven || fields.defaultHourlyRate > 0,
+  }));
 
-const { id } = rule;
+const costLine = z.object({
+  itemId: id.nullable().optional(),
+  name: rule.itemName,
+  unit: z.enum(BASE_UNITS),
+  qty: rule.derivedAmount,
+  unitCost: rule.derivedAmount,
+} satisfies FieldsOf<CostLine>);
+
+const costLines = z.array(costLine);
+
+// In version 1 an entry had no id, and went with the line in the same place.
+const costSheet = z.object({
+  cakes: z.array(
+    z.union([z.object({ id, servings: rule.derivedAmount, lines: costLines }), costLines]),
+  ),
+  materials: z.array(costLine.extend({ id: id.optional() })),
+});
 
 /** Records as a backup file holds them. What the app adds to the basic fields is optional. */
 export const fileRecords = {
-  items: z
-    .object({
-      id,
-      ...itemFields,
-      packUnit: itemFields.packUnit.optional(),
-      stock: rule.derived,
-      createdAt: moment,
-      updatedAt: moment,
-    })
-    .superRefine(checkPack),
-  recipes: z.object({ id, ...recipeFields }).superRefine(checkPan),
-  recipeLines: ingredient.extend({ id, recipeId: id }),
+  items: z.object({
+    id,
+    ...itemFields,
+    packQty: rule.quantity,
+    packMeasure: measure.optional(),
+    // All that version 1 kept of the pack's measure.
+    packUnit: z.enum(METRIC_UNITS).optional(),
+    stock: rule.derived,
+    lowThreshold: rule.amount,
+    lowMeasure: measure.optional(),
+    cupWeight: cupWeight.nullable().optional(),
+    createdAt: moment,
+    updatedAt: moment,
+  } satisfies FieldsOf<Item & { packUnit: unknown }>),
+  recipes: z.object({ id, ...recipeFields } satisfies FieldsOf<Recipe>).superRefine(checkPan),
+  recipeLines: z.object({
+    id,
+    recipeId: id,
+    itemId: id,
+    qty: rule.quantity,
+    unit: z.enum(METRIC_UNITS),
+    measure: measure.optional(),
+  } satisfies FieldsOf<RecipeLine>),
   orders: z.object({
     id,
     ...orderFields,
+    rateGiven: z.boolean().optional(),
     extraCost: rule.derivedAmount,
     extras: extras.optional(),
-    costSheet: z.object({ cakes: z.array(costLines), materials: costLines }).optional(),
-  }),
-  orderCakes: cakeLine.extend({ id, orderId: id }),
-  orderMaterials: materialLine.extend({ id, orderId: id }),
+    costSheet: costSheet.optional(),
+  } satisfies FieldsOf<Omit<Order, 'customerKey'>>),
+  orderCakes: z.object({
+    ...cakeLine.partial({ count: true, tier: true }).shape,
+    id,
+    orderId: id,
+  } satisfies FieldsOf<OrderCake>),
+  orderMaterials: z.object({
+    id,
+    orderId: id,
+    itemId: id,
+    qty: rule.quantity,
+    measure: measure.optional(),
+  } satisfies FieldsOf<OrderMaterial>),
   stockMovements: z.object({
     id,
     itemId: id,
@@ -187,6 +116,10 @@ export const fileRecords = {
     reason: z.enum(MOVEMENT_REASONS),
     orderId: id.nullable(),
     at: moment,
-  }),
-  tasks: taskDraft.extend({ id }),
+  } satisfies FieldsOf<StockMovement>),
+  tasks: z.object({
+    id,
+    ...taskDraft.shape,
+    origin: z.enum(TASK_ORIGINS).optional(),
+  } satisfies FieldsOf<Task>),
 };

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 import { z } from 'zod';
 import { MAX_TARGET_MARGIN } from '@/domain/pricing';
@@ -55,6 +56,24 @@ export const itemName = required(60);
 export const title = required(300);
 export const label = text(200);
 export const notes = text(100_000);
-export const currency = required(3);
+// Version 1 took any three characters.
+export const storedCurrency = required(3);
+export const currency = storedCurrency.refine((value) => !/\d|^[\s.,+−-]+$/.test(value), {
+  error: () => t('rule.currency'),
+});
 
 export const id = z.string().regex(/^(?!new$)[\w-]{1,64}$/, { error: () => t('rule.id') });
+
+const ISO_MOMENT = /^[12]\d{3}-\d\d-\d\d([T ][\d:.]{5,18}(Z|[+-]\d\d(:?\d\d)?)?)?$/;
+const STORED_MOMENT = z.regexes.datetime({ precision: 3 });
+
+/** Any ISO date, stored in UTC with milliseconds so that moments compare as text. */
+export const moment = z.string().transform((text, context) => {
+  if (ISO_MOMENT.test(text)) {
+    if (STORED_MOMENT.test(text)) return text;
+    const date = parseISO(text);
+    if (!Number.isNaN(date.getTime())) return date.toISOString();
+  }
+  context.addIssue(t('rule.date'));
+  return z.NEVER;
+});

@@ -1,6 +1,6 @@
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { Chips, type Choices } from '../ui/Chips';
-import { FieldFrame, type FieldLook } from '../ui/Input';
+import { FieldFrame, type FieldLook } from '../ui/FieldFrame';
 import { Select } from '../ui/Select';
 import type { Bound } from './bound';
 
@@ -11,23 +11,23 @@ type Props<Values extends FieldValues, Output, Value> = Bound<Values, Output> &
     compact?: boolean;
     /** The field beside it that a choice can mend, as g does a pack that was too large in kg. */
     deps?: FieldPath<Values>;
-    onChoose?: (option: Value) => void;
+    showsError?: boolean;
   };
 
 export function ChoiceField<Values extends FieldValues, Output, Value extends string>(
   props: Props<Values, Output, Value>,
 ) {
-  const { control, name, bare, hint, style, compact, deps, onChoose, ...choices } = props;
+  const { control, name, bare, hint, style, compact, deps, showsError, ...choices } = props;
   const { field, fieldState } = useController({ control, name, rules: { deps } });
   const value: Value = field.value;
-
-  function onChange(option: Value) {
-    field.onChange(option);
-    onChoose?.(option);
-  }
+  const onChange: (option: Value) => void = field.onChange;
 
   return (
-    <FieldFrame label={choices.label} {...{ bare, hint, style }}>
+    <FieldFrame
+      label={choices.label}
+      {...{ bare, hint, style }}
+      error={showsError ? fieldState.error?.message : undefined}
+    >
       {compact ? (
         <Select {...choices} {...{ value, onChange }} invalid={fieldState.invalid} />
       ) : (

@@ -2,11 +2,10 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, space } from '@/theme';
+import { space } from '@/theme';
 import { Button } from '../ui/Button';
 import { FormScroll } from '../ui/keyboard';
-import { layout } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { ModalScreen, ScreenFooter } from '../ui/ModalScreen';
 
 interface Props {
   title: string;
@@ -19,15 +18,14 @@ interface Props {
 }
 
 export function EditorScreen({ title, onCancel, onSave, saving, footer, children }: Props) {
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[layout.page, { paddingTop: top }]}>
-      <View style={[layout.row, styles.header]}>
-        <Button variant="plain" label={t('action.cancel')} onPress={onCancel} tight />
-        <Text variant="title" role="heading" tight style={[layout.fill, layout.centred]}>
-          {title}
-        </Text>
-        {onSave ? (
+    <ModalScreen
+      title={title}
+      closeLabel={t('action.cancel')}
+      onClose={onCancel}
+      action={
+        onSave && (
           <Button
             variant="primary"
             label={t('action.save')}
@@ -35,41 +33,16 @@ export function EditorScreen({ title, onCancel, onSave, saving, footer, children
             loading={saving}
             tight
           />
-        ) : (
-          <View style={styles.balance} />
-        )}
-      </View>
-      <FormScroll
-        footer={
-          footer && (
-            <View style={[styles.footer, { paddingBottom: bottom + space.sm }]}>{footer}</View>
-          )
-        }
-      >
+        )
+      }
+    >
+      <FormScroll footer={footer && <ScreenFooter>{footer}</ScreenFooter>}>
         <View style={[styles.content, { paddingBottom: space.lg + (footer ? 0 : bottom) }]}>
           {children}
         </View>
       </FormScroll>
-    </View>
+    </ModalScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  header: {
-    paddingVertical: space.sm,
-    paddingLeft: space.sm,
-    paddingRight: space.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.hairline,
-  },
-  balance: { width: space.xxl },
-  content: { padding: space.md, gap: space.md },
-  footer: {
-    paddingHorizontal: space.md,
-    paddingTop: space.sm,
-    gap: space.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.ink,
-    backgroundColor: colors.card,
-  },
-});
+const styles = StyleSheet.create({ content: { padding: space.md, gap: space.md } });

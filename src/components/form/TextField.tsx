@@ -1,10 +1,14 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { FieldFrame, Input, type FieldLook, type InputProps } from '../ui/Input';
+import { FieldFrame, type FieldLook } from '../ui/FieldFrame';
+import { Input, type InputProps } from '../ui/Input';
 import type { Bound } from './bound';
 
 type Props<Values extends FieldValues, Output> = Bound<Values, Output> &
   FieldLook &
-  Pick<InputProps, 'placeholder' | 'multiline' | 'autoFocus' | 'autoCapitalize'>;
+  Pick<
+    InputProps,
+    'spoken' | 'placeholder' | 'numberOfLines' | 'multiline' | 'autoFocus' | 'autoCapitalize'
+  >;
 
 export function TextField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
   const { control, name, label, bare, hint, style, ...input } = props;

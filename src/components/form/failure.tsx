@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { InUse, type Users } from '@/hooks/mutations/items';
+import { InUse, type Usage } from '@/hooks/mutations/items';
 import { useFormat } from '@/hooks/useFormat';
 import { Refusal } from '@/schemas/refusal';
 import { Card } from '../ui/Card';
@@ -8,7 +8,7 @@ import { Figure } from '../ui/Figure';
 import { Text } from '../ui/Text';
 import { toast } from '../ui/Toast';
 
-function UserList({ recipes, orders, moreOrders }: Users) {
+function UsageList({ recipes, orders, moreOrders }: Usage) {
   const format = useFormat();
   return (
     <Card>
@@ -38,7 +38,7 @@ export function reportFailure(error: unknown) {
   void ask({
     title: t('refusal.inUse'),
     message: error.message,
-    body: <UserList {...error.users} />,
+    body: <UsageList {...error.usage} />,
     choices: [],
     dismiss: t('action.close'),
   });

@@ -43,9 +43,10 @@ export function useEditor<Values extends FieldValues, Output>(
     cancel: () => run(async () => (!isDirty || (await confirmDiscard())) && leave()),
     submit: (save: (values: Output) => unknown) =>
       run(form.handleSubmit(save, () => toast.error(t('editor.checkFields')))),
-    /** Deletes after a plain confirmation. */
-    remove: (name: string, remove: () => Promise<unknown>) =>
+    /** Deletes after a confirmation, unless `check` refuses first. */
+    remove: (name: string, remove: () => Promise<unknown>, check?: () => Promise<void>) =>
       run(async () => {
+        await check?.();
         if (!(await confirmDelete(name))) return;
         await remove();
         finish(t('editor.deleted'));

@@ -4,13 +4,13 @@ import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { ADJUST_REASONS, type Item } from '@/domain/records';
-import { unitsOf } from '@/domain/specUnits';
 import { addStock } from '@/domain/stock';
-import { useAdjustStock } from '@/hooks/mutations/items';
+import { shelfUnits, stockUnitOf } from '@/domain/unitChoices';
+import { useAdjustStock } from '@/hooks/mutations/stock';
 import { useFormat } from '@/hooks/useFormat';
-import { adjustmentForm, DIRECTIONS } from '@/schemas/forms/item';
+import { adjustmentForm, DIRECTIONS } from '@/schemas/forms/stock';
 import { ChoiceField } from '../form/ChoiceField';
-import { NumberField } from '../form/NumberField';
+import { MeasureField } from '../form/MeasureField';
 import { useAction } from '../form/useAction';
 import { Button } from '../ui/Button';
 import { Figure } from '../ui/Figure';
@@ -18,33 +18,46 @@ import { SheetTextInput } from '../ui/keyboard';
 import { layout } from '../ui/layout';
 import { SheetTitle } from '../ui/Sheet';
 import { toast } from '../ui/Toast';
-import { PlannedShare } from './StockHistory';
+import { useAskAboutUnrecorded } from './useAskAboutUnrecorded';
 
 export interface AdjustProps {
   item: Item;
+  shelf: number;
+  /** What orders hold of the shelf. */
+  held: number;
+  /** A count that is typed in the editor and not saved yet. */
+  counted?: number;
+  onAdjusted: (delta: number) => void;
   onClose: () => void;
 }
 
-export function AdjustForm({ item, onClose }: AdjustProps) {
+export function AdjustForm({ item, shelf, held, counted, onAdjusted, onClose }: AdjustProps) {
   const format = useFormat();
-  const adjustStock = useAdjustStock(item.id);
+  const { numberStyle } = format;
+  const { baseUnit, packMeasure } = item;
+  const adjustStock = useAdjustStock();
+  const askAboutUnrecorded = useAskAboutUnrecorded();
   const run = useAction();
-  const schema = useMemo(() => adjustmentForm(format.numberStyle), [format]);
-  const form = useForm({
+  const schema = useMemo(() => adjustmentForm(numberStyle, baseUnit), [numberStyle, baseUnit]);
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
-      direction: 'add',
-      qty: '',
-      unit: item.baseUnit,
+      qty: { text: '', unit: stockUnitOf(packMeasure.unit), system: packMeasure.system },
       reason: 'purchase',
+      direction: 'add',
     },
     mode: 'onChange',
   });
-  const { control } = form;
-  const typed = schema.safeParse(useWatch({ control })).data;
+  const typed = useWatch({ control });
+  const shelfAfter = addStock(counted ?? shelf, schema.safeParse(typed).data?.delta ?? 0);
 
-  const apply = form.handleSubmit(async (adjustment) => {
-    await adjustStock.mutateAsync(adjustment);
+  const apply = handleSubmit(async (adjustment) => {
+    // A count puts right whatever went unrecorded.
+    const asks = adjustment.reason === 'purchase' && counted === undefined;
+    const answer = asks ? await askAboutUnrecorded(item) : {};
+    if (!answer) return;
+    await adjustStock.mutateAsync({ itemId: item.id, ...adjustment, ...answer });
+    onAdjusted(adjustment.delta);
     onClose();
     toast.success(t('adjust.done'));
   });
@@ -52,46 +65,46 @@ export function AdjustForm({ item, onClose }: AdjustProps) {
   return (
     <>
       <SheetTitle>{t('adjust.titleFor', { name: item.name })}</SheetTitle>
-      <PlannedShare item={item} />
       <ChoiceField
         bare
         control={control}
-        name="direction"
-        label={t('adjust.direction')}
-        options={DIRECTIONS}
-        labelOf={(direction) => t(`adjust.${direction}`)}
-        onChoose={(direction) => {
-          if (form.getValues('reason') === 'correction') return;
-          form.setValue('reason', direction === 'add' ? 'purchase' : 'waste');
-        }}
-      />
-      <NumberField control={control} name="qty" label={t('field.quantity')} as={SheetTextInput}>
-        <ChoiceField
-          bare
-          control={control}
-          name="unit"
-          label={t('field.unit')}
-          options={unitsOf(item.baseUnit)}
-          labelOf={(unit) => t(`unit.${unit}`)}
-        />
-      </NumberField>
-      <ChoiceField
-        control={control}
         name="reason"
+        deps="qty"
         label={t('adjust.reason')}
         options={ADJUST_REASONS}
         labelOf={(reason) => t(`reason.${reason}`)}
       />
+      {typed.reason === 'correction' && (
+        <ChoiceField
+          bare
+          control={control}
+          name="direction"
+          label={t('adjust.direction')}
+          options={DIRECTIONS}
+          labelOf={(direction) => t(`adjust.${direction}`)}
+        />
+      )}
+      <MeasureField
+        unitChips
+        control={control}
+        name="qty"
+        label={t('field.quantity')}
+        unitLabel={t('field.unit')}
+        units={shelfUnits(baseUnit, numberStyle.system)}
+        as={SheetTextInput}
+      />
+      {held > 0 && <Figure label={t('adjust.shelfAfter')} value={format.stock(shelfAfter, item)} />}
       <Figure
         size="strong"
         label={t('adjust.after')}
-        value={format.stock(addStock(item.stock, typed?.delta ?? 0), item.baseUnit)}
+        value={format.stock(addStock(shelfAfter, -held), item)}
       />
       <View style={layout.row}>
         <Button label={t('action.close')} onPress={onClose} style={layout.fill} />
         <Button
           variant="primary"
           label={t('adjust.apply')}
+          loading={adjustStock.isPending}
           onPress={() => run(apply)}
           style={layout.fill}
         />

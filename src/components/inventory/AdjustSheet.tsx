@@ -4,7 +4,7 @@ import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 're
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/theme';
-import { sheetStyles } from '../ui/Sheet';
+import { Scrim, sheetStyles } from '../ui/Sheet';
 import { AdjustForm, type AdjustProps } from './AdjustForm';
 
 export function AdjustSheet(props: AdjustProps) {
@@ -22,7 +22,8 @@ export function AdjustSheet(props: AdjustProps) {
   }, [onClose]);
 
   return (
-    <GestureHandlerRootView style={[StyleSheet.absoluteFill, sheetStyles.scrim]}>
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <Scrim onPress={onClose} />
       <BottomSheet
         detached
         // Otherwise the sheet is one "slider" to a screen reader, and hides its fields.

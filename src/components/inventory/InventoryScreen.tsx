@@ -6,11 +6,13 @@ import { searchByName } from '@/domain/search';
 import { levelOf } from '@/domain/stock';
 import { useItems } from '@/hooks/queries/catalog';
 import { useRemember, useRemembered } from '@/hooks/queries/remembered';
+import { useOnItemSaved } from '../navigation/justSaved';
+import { ShoppingButton } from '../shopping/ShoppingButton';
 import { placeIn } from '../ui/cardRow';
 import { Chips } from '../ui/Chips';
 import { EmptyState, NoMatch } from '../ui/EmptyState';
-import { SearchField } from '../ui/Input';
 import { List } from '../ui/List';
+import { SearchField } from '../ui/SearchField';
 import { TabScreen } from '../ui/TabScreen';
 import { ItemRow } from './ItemRow';
 
@@ -27,7 +29,16 @@ export function InventoryScreen() {
   const remembered = useRemembered('inventoryFilter');
   const setFilter = useRemember('inventoryFilter');
   const filter = FILTERS.find((known) => known === remembered) ?? 'all';
-  const items = searchByName(itemList, search).filter((item) => passes(item, filter));
+  const view = filter + search;
+
+  // An item that she has just saved stays in sight until she filters again.
+  const [justSaved, setJustSaved] = useState<{ id: string; view: string }>();
+  useOnItemSaved((id) => setJustSaved({ id, view }));
+  if (justSaved && justSaved.view !== view) setJustSaved(undefined);
+  const found = new Set(searchByName(itemList, search));
+  const items = itemList.filter(
+    (item) => item.id === justSaved?.id || (found.has(item) && passes(item, filter)),
+  );
 
   const addItem = () =>
     router.push({
@@ -45,6 +56,7 @@ export function InventoryScreen() {
     <TabScreen
       title={t('tab.inventory')}
       add={{ label: t('inventory.add'), onPress: addItem }}
+      aside={hasItems && <ShoppingButton />}
       controls={
         hasItems && (
           <>
@@ -62,7 +74,7 @@ export function InventoryScreen() {
       }
     >
       <List
-        key={filter + search}
+        key={view}
         data={items}
         renderItem={({ item, index }) => <ItemRow item={item} {...placeIn(items, index)} />}
         ListEmptyComponent={

@@ -1,61 +1,87 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
-import { useEffect, useMemo, useRef } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import type { Item } from '@/domain/records';
-import { useDeleteItem, useSaveItem } from '@/hooks/mutations/items';
+import { shelfOf } from '@/domain/shelf';
+import { addStock, type HoldingOrder } from '@/domain/stock';
+import {
+  useCheckItemUnused,
+  useCreateItem,
+  useDeleteItem,
+  useUpdateItem,
+} from '@/hooks/mutations/items';
+import { useItems } from '@/hooks/queries/catalog';
 import { useFormat } from '@/hooks/useFormat';
-import { itemForm, itemValues, stockText, type ItemStart } from '@/schemas/forms/item';
+import { useToday } from '@/hooks/useNow';
+import { countText, itemForm, itemFormFields, type ItemValues } from '@/schemas/forms/item';
+import { askAboutTwin } from '../form/confirmations';
 import { EditorScreen } from '../form/EditorScreen';
-import { NumberField } from '../form/NumberField';
 import { TextField } from '../form/TextField';
 import { useEditor } from '../form/useEditor';
 import type { PickedItem } from '../navigation/handoff';
+import { announceItem } from '../navigation/justSaved';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { PackFields } from './PackFields';
-import { PlannedShare, StockMovements } from './StockHistory';
+import { ShelfFields } from './ShelfFields';
+import { StockMovements } from './StockMovements';
 import { useAdjustSheet } from './useAdjustSheet';
+import { useChooseBaseUnit } from './useChooseBaseUnit';
 
 interface Props {
-  start: ItemStart;
+  start: ItemValues;
   saved?: Item;
+  holders?: HoldingOrder[];
   onCreated?: (item: PickedItem) => void;
 }
 
-export function ItemEditor({ start, saved, onCreated }: Props) {
+export function ItemEditor({ start, saved, holders = [], onCreated }: Props) {
   const { numberStyle } = useFormat();
-  const saveItem = useSaveItem(saved?.id ?? null);
+  const items = useItems();
+  const today = useToday();
+  const createItem = useCreateItem();
+  const updateItem = useUpdateItem();
   const deleteItem = useDeleteItem();
-  const schema = useMemo(() => itemForm(numberStyle), [numberStyle]);
-  const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: itemValues(start, numberStyle),
-    mode: 'onChange',
-  });
-  const { control } = form;
-  const editor = useEditor(form, '/inventory');
-  const baseUnit = useWatch({ control, name: 'baseUnit' });
-  const unit = t(`unit.${baseUnit}`);
+  const checkUnused = useCheckItemUnused();
   const { AdjustSheet, openSheet, closeSheet } = useAdjustSheet();
 
-  const storedStock = saved && stockText(saved.stock, numberStyle);
-  const shownStock = useRef(storedStock);
-  useEffect(() => {
-    if (storedStock === undefined || storedStock === shownStock.current) return;
-    shownStock.current = storedStock;
-    form.resetField('stock', { defaultValue: storedStock });
-  }, [storedStock, form]);
+  const [baseUnit, setBaseUnit] = useState(start.baseUnit);
+  const fields = useMemo(
+    () => itemFormFields(numberStyle, baseUnit, saved),
+    [numberStyle, baseUnit, saved],
+  );
+  const schema = useMemo(() => itemForm(fields, saved), [fields, saved]);
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: start, mode: 'onChange' });
+  const chooseBaseUnit = useChooseBaseUnit(form, saved, setBaseUnit);
+  const editor = useEditor(form, '/inventory');
 
   const save = () =>
-    editor.submit(async ({ pack, stock, ...fields }) => {
-      const counted = form.getFieldState('stock').isDirty ? stock : undefined;
-      const id = await saveItem.mutateAsync({ ...fields, ...pack, stock: counted });
-      onCreated?.({ id, baseUnit: fields.baseUnit });
-      editor.finish(t('item.saved'));
+    editor.submit(async (draft) => {
+      const twin = await askAboutTwin(items, draft.name, saved);
+      if (twin === 'back') return;
+      if (twin) {
+        onCreated?.(twin);
+        return editor.leave(onCreated ? undefined : `/item/${twin.id}`);
+      }
+      const ordersChanged = saved ? await updateItem.mutateAsync({ id: saved.id, draft }) : 0;
+      const id = saved?.id ?? (await createItem.mutateAsync(draft));
+      onCreated?.({ id, baseUnit });
+      announceItem(id);
+      editor.finish(t('item.saved', { count: ordersChanged }));
     });
+
+  /** The count that she has typed and not saved yet. */
+  const typedCount = () =>
+    form.getValues('counted') ? fields.count.safeParse(form.getValues('count')).data : undefined;
+
+  function carryCount(delta: number) {
+    const count = typedCount();
+    if (count)
+      form.setValue('count', countText(addStock(count.qty, delta), count.measure, numberStyle));
+  }
 
   return (
     <>
@@ -63,51 +89,47 @@ export function ItemEditor({ start, saved, onCreated }: Props) {
         <EditorScreen
           title={t(saved ? 'item.edit' : 'item.new')}
           onCancel={editor.cancel}
-          saving={saveItem.isPending}
           onSave={save}
+          saving={createItem.isPending || updateItem.isPending}
         >
           <TextField
-            control={control}
+            control={form.control}
             name="name"
             label={t('field.name')}
-            autoFocus={!saved && !start.name}
+            autoFocus={!start.name}
           />
-          <PackFields form={form} schema={schema} />
-
+          <PackFields {...{ form, fields, saved, baseUnit, chooseBaseUnit }} />
           <Section title={t('item.stockTitle')}>
-            <View style={layout.fields}>
-              <NumberField
-                signed
-                control={control}
-                name="stock"
-                label={t('item.stock')}
-                placeholder="0"
-                suffix={unit}
-                style={layout.fill}
-              />
-              <NumberField
-                control={control}
-                name="lowThreshold"
-                label={t('item.lowThreshold')}
-                placeholder="0"
-                suffix={unit}
-                style={layout.fill}
-              />
-            </View>
-            {saved && <PlannedShare item={saved} />}
-            {saved && <Button icon="swap-vertical" label={t('adjust.title')} onPress={openSheet} />}
+            <ShelfFields {...{ form, fields, saved, baseUnit, holders }} />
+            {saved?.baseUnit === baseUnit && (
+              <Button icon="swap-vertical" label={t('adjust.title')} onPress={openSheet} />
+            )}
           </Section>
           {saved && <StockMovements item={saved} />}
           {saved && (
             <Button
               variant="danger"
               label={t('action.delete')}
-              onPress={() => editor.remove(saved.name, () => deleteItem.mutateAsync(saved.id))}
+              onPress={() =>
+                editor.remove(
+                  saved.name,
+                  () => deleteItem.mutateAsync(saved.id),
+                  () => checkUnused(saved.id, 'delete'),
+                )
+              }
             />
           )}
         </EditorScreen>
       </View>
-      {saved && AdjustSheet && <AdjustSheet item={saved} onClose={closeSheet} />}
+      {saved && AdjustSheet && (
+        <AdjustSheet
+          item={saved}
+          {...shelfOf(saved, holders, today, form.getValues('used'))}
+          counted={typedCount()?.qty}
+          onAdjusted={carryCount}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

@@ -15,22 +15,17 @@ import { LevelBadge } from './LevelBadge';
 
 export const ItemRow = memo(function ItemRow({ item, ...place }: { item: Item } & Place) {
   const format = useFormat();
-  const cost = unitCostOf(item);
-  const facts = [
-    t(`kind.${item.kind}`),
-    format.unitCost(cost, item.baseUnit),
-    format.bulkCost(cost, item.baseUnit),
-  ];
+  const facts = [t(`kind.${item.kind}`), ...format.unitCosts(unitCostOf(item), item)];
   return (
     <Touchable
       testID={`item-row-${item.id}`}
       onPress={() => router.push(`/item/${item.id}`)}
       style={[cardRow(place), layout.cell]}
     >
-      <Figure label={item.name} value={format.stock(item.stock, item.baseUnit)} />
+      <Figure label={item.name} value={format.stock(item.stock, item)} />
       <View style={layout.row}>
         <Text variant="caption" tone="muted" style={layout.fill}>
-          {facts.filter(Boolean).join(' · ')}
+          {facts.join(' · ')}
         </Text>
         <LevelBadge level={levelOf(item.stock, item.lowThreshold)} />
       </View>

@@ -1,25 +1,86 @@
 import { t } from 'i18next';
-import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { BASE_UNITS, ITEM_KINDS } from '@/domain/records';
-import { unitsOf } from '@/domain/specUnits';
-import type { ItemForm } from '@/schemas/forms/item';
+import { unitCostOf } from '@/domain/costing';
+import { ITEM_KINDS, type Item } from '@/domain/records';
+import type { MeasureText } from '@/domain/typedMeasures';
+import { shelfUnits, stockUnitOf } from '@/domain/unitChoices';
+import { BASE_UNITS, baseUnitOf, type BaseUnit } from '@/domain/units';
+import { useFormat } from '@/hooks/useFormat';
+import { NO_FIGURE } from '@/i18n/format';
+import type { ItemForm, ItemFormFields } from '@/schemas/forms/item';
+import { settled } from '@/schemas/forms/measure';
 import type { FormOf } from '../form/bound';
 import { ChoiceField } from '../form/ChoiceField';
+import { MeasureField } from '../form/MeasureField';
 import { NumberField } from '../form/NumberField';
-import { UnitCost } from './UnitCost';
-import { usePackUnits } from './usePackUnits';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Chips } from '../ui/Chips';
+import { FieldFrame } from '../ui/FieldFrame';
+import { Figure } from '../ui/Figure';
 
-interface Props {
+export interface ItemFormProps {
   form: FormOf<ItemForm>;
-  schema: ItemForm;
+  fields: ItemFormFields;
+  baseUnit: BaseUnit;
+  saved?: Item;
+}
+
+function UnitCost({ form: { control }, fields }: ItemFormProps) {
+  const format = useFormat();
+  const [typedPack, typedPrice] = useWatch({ control, name: ['pack', 'packPrice'] });
+  const pack = fields.pack.safeParse(typedPack).data;
+  const packPrice = fields.packPrice.safeParse(typedPrice).data;
+  const [value, detail] =
+    pack && packPrice !== undefined
+      ? format.unitCosts(unitCostOf({ packQty: pack.qty, packPrice }), {
+          packMeasure: pack.measure,
+        })
+      : [undefined, t('item.unitCostHint')];
+  return (
+    <Card>
+      <Figure
+        size="strong"
+        testID="item-unit-cost"
+        label={t('item.unitCost')}
+        detail={detail}
+        value={value ?? NO_FIGURE}
+      />
+    </Card>
+  );
+}
+
+interface Props extends ItemFormProps {
+  chooseBaseUnit: (unit: BaseUnit) => void;
+}
+
+/** Offers the base unit that the pack she typed needs. */
+function BaseUnitOffer({ form: { control }, baseUnit, chooseBaseUnit }: Props) {
+  const needed = baseUnitOf(
+    settled(useWatch({ control, name: 'pack' }), useFormat().numberStyle).unit,
+  );
+  if (needed === baseUnit) return null;
+  return (
+    <Button label={t('item.measureIn', { unit: needed })} onPress={() => chooseBaseUnit(needed)} />
+  );
 }
 
 /** What an item is and how it is bought, which gives its unit cost. */
-export const PackFields = memo(function PackFields({ form, schema }: Props) {
+export function PackFields(props: Props) {
+  const { form, baseUnit, saved, chooseBaseUnit } = props;
   const { control } = form;
-  const baseUnit = useWatch({ control, name: 'baseUnit' });
-  const packUnitFor = usePackUnits();
+
+  /** What is bought by the pound is counted in pounds. */
+  function leadEmptyFields({ unit, system }: MeasureText) {
+    if (baseUnitOf(unit) !== baseUnit) return;
+    for (const field of ['count', 'low'] as const) {
+      const typed = form.getValues(field);
+      if (typed.text === '' && typed.unit !== stockUnitOf(unit)) {
+        form.setValue(field, { text: '', unit: stockUnitOf(unit), system });
+      }
+    }
+  }
+
   return (
     <>
       <ChoiceField
@@ -29,34 +90,44 @@ export const PackFields = memo(function PackFields({ form, schema }: Props) {
         options={ITEM_KINDS}
         labelOf={(kind) => t(`kind.${kind}`)}
       />
-      <ChoiceField
-        control={control}
-        name="baseUnit"
+      <FieldFrame
         label={t('item.baseUnit')}
-        options={BASE_UNITS}
-        labelOf={(option) => t(`unit.${option}`)}
-        onChoose={(chosen) =>
-          form.setValue('pack.packUnit', packUnitFor(form.getValues('pack.packUnit'), chosen))
+        hint={
+          saved && saved.baseUnit !== baseUnit
+            ? t('item.newUnit', { unit: baseUnit, old: saved.baseUnit })
+            : undefined
         }
-      />
-      <NumberField control={control} name="pack.packQty" label={t('item.packSize')}>
-        <ChoiceField
-          bare
-          control={control}
-          name="pack.packUnit"
-          deps="pack.packQty"
-          label={t('item.packUnit')}
-          options={unitsOf(baseUnit)}
-          labelOf={(option) => t(`unit.${option}`)}
+      >
+        <Chips
+          label={t('item.baseUnit')}
+          options={BASE_UNITS}
+          labelOf={(unit) => t(`unit.${unit}`)}
+          value={baseUnit}
+          onChange={chooseBaseUnit}
         />
-      </NumberField>
-      <NumberField
+      </FieldFrame>
+      <MeasureField
+        unitChips
         control={control}
-        name="pack.packPrice"
-        label={t('item.packPrice')}
-        measure="money"
+        name="pack"
+        label={t('item.packSize')}
+        unitLabel={t('item.packUnit')}
+        units={shelfUnits(baseUnit, useFormat().numberStyle.system)}
+        onEdit={leadEmptyFields}
       />
-      <UnitCost control={control} schema={schema} baseUnit={baseUnit} />
+      <BaseUnitOffer {...props} />
+      <NumberField control={control} name="packPrice" label={t('item.packPrice')} kind="money" />
+      <UnitCost {...props} />
+      {saved?.cupWeight && saved.baseUnit === baseUnit && (
+        <NumberField
+          control={control}
+          name="cupGrams"
+          kind="grams"
+          label={t('item.cupWeight', { unit: t(`unit.${saved.cupWeight.unit}`) })}
+          hint={t('item.cupWeightHint')}
+          suffix={t('unit.g')}
+        />
+      )}
     </>
   );
-});
+}

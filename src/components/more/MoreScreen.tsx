@@ -17,7 +17,12 @@ export function MoreScreen() {
   const settings = useSettings();
   const rows = [
     ['currency', 'cash-outline', settings.currency],
-    ['defaultHourlyRate', 'time-outline', format.money(settings.defaultHourlyRate)],
+    ['measures', 'beaker-outline', t(`measures.${format.numberStyle.system}`)],
+    [
+      'defaultHourlyRate',
+      'time-outline',
+      format.money(settings.rateGiven ? settings.defaultHourlyRate : null),
+    ],
     ['defaultLowThreshold', 'trending-down-outline', format.number(settings.defaultLowThreshold)],
     ['targetMarginPercent', 'pie-chart-outline', `${format.number(settings.targetMarginPercent)}%`],
     ['priceStep', 'pricetag-outline', format.money(settings.priceStep)],

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
-import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
+import { MEASURE_SYSTEMS } from '@/domain/units';
 import { useSaveSettings } from '@/hooks/mutations/settings';
 import { useSettings } from '@/hooks/queries/settings';
 import { useFormat } from '@/hooks/useFormat';
 import { settingsForm, settingsValues } from '@/schemas/forms/settings';
+import { ChoiceField } from '../form/ChoiceField';
 import { EditorScreen } from '../form/EditorScreen';
 import { NumberField } from '../form/NumberField';
 import { TextField } from '../form/TextField';
@@ -14,9 +15,13 @@ import { useEditor } from '../form/useEditor';
 export function SettingsScreen() {
   const { numberStyle } = useFormat();
   const saveSettings = useSaveSettings();
-  const schema = useMemo(() => settingsForm(numberStyle), [numberStyle]);
-  const values = settingsValues(useSettings(), numberStyle);
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: values, mode: 'onChange' });
+  const saved = useSettings();
+  const values = settingsValues(saved, numberStyle);
+  const form = useForm({
+    resolver: zodResolver(settingsForm(numberStyle)),
+    defaultValues: values,
+    mode: 'onChange',
+  });
   const editor = useEditor(form, '/more');
 
   const field = (name: keyof typeof values) => ({
@@ -28,7 +33,7 @@ export function SettingsScreen() {
 
   const save = () =>
     editor.submit(async (settings) => {
-      await saveSettings.mutateAsync(settings);
+      await saveSettings.mutateAsync({ ...saved, ...settings });
       editor.finish(t('settings.saved'));
     });
 
@@ -40,10 +45,15 @@ export function SettingsScreen() {
       onSave={save}
     >
       <TextField {...field('currency')} autoCapitalize="none" />
-      <NumberField {...field('defaultHourlyRate')} measure="money" />
+      <ChoiceField
+        {...field('measures')}
+        options={MEASURE_SYSTEMS}
+        labelOf={(system) => t(`measures.${system}`)}
+      />
+      <NumberField {...field('defaultHourlyRate')} kind="money" />
       <NumberField {...field('defaultLowThreshold')} />
-      <NumberField {...field('targetMarginPercent')} measure="percent" />
-      <NumberField {...field('priceStep')} measure="money" />
+      <NumberField {...field('targetMarginPercent')} kind="percent" />
+      <NumberField {...field('priceStep')} kind="money" />
     </EditorScreen>
   );
 }

@@ -1,4 +1,6 @@
-import type { CakeLine, Item } from '@/domain/records';
+import type { IngredientDraft } from '@/domain/drafts';
+import type { Item, Recipe } from '@/domain/records';
+import type { Scale } from '@/domain/scaling';
 
 /** Lets a screen hand a result to the form beneath it, which stays as typed meanwhile. */
 function handoff<Result>() {
@@ -18,5 +20,6 @@ function handoff<Result>() {
 export type PickedItem = Pick<Item, 'id' | 'baseUnit'>;
 
 export const newItemHandoff = handoff<PickedItem>();
-export const newRecipeHandoff = handoff<string>();
-export const sizedCakeHandoff = handoff<CakeLine>();
+export const newRecipeHandoff = handoff<Recipe>();
+export const sizedCakeHandoff = handoff<{ recipe: Recipe; scale: Scale }>();
+export const pastedLinesHandoff = handoff<IngredientDraft[]>();

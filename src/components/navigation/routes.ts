@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import type { CakeLine } from '@/domain/records';
-import { cakeLine } from '@/schemas/records';
+import { cakeLine } from '@/schemas/drafts';
 
 /** The id in the address of a record that is not saved yet. */
 export const NEW = 'new';
@@ -18,7 +18,11 @@ export const newOrderWith = (cake: CakeLine): Href => ({
   params: { cake: JSON.stringify(cake) },
 });
 
-export const calculatorFor = (cake: CakeLine, ticket?: string): Href => ({
+/** `ticket` hands the size back to an order. `from` is the recipe that Cancel returns to. */
+export const calculatorFor = (
+  cake: CakeLine,
+  back: { ticket: string } | { from: string },
+): Href => ({
   pathname: '/scale',
-  params: { cake: JSON.stringify(cake), ticket },
+  params: { cake: JSON.stringify(cake), ...back },
 });

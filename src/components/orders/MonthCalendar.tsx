@@ -1,57 +1,32 @@
 import { t } from 'i18next';
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { monthOf, weeksOf, type Day } from '@/domain/days';
-import { useDueCounts } from '@/hooks/queries/orders';
+import { dayOf, monthOf, monthSpan, weeksOf, type Day } from '@/domain/days';
+import type { FullOrder } from '@/domain/records';
+import { isCancelled, isQuote } from '@/domain/statuses';
+import { useOrdersIn } from '@/hooks/queries/orders';
 import { useFormat } from '@/hooks/useFormat';
-import { colors, outline, radii, space, TOUCH } from '@/theme';
+import { space } from '@/theme';
 import { Button, IconButton } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { ReadError } from '../ui/ReadError';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { DayCell, dayStyles, type DayCounts } from './DayCell';
+import { MonthSales } from './MonthSales';
 
-interface DayProps {
-  day: Day;
-  /** Undefined with no orders, and 0 where all are cancelled. */
-  due?: number;
-  isToday: boolean;
-  selected: boolean;
-  onSelect: (day: Day) => void;
+function kindOf(order: FullOrder): keyof DayCounts {
+  if (isQuote(order)) return 'quotes';
+  return isCancelled(order) ? 'cancelled' : 'due';
 }
 
-const DayCell = memo(function DayCell({ day, due, isToday, selected, onSelect }: DayProps) {
-  const format = useFormat();
-  const tone = selected ? 'card' : 'ink';
-  const spoken = [
-    format.longDay(day),
-    isToday && t('orders.today'),
-    due !== undefined && (due > 0 ? t('orders.due', { count: due }) : t('status.cancelled')),
-    selected && t('orders.selected'),
-  ];
-  return (
-    <Touchable
-      testID={`day-${day}`}
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => onSelect(day)}
-      style={[styles.cell, isToday && styles.today, selected && styles.selected]}
-    >
-      <Text tone={tone} tight>
-        {Number(day.slice(-2))}
-      </Text>
-      {due !== undefined && (
-        <View
-          testID={due > 0 ? `dot-${day}` : undefined}
-          style={[
-            styles.dot,
-            { borderColor: colors[tone] },
-            due > 0 && { backgroundColor: colors[tone] },
-          ]}
-        />
-      )}
-    </Touchable>
-  );
-});
+function countsByDay(orders: FullOrder[] = []) {
+  const counts: Partial<Record<Day, DayCounts>> = {};
+  for (const order of orders) {
+    const ofDay = (counts[dayOf(order.dueAt)] ??= {});
+    ofDay[kindOf(order)] = (ofDay[kindOf(order)] ?? 0) + 1;
+  }
+  return counts;
+}
 
 interface Props {
   selected: Day;
@@ -67,7 +42,8 @@ export const MonthCalendar = memo(function MonthCalendar({ selected, today, onSe
   const month = turned?.to ?? monthOf(selected);
   const turn = (months: number) => setTurned({ from: selected, to: monthOf(month, months) });
   const weeks = useMemo(() => weeksOf(month, format.firstWeekday), [month, format]);
-  const dueCounts = useDueCounts(month);
+  const orders = useOrdersIn(monthSpan(month));
+  const counts = useMemo(() => countsByDay(orders.data), [orders.data]);
 
   function goToToday() {
     setTurned(undefined);
@@ -75,70 +51,65 @@ export const MonthCalendar = memo(function MonthCalendar({ selected, today, onSe
   }
 
   return (
-    <View style={[layout.card, styles.calendar]}>
-      <View style={[layout.abreast, styles.head]}>
-        <Text variant="section" role="heading" style={layout.fill}>
-          {format.month(month)}
-        </Text>
-        {(selected !== today || month !== monthOf(today)) && (
-          <Button variant="plain" label={t('orders.today')} onPress={goToToday} tight />
-        )}
-        <IconButton
-          icon="chevron-back"
-          label={t('orders.previousMonth')}
-          onPress={() => turn(-1)}
-        />
-        <IconButton icon="chevron-forward" label={t('orders.nextMonth')} onPress={() => turn(1)} />
-      </View>
-      <View style={layout.abreast} aria-hidden>
-        {weeks[0]?.map((day) => (
-          <Text
-            key={day}
-            tight
-            variant="caption"
-            tone="muted"
-            style={[layout.fill, layout.centred]}
-          >
-            {format.weekday(day)}
+    <>
+      <View style={[layout.card, styles.calendar]}>
+        <View style={[layout.abreast, styles.head]}>
+          <Text variant="section" role="heading" style={layout.fill}>
+            {format.month(month)}
           </Text>
-        ))}
-      </View>
-      {weeks.map((week) => (
-        <View key={week[0]} style={layout.abreast}>
-          {week.map((day) =>
-            day.slice(0, 7) === month.slice(0, 7) ? (
-              <DayCell
-                key={day}
-                day={day}
-                due={dueCounts.data?.[day]}
-                isToday={day === today}
-                selected={day === selected}
-                onSelect={onSelect}
-              />
-            ) : (
-              <View key={day} style={styles.cell} />
-            ),
+          {(selected !== today || month !== monthOf(today)) && (
+            <Button variant="plain" label={t('orders.today')} onPress={goToToday} tight />
           )}
+          <IconButton
+            icon="chevron-back"
+            label={t('orders.previousMonth')}
+            onPress={() => turn(-1)}
+          />
+          <IconButton
+            icon="chevron-forward"
+            label={t('orders.nextMonth')}
+            onPress={() => turn(1)}
+          />
         </View>
-      ))}
-      <ReadError queries={[dueCounts]} />
-    </View>
+        <View style={layout.abreast} aria-hidden>
+          {weeks[0]?.map((day) => (
+            <Text
+              key={day}
+              tight
+              variant="caption"
+              tone="muted"
+              style={[layout.fill, layout.centred]}
+            >
+              {format.weekday(day)}
+            </Text>
+          ))}
+        </View>
+        {weeks.map((week) => (
+          <View key={week[0]} style={layout.abreast}>
+            {week.map((day) =>
+              day.slice(0, 7) === month.slice(0, 7) ? (
+                <DayCell
+                  key={day}
+                  day={day}
+                  {...counts[day]}
+                  isToday={day === today}
+                  selected={day === selected}
+                  onSelect={onSelect}
+                />
+              ) : (
+                <View key={day} style={dayStyles.cell} />
+              ),
+            )}
+          </View>
+        ))}
+        {turned && <ReadError queries={[orders]} />}
+      </View>
+      {orders.data && <MonthSales orders={orders.data} />}
+    </>
   );
 });
 
 const styles = StyleSheet.create({
   calendar: { padding: space.xs },
   head: { alignItems: 'center', paddingLeft: space.sm + space.xs },
-  cell: {
-    flex: 1,
-    minHeight: TOUCH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.card,
-  },
-  today: outline,
-  selected: { backgroundColor: colors.ink },
-  dot: { position: 'absolute', bottom: 3, width: 6, height: 6, borderRadius: 3, borderWidth: 1 },
 });

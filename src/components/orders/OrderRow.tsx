@@ -1,42 +1,43 @@
 import { router } from 'expo-router';
 import { t } from 'i18next';
+import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { lookUp } from '@/domain/catalog';
-import { standingCost } from '@/domain/costing';
-import { earningsOf } from '@/domain/pricing';
-import type { FullOrder } from '@/domain/records';
-import { useCatalog } from '@/hooks/queries/catalog';
+import type { OrderSummary } from '@/domain/orderSummary';
+import type { OrderStatus } from '@/domain/records';
+import { rulesOf } from '@/domain/statuses';
 import { useFormat } from '@/hooks/useFormat';
+import { customerName } from '@/i18n/names';
 import { cardRow, type Place } from '../ui/cardRow';
-import { Figure } from '../ui/Figure';
 import { layout } from '../ui/layout';
-import { Badge } from '../ui/Notice';
+import { Badge, type Meaning } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const MEANINGS = {
+const MEANINGS: Record<OrderStatus, Meaning> = {
+  quote: 'low',
   planned: 'info',
   in_progress: 'info',
   ready: 'good',
   delivered: 'good',
-  cancelled: 'low',
-} as const;
+  cancelled: 'bad',
+};
 
-interface Props extends Place {
-  order: FullOrder;
-  overdue: boolean;
-}
-
-export const OrderRow = memo(function OrderRow({ order, overdue, ...place }: Props) {
+export const OrderRow = memo(function OrderRow({
+  order,
+  ...place
+}: { order: OrderSummary } & Place) {
   const format = useFormat();
-  const catalog = useCatalog();
-  const { total, drift } = standingCost(order, catalog);
-  const earnings = earningsOf(total, order.salePrice);
-  const cakes = new Set(order.cakes.map(({ recipeId }) => lookUp(catalog.recipes, recipeId).name));
-  const margin = [format.money(earnings.margin)];
-  if (earnings.marginPercent !== null) margin.push(`(${format.percent(earnings.marginPercent)})`);
+  const { isOverdue, salePrice, margin, marginPercent, drift } = order;
   const when = `${format.date(order.dueAt)}, ${format.time(order.dueAt)}`;
+  const percent = marginPercent === null ? '' : ` (${format.percent(marginPercent)})`;
+  const figures = [
+    t('orders.cost', { amount: format.money(order.total) }),
+    rulesOf(order).showsEarnings && t('orders.margin', { amount: format.money(margin) + percent }),
+  ];
+  const notes = [drift !== 0 && format.drift(drift), order.lacksRate && t('bar.noRate')].filter(
+    Boolean,
+  );
 
   return (
     <Touchable
@@ -44,22 +45,28 @@ export const OrderRow = memo(function OrderRow({ order, overdue, ...place }: Pro
       onPress={() => router.push(`/order/${order.id}`)}
       style={[cardRow(place), layout.cell]}
     >
+      <View style={layout.wrap}>
+        <Text variant="strong" tone={isOverdue ? 'bad' : 'ink'} style={layout.words}>
+          {customerName(order)}
+        </Text>
+        {salePrice !== null && <Text variant="section">{format.money(salePrice)}</Text>}
+      </View>
       <View style={layout.row}>
-        <Text variant="strong" tone={overdue ? 'bad' : 'ink'} style={layout.fill}>
-          {format.customer(order)}
+        <Text variant="small" tone={isOverdue ? 'bad' : 'muted'} style={layout.fill}>
+          {[isOverdue && t('list.overdue'), when, order.cakes.join(', ')]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
         <Badge meaning={MEANINGS[order.status]} text={t(`status.${order.status}`)} />
       </View>
-      <Text variant="small" tone={overdue ? 'bad' : 'muted'}>
-        {[overdue && t('list.overdue'), when, [...cakes].join(', ')].filter(Boolean).join(' · ')}
+      <Text variant="small" tone={order.isLoss ? 'bad' : 'ink'}>
+        {figures.filter(Boolean).join(' · ')}
       </Text>
-      <Figure
-        size="small"
-        label={t('orders.cost', { amount: format.money(total) })}
-        detail={drift === 0 ? null : format.drift(drift)}
-        value={t('orders.margin', { amount: margin.join(' ') })}
-        tone={earnings.isLoss ? 'bad' : 'ink'}
-      />
+      {notes.length > 0 && (
+        <Text variant="caption" tone="low">
+          {notes.join(' · ')}
+        </Text>
+      )}
     </Touchable>
   );
-});
+}, isEqual);

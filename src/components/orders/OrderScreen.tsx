@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { costOrder } from '@/domain/costing';
+import { defaultDueAt } from '@/domain/agenda';
+import { lookUp } from '@/domain/catalog';
 import { isDay } from '@/domain/days';
-import { blankOrder, defaultDueAt } from '@/domain/planning';
-import type { OrderDraft } from '@/domain/records';
+import { blankOrder, duplicateOf, type OrderDraft } from '@/domain/drafts';
+import { planOrder, type SavedOrder } from '@/domain/orderLife';
 import { useCatalog } from '@/hooks/queries/catalog';
 import { useSavedOrder } from '@/hooks/queries/orders';
 import { useSettings } from '@/hooks/queries/settings';
@@ -15,35 +16,48 @@ type Params = { id: string; day?: string; cake?: string; copy?: string };
 
 function NewOrder({ day, cake: cakeParam }: Params) {
   const { recipes } = useCatalog();
-  const { defaultHourlyRate } = useSettings();
+  const settings = useSettings();
   const [start] = useState((): OrderDraft => {
     const cake = readCakeParam(cakeParam);
     const dueAt = defaultDueAt(isDay(day) ? day : undefined, new Date());
     const cakes = cake && recipes.has(cake.recipeId) ? [cake] : [];
-    return { ...blankOrder(dueAt, defaultHourlyRate), cakes };
+    return { ...blankOrder(dueAt, settings), cakes };
   });
   return <OrderEditor start={start} saved={null} />;
 }
 
-function StoredOrder({ id, asCopy }: { id: string; asCopy?: boolean }) {
+/** Opens a stored order, or a copy of it, with its cakes as they stand today. */
+function StoredOrder({ order, asCopy }: { order: SavedOrder; asCopy: boolean }) {
   const catalog = useCatalog();
+  const settings = useSettings();
+  const saved = asCopy ? null : order;
+
+  const [opening] = useState(() => {
+    const now = new Date();
+    const draft = saved ?? duplicateOf(order, defaultDueAt(undefined, now), settings);
+    const { cakes } = planOrder(draft, { saved, catalog, now });
+    const unsized = cakes.flatMap((cake, index) =>
+      draft.cakes[index]?.size && !cake.size ? lookUp(catalog.recipes, cake.recipeId).name : [],
+    );
+    return { start: { ...draft, cakes }, unsized };
+  });
+  return <OrderEditor {...opening} saved={saved} />;
+}
+
+function LoadedOrder({ id, asCopy }: { id: string; asCopy: boolean }) {
   return (
     <Loaded query={useSavedOrder(id)} home="/orders">
-      {(saved) => {
-        const dueAt = defaultDueAt(undefined, new Date()).toISOString();
-        const order = asCopy ? { ...saved, status: 'planned' as const, dueAt } : saved;
-        const { cakes } = costOrder(order, saved, catalog);
-        return <OrderEditor start={{ ...order, cakes }} saved={asCopy ? null : saved} />;
-      }}
+      {(order) => <StoredOrder order={order} asCopy={asCopy} />}
     </Loaded>
   );
 }
 
 export function OrderScreen() {
   const params = useLocalSearchParams<Params>();
-  if (params.id !== NEW) return <StoredOrder id={params.id} />;
-  return params.copy ? (
-    <StoredOrder key="copy" id={params.copy} asCopy />
+  const isNew = params.id === NEW;
+  const id = isNew ? params.copy : params.id;
+  return id ? (
+    <LoadedOrder key={params.id + id} id={id} asCopy={isNew} />
   ) : (
     <NewOrder {...params} />
   );

@@ -1,112 +1,60 @@
 import { router } from 'expo-router';
 import { t } from 'i18next';
-import { useRef, useState } from 'react';
-import { StyleSheet, type FlatList } from 'react-native';
-import { dayOf, daysAfter, isDay, spanOf } from '@/domain/days';
-import { agendaSpan, isOrderOverdue } from '@/domain/planning';
-import { useOrdersIn, useOverdueOrders } from '@/hooks/queries/orders';
-import { useRemember, useRemembered } from '@/hooks/queries/remembered';
-import { useFormat } from '@/hooks/useFormat';
-import { useNow } from '@/hooks/useNow';
-import { space } from '@/theme';
-import { Button } from '../ui/Button';
-import { List, ListHeading } from '../ui/List';
-import { ReadError } from '../ui/ReadError';
+import { useState } from 'react';
+import { dayForNewOrder, shownDay } from '@/domain/agenda';
+import { dayOf } from '@/domain/days';
+import { useToday } from '@/hooks/useNow';
+import { usePickedDay } from '@/hooks/usePickedDay';
+import { Chips } from '../ui/Chips';
+import { SearchField } from '../ui/SearchField';
 import { TabScreen } from '../ui/TabScreen';
-import { Text } from '../ui/Text';
-import { agendaRows, type AgendaRow } from './agendaRows';
-import { MonthCalendar } from './MonthCalendar';
-import { OrderRow } from './OrderRow';
+import { Agenda } from './Agenda';
+import { FoundOrders, OpenQuotes } from './OrderResults';
 
-const OVERDUE_AT_FIRST = 5;
-const OVERDUE_STEP = 25;
+const VIEWS = ['calendar', 'quotes'] as const;
 
 export function OrdersScreen() {
-  const format = useFormat();
-  const list = useRef<FlatList<AgendaRow>>(null);
-  const now = useNow();
-  const today = dayOf(now);
-  const remembered = useRemembered('calendarDay');
-  const select = useRemember('calendarDay');
-  const selected = isDay(remembered) ? remembered : today;
-  const [overdueLimit, setOverdueLimit] = useState(OVERDUE_AT_FIRST);
+  const today = dayOf(useToday());
+  const { picked, tapDay } = usePickedDay();
+  const [search, setSearch] = useState('');
+  const [view, setView] = useState<(typeof VIEWS)[number]>('calendar');
 
-  const day = useOrdersIn(spanOf(selected, daysAfter(selected, 1)));
-  const overdue = useOverdueOrders(now, overdueLimit);
-  const upcoming = useOrdersIn(agendaSpan(today));
-  const rows = agendaRows({
-    dayTitle: format.day(selected),
-    day: day.data,
-    overdue: overdue.data,
-    upcoming: upcoming.data,
-  });
-
-  function showOverdue() {
-    const heading = rows.findIndex((row) => row.kind === 'heading' && row.tone === 'bad');
-    list.current?.scrollToIndex({ index: Math.max(heading, 0) });
+  function show(chosen: typeof view) {
+    setSearch('');
+    setView(chosen);
   }
 
-  function draw(row: AgendaRow) {
-    switch (row.kind) {
-      case 'heading':
-        return <ListHeading text={row.text} tone={row.tone} />;
-      case 'note':
-        return <Text tone="muted">{row.text}</Text>;
-      case 'moreOverdue':
-        return (
-          <Button
-            label={t('orders.moreOverdue')}
-            onPress={() => setOverdueLimit(overdueLimit + OVERDUE_STEP)}
-            style={styles.more}
-          />
-        );
-      case 'order':
-        return (
-          <OrderRow
-            order={row.order}
-            overdue={isOrderOverdue(row.order, now)}
-            first={row.first}
-            last={row.last}
-          />
-        );
-    }
+  function addOrder() {
+    show('calendar');
+    router.push({
+      pathname: '/order/new',
+      params: { day: dayForNewOrder(picked, dayOf(new Date())) },
+    });
   }
 
-  const overdueCount = overdue.data?.count ?? 0;
+  const list =
+    view === 'quotes' ? (
+      <OpenQuotes />
+    ) : (
+      <Agenda selected={shownDay(picked, today)} onSelect={tapDay} />
+    );
+
   return (
     <TabScreen
       title={t('tab.orders')}
-      add={{
-        label: t('orders.add'),
-        onPress: () => router.push({ pathname: '/order/new', params: { day: selected } }),
-      }}
+      add={{ label: t('orders.add'), onPress: addOrder }}
       aside={
-        overdueCount > 0 && (
-          <Button
-            variant="danger"
-            label={t('orders.overdue', { count: overdueCount })}
-            onPress={showOverdue}
-          />
-        )
+        <Chips
+          label={t('list.show')}
+          options={VIEWS}
+          labelOf={(option) => t(`orders.${option}`)}
+          value={view}
+          onChange={show}
+        />
       }
+      controls={<SearchField label={t('orders.search')} value={search} onChange={setSearch} />}
     >
-      <List
-        ref={list}
-        data={rows}
-        initialNumToRender={6}
-        renderItem={({ item }) => draw(item)}
-        onScrollToIndexFailed={({ index, averageItemLength }) =>
-          list.current?.scrollToOffset({ offset: index * averageItemLength })
-        }
-        ListHeaderComponent={
-          <>
-            <MonthCalendar selected={selected} today={today} onSelect={select} />
-            <ReadError queries={[day, overdue, upcoming]} />
-          </>
-        }
-      />
+      {search.trim() ? <FoundOrders search={search} onClear={() => setSearch('')} /> : list}
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({ more: { marginTop: space.sm } });

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { AGENDA_DAYS } from '@/domain/planning';
+import { AGENDA_DAYS } from '@/domain/agenda';
 import type { FullOrder } from '@/domain/records';
 import { placeIn, type Place } from '../ui/cardRow';
 

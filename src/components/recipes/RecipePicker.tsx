@@ -1,17 +1,20 @@
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import { recipeCost } from '@/domain/costing';
+import type { Recipe } from '@/domain/records';
 import { useCatalog, useRecipes } from '@/hooks/queries/catalog';
 import { useFormat } from '@/hooks/useFormat';
 import { newRecipeHandoff } from '../navigation/handoff';
 import { Picker } from '../ui/Picker';
 
 interface Props {
-  onPick: (recipeId: string) => void;
+  title?: string;
+  coveringsFirst?: boolean;
+  onPick: (recipe: Recipe) => void;
   onClose: () => void;
 }
 
-export function RecipePicker({ onPick, onClose }: Props) {
+export function RecipePicker({ title, coveringsFirst, onPick, onClose }: Props) {
   const format = useFormat();
   const { items } = useCatalog();
   const recipeList = useRecipes();
@@ -24,11 +27,15 @@ export function RecipePicker({ onPick, onClose }: Props) {
 
   return (
     <Picker
-      title={t('picker.recipe')}
-      rows={recipeList}
+      title={title ?? t('picker.recipe')}
+      rows={
+        coveringsFirst
+          ? [...recipeList].sort((a, b) => Number(b.isCovering) - Number(a.isCovering))
+          : recipeList
+      }
       figureOf={(recipe) => format.money(recipeCost(recipe.lines, items))}
       create={{ label: t('recipe.new'), onPress: create }}
-      onPick={(recipe) => onPick(recipe.id)}
+      onPick={onPick}
       onClose={onClose}
     />
   );

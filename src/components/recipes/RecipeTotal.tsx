@@ -3,23 +3,26 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { lineCost, linesCost, priceIngredients } from '@/domain/costing';
 import { share } from '@/domain/pricing';
-import { useCatalog } from '@/hooks/queries/catalog';
 import { useFormat } from '@/hooks/useFormat';
+import { recipeFields } from '@/schemas/forms/recipe';
 import { BarFigure, barFigures } from '../form/BarFigure';
 import { Text } from '../ui/Text';
-import { RoundingNote } from './CostLines';
-import type { RecipeFormProps } from './IngredientLines';
+import { RoundingNote } from './RoundingNote';
+import { useReadLines, type RecipeFormProps } from './useReadLines';
 
-export function RecipeTotal({ control, schema }: RecipeFormProps) {
+export function RecipeTotal({ form }: RecipeFormProps) {
   const format = useFormat();
-  const { items } = useCatalog();
-  const [typedLines, typedServings] = useWatch({ control, name: ['lines', 'baseServings'] });
+  const { items, typed, lines } = useReadLines(form);
+  const typedServings = useWatch({ control: form.control, name: 'baseServings' });
+  const servings =
+    recipeFields(format.numberStyle).shape.baseServings.safeParse(typedServings).data ?? null;
 
-  const { data: lines, error } = schema.shape.lines.safeParse(typedLines);
-  const costs = lines && priceIngredients(lines, items);
-  const total = costs ? linesCost(costs) : null;
-  const servings = schema.shape.baseServings.safeParse(typedServings).data ?? null;
-  const unfinished = items.get(typedLines[Number(error?.issues[0]?.path[0])]?.itemId ?? '');
+  const unfinished = typed[lines.findIndex(({ problem }) => problem)];
+  const costs = priceIngredients(
+    lines.flatMap(({ ingredient }) => ingredient ?? []),
+    items,
+  );
+  const total = unfinished ? null : linesCost(costs);
 
   return (
     <>
@@ -27,12 +30,13 @@ export function RecipeTotal({ control, schema }: RecipeFormProps) {
         <BarFigure label={t('cost.total')} value={format.money(total)} testID="recipe-total-cost" />
         <BarFigure label={t('recipe.perServing')} value={format.money(share(total, servings))} />
       </View>
-      {unfinished && (
+      {unfinished ? (
         <Text variant="caption" tone="low">
-          {t('cost.unfinished', { name: unfinished.name })}
+          {t('cost.unfinished', { name: items.get(unfinished.itemId)?.name ?? '' })}
         </Text>
+      ) : (
+        <RoundingNote parts={costs.map(lineCost)} />
       )}
-      {costs && <RoundingNote parts={costs.map(lineCost)} />}
     </>
   );
 }

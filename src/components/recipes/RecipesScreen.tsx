@@ -6,12 +6,13 @@ import type { FullRecipe } from '@/domain/records';
 import { searchByName } from '@/domain/search';
 import { useCatalog, useRecipes } from '@/hooks/queries/catalog';
 import { useFormat } from '@/hooks/useFormat';
+import { useOnRecipeSaved } from '../navigation/justSaved';
 import { cardRow, placeIn, type Place } from '../ui/cardRow';
 import { EmptyState, NoMatch } from '../ui/EmptyState';
 import { Figure } from '../ui/Figure';
-import { SearchField } from '../ui/Input';
 import { layout } from '../ui/layout';
 import { List } from '../ui/List';
+import { SearchField } from '../ui/SearchField';
 import { TabScreen } from '../ui/TabScreen';
 import { Touchable } from '../ui/Touchable';
 
@@ -35,6 +36,7 @@ export function RecipesScreen() {
   const [search, setSearch] = useState('');
   const recipes = searchByName(recipeList, search);
   const addRecipe = () => router.push('/recipe/new');
+  useOnRecipeSaved((recipe) => searchByName([recipe], search).length === 0 && setSearch(''));
   const hasRecipes = recipeList.length > 0;
 
   return (

@@ -1,20 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import { t } from 'i18next';
+import pick from 'lodash/pick';
 import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { PAN_SHAPES, type CakeLine, type FullRecipe } from '@/domain/records';
-import { panOf, type Scale } from '@/domain/scaling';
+import { panOf } from '@/domain/pans';
+import { PAN_SHAPES, type FullRecipe } from '@/domain/records';
+import type { Scale } from '@/domain/scaling';
 import { useFormat } from '@/hooks/useFormat';
-import { faultOfSize, SCALE_WAYS, scaleForm, scaleValues } from '@/schemas/forms/scale';
+import { faultOfSize, SCALE_WAYS, scaleForm, type ScaleValues } from '@/schemas/forms/scale';
 import { ChoiceField } from '../form/ChoiceField';
 import { EditorScreen } from '../form/EditorScreen';
 import { NumberField } from '../form/NumberField';
 import { useAction } from '../form/useAction';
-import { newOrderWith } from '../navigation/routes';
-import { useClose } from '../navigation/useClose';
 import { PanFields } from '../recipes/PanFields';
 import { Button } from '../ui/Button';
-import { FieldFrame } from '../ui/Input';
+import { FieldFrame } from '../ui/FieldFrame';
 import { SelectBox } from '../ui/Select';
 import { toast } from '../ui/Toast';
 import { ScaleFigures } from './ScaleFigures';
@@ -22,57 +23,43 @@ import { ScaleResult } from './ScaleResult';
 
 interface Props {
   recipe: FullRecipe;
-  start: Scale;
-  onPickRecipe: () => void;
-  /** Set where a line of an order is being sized. */
-  onUse?: (cake: CakeLine) => void;
+  start: ScaleValues;
+  onPickRecipe: (typed: Partial<ScaleValues>) => void;
+  onUse: (scale: Scale) => void;
+  onCancel: () => void;
 }
 
-export function Calculator({ recipe, start, onPickRecipe, onUse }: Props) {
+export function Calculator({ recipe, start, onPickRecipe, onUse, onCancel }: Props) {
   const format = useFormat();
-  const { close, isClosed } = useClose('/more');
   const run = useAction();
-
   const schema = useMemo(() => scaleForm(format.numberStyle, recipe), [format, recipe]);
-  const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: scaleValues(recipe, start, format.numberStyle),
-    mode: 'onChange',
-  });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: start, mode: 'onChange' });
   const { control } = form;
   const by = useWatch({ control, name: 'by' });
   const basePan = panOf(recipe);
 
-  function putInOrder(chosen: Scale) {
-    if (isClosed()) return;
-    const cake = { recipeId: recipe.id, ...chosen };
-    if (!onUse) return close(newOrderWith(cake));
-    onUse(cake);
-    close();
-  }
+  const complain = () =>
+    toast.error(faultOfSize(schema.safeParse(form.getValues()).error) ?? t('editor.checkFields'));
+  const submit = (action: (chosen: Scale) => unknown) => run(form.handleSubmit(action, complain));
 
-  const submit = (action: (chosen: Scale) => unknown) =>
-    run(
-      form.handleSubmit(action, () =>
-        toast.error(
-          faultOfSize(schema.safeParse(form.getValues()).error) ?? t('editor.checkFields'),
-        ),
-      ),
-    );
+  function pickRecipe() {
+    const typed = SCALE_WAYS.filter((way) => form.getFieldState(way).isDirty);
+    onPickRecipe(pick(form.getValues(), typed.length > 0 ? ['by', ...typed] : []));
+  }
 
   return (
     <EditorScreen
       title={t('scale.title')}
-      onCancel={close}
+      onCancel={onCancel}
       footer={
         <>
-          <ScaleFigures {...{ recipe, control, schema }} />
-          <Button variant="primary" label={t('scale.use')} onPress={() => submit(putInOrder)} />
+          <ScaleFigures {...{ recipe, form, schema }} />
+          <Button variant="primary" label={t('scale.use')} onPress={() => submit(onUse)} />
         </>
       }
     >
       <FieldFrame label={t('scale.recipe')} hint={format.yieldOf(recipe)}>
-        <SelectBox label={t('scale.recipe')} text={recipe.name} onPress={onPickRecipe} />
+        <SelectBox label={t('scale.recipe')} text={recipe.name} onPress={pickRecipe} />
       </FieldFrame>
       <ChoiceField
         control={control}
@@ -82,16 +69,22 @@ export function Calculator({ recipe, start, onPickRecipe, onUse }: Props) {
         labelOf={(way) => t(`scale.way.${way}`)}
         hint={basePan ? undefined : t('scale.noPan')}
       />
-      {by === 'pan' && <PanFields control={control} shapes={PAN_SHAPES} />}
+      {by === 'pan' && <PanFields form={form} shapes={PAN_SHAPES} />}
       {by === 'servings' && (
         <NumberField control={control} name="servings" label={t('scale.servings')} />
       )}
       {by === 'multiplier' && (
-        <NumberField control={control} name="multiplier" label={t('scale.multiplier')} prefix="×" />
+        <NumberField
+          control={control}
+          name="multiplier"
+          kind="amount"
+          label={t('scale.multiplier')}
+          prefix="×"
+        />
       )}
       <ScaleResult
-        {...{ recipe, control, schema, submit }}
-        onEnterHeight={() => form.setFocus('pan.heightCm')}
+        {...{ recipe, form, schema, submit }}
+        onOpenRecipe={(id) => router.push(`/recipe/${id}`)}
       />
     </EditorScreen>
   );

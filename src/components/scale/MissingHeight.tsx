@@ -1,61 +1,49 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
-import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import type { FullRecipe, Pan } from '@/domain/records';
-import { missingHeight } from '@/domain/scaling';
-import { useSaveRecipe } from '@/hooks/mutations/recipes';
+import type { FullRecipe } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
-import { heightForm } from '@/schemas/forms/pan';
-import { NumberField } from '../form/NumberField';
+import { heightForm, panValues } from '@/schemas/forms/pan';
 import { useAction } from '../form/useAction';
+import { LengthField } from '../recipes/PanFields';
+import { useStoreRecipe } from '../recipes/useStoreRecipe';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Notice } from '../ui/Notice';
-
-function RecipeHeight({ recipe }: { recipe: FullRecipe }) {
-  const { numberStyle } = useFormat();
-  const saveRecipe = useSaveRecipe(recipe.id);
-  const run = useAction();
-  const form = useForm({
-    resolver: zodResolver(useMemo(() => heightForm(numberStyle), [numberStyle])),
-    defaultValues: { heightCm: '' },
-    mode: 'onChange',
-  });
-
-  const keep = form.handleSubmit((height) => saveRecipe.mutateAsync({ ...recipe, ...height }));
-
-  return (
-    <NumberField
-      control={form.control}
-      name="heightCm"
-      label={t('scale.recipeHeight')}
-      suffix={t('pan.cm')}
-    >
-      <Button label={t('scale.keepHeight')} onPress={() => run(keep)} />
-    </NumberField>
-  );
-}
+import { toast } from '../ui/Toast';
 
 interface Props {
   recipe: FullRecipe;
-  basePan: Pan;
-  targetPan: Pan;
-  onEnterTarget: () => void;
+  onSaved?: (recipe: FullRecipe) => void;
 }
 
-export function MissingHeight({ recipe, basePan, targetPan, onEnterTarget }: Props) {
-  const missing = missingHeight(basePan, targetPan);
-  if (!missing) return null;
+/** Says that a height is ignored because the recipe has none, and takes the recipe's. */
+export function MissingHeight({ recipe, onSaved }: Props) {
+  const { numberStyle } = useFormat();
+  const { store, isPending } = useStoreRecipe(recipe.id);
+  const run = useAction();
+  const form = useForm({
+    resolver: zodResolver(heightForm(numberStyle)),
+    defaultValues: { pan: panValues(recipe, numberStyle) },
+    mode: 'onChange',
+  });
+
+  const keep = form.handleSubmit(async ({ pan: { heightCm, heightUnit } }) => {
+    const draft = { ...recipe, heightCm, heightUnit };
+    const stored = await store({ draft });
+    if (!stored) return;
+    onSaved?.(draft);
+    toast.success(t('recipe.saved', { count: stored.ordersChanged }));
+  });
+
   return (
     <View style={layout.stack}>
-      <Notice meaning="info" text={t(`scale.noHeight.${missing}`)} />
-      {missing === 'recipe' ? (
-        <RecipeHeight recipe={recipe} />
-      ) : (
-        <Button label={t('scale.enterHeight')} onPress={onEnterTarget} />
-      )}
+      <Notice meaning="info" text={t('scale.noHeight.recipe', { name: recipe.name })} />
+      <View style={layout.pairs}>
+        <LengthField form={form} side="heightCm" label={t('scale.recipeHeight')} />
+      </View>
+      <Button label={t('scale.keepHeight')} loading={isPending} onPress={() => run(keep)} />
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
+import { panWidth } from '@/domain/pans';
 import type { Pan } from '@/domain/records';
-import { panWidth } from '@/domain/scaling';
 import { useFormat } from '@/hooks/useFormat';
 import { colors, shareColors } from '@/theme';
 import { layout } from '../ui/layout';

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { View } from 'react-native';
-import { linesCost, priceIngredients } from '@/domain/costing';
+import { recipeCost } from '@/domain/costing';
 import { share } from '@/domain/pricing';
 import { servingsAt } from '@/domain/scaling';
 import { useCatalog } from '@/hooks/queries/catalog';
@@ -14,8 +14,8 @@ export function ScaleFigures(props: ScaleProps) {
   const format = useFormat();
   const { items } = useCatalog();
   const { scale } = useScale(props);
-  const cost = scale ? linesCost(priceIngredients(recipe.lines, items, scale.factor)) : null;
-  const servings = scale ? servingsAt(recipe, scale.factor) : null;
+  const cost = scale ? recipeCost(recipe.lines, items, scale.factor) : null;
+  const servings = scale ? servingsAt(recipe, scale) : null;
   return (
     <View style={barFigures.line}>
       <BarFigure

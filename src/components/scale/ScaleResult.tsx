@@ -1,8 +1,12 @@
 import { t } from 'i18next';
-import { useState } from 'react';
-import { panOf, scaleRecipe, type Scale } from '@/domain/scaling';
+import { missingHeight, panOf } from '@/domain/pans';
+import type { Pan } from '@/domain/records';
+import { byPan, panServing, scaleRecipe, type Scale } from '@/domain/scaling';
 import { useSaveRecipe } from '@/hooks/mutations/recipes';
+import { useRecipes } from '@/hooks/queries/catalog';
 import { useFormat } from '@/hooks/useFormat';
+import { panValues } from '@/schemas/forms/pan';
+import { askAboutTwin } from '../form/confirmations';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { toast } from '../ui/Toast';
@@ -12,43 +16,67 @@ import { ScaledIngredients } from './ScaledIngredients';
 import { useScale, type ScaleProps } from './useScale';
 
 interface Props extends ScaleProps {
-  onEnterHeight: () => void;
   submit: (action: (scale: Scale) => unknown) => void;
+  onOpenRecipe: (id: string) => void;
 }
 
 /** What the typed size gives: the pans, the ingredients, and a way to keep them as a recipe. */
 export function ScaleResult(props: Props) {
-  const { recipe, onEnterHeight, submit } = props;
+  const { recipe, form, submit, onOpenRecipe } = props;
   const format = useFormat();
+  const recipes = useRecipes();
   const saveRecipe = useSaveRecipe(null);
-  const [savedName, setSavedName] = useState<string>();
   const { scale, outOfRange } = useScale(props);
 
+  const size = scale?.size;
   const basePan = panOf(recipe);
-  const targetPan = scale?.size?.by === 'pan' ? scale.size : null;
-  const nameAt = (chosen: Scale) =>
-    `${recipe.name} (${chosen.size ? format.size(chosen.size, recipe) : format.scale(chosen, recipe)})`;
+  const targetPan = size?.by === 'pan' ? size : null;
+  const missing = basePan && targetPan && missingHeight(basePan, targetPan);
+  const serving = basePan && size?.by === 'servings' && panServing(recipe, basePan, size.servings);
+
+  function takePan(pan: Pan) {
+    form.setValue('pan', panValues(pan, format.numberStyle), { shouldDirty: true });
+    form.setValue('by', 'pan', { shouldDirty: true });
+  }
 
   async function saveAsRecipe(chosen: Scale) {
-    const name = nameAt(chosen);
-    await saveRecipe.mutateAsync(scaleRecipe(recipe, chosen, name));
-    setSavedName(name);
+    const name = `${recipe.name} (${chosen.size ? format.size(chosen.size, recipe) : format.factor(chosen.factor)})`;
+    const twin = await askAboutTwin(recipes, name);
+    if (twin) return twin !== 'back' && onOpenRecipe(twin.id);
+    await saveRecipe.mutateAsync({ draft: scaleRecipe(recipe, chosen, name) });
     toast.success(t('scale.savedAs', { name }));
   }
 
   return (
     <>
       {outOfRange && <Notice meaning="low" text={outOfRange} />}
-      {basePan && targetPan && (
+      {serving && (
+        <Button
+          icon="resize"
+          label={t('scale.usePan', {
+            pan: format.size(byPan(serving.pan), recipe),
+            servings: format.servings(serving.servings),
+          })}
+          onPress={() => takePan(serving.pan)}
+        />
+      )}
+      {missing === 'recipe' && <MissingHeight recipe={recipe} />}
+      {missing === 'target' && (
         <>
-          <MissingHeight {...{ recipe, basePan, targetPan }} onEnterTarget={onEnterHeight} />
-          <PanPreview base={basePan} target={targetPan} />
+          <Notice meaning="info" text={t('scale.noHeight.target')} />
+          <Button label={t('scale.enterHeight')} onPress={() => form.setFocus('pan.heightCm')} />
         </>
       )}
-      {scale && <ScaledIngredients recipe={recipe} factor={scale.factor} />}
+      {basePan && targetPan && (
+        <PanPreview
+          base={basePan}
+          target={missing ? { ...targetPan, heightCm: null } : targetPan}
+        />
+      )}
+      {scale && <ScaledIngredients recipe={recipe} scale={scale} />}
       <Button
         label={t('scale.saveAsRecipe')}
-        disabled={scale && savedName !== undefined && nameAt(scale) === savedName}
+        loading={saveRecipe.isPending}
         onPress={() => submit(saveAsRecipe)}
       />
     </>

@@ -1,35 +1,35 @@
 import { t } from 'i18next';
-import { memo } from 'react';
-import { lineCost, priceIngredients } from '@/domain/costing';
+import { lookUp } from '@/domain/catalog';
+import { recipeCost } from '@/domain/costing';
+import { scaleMeasure } from '@/domain/kitchenMeasures';
 import type { FullRecipe } from '@/domain/records';
-import { servingsAt } from '@/domain/scaling';
-import { useCatalog } from '@/hooks/queries/catalog';
+import { servingsAt, type Scale } from '@/domain/scaling';
+import { useItemsById } from '@/hooks/queries/catalog';
 import { useFormat } from '@/hooks/useFormat';
-import { RoundingNote } from '../recipes/CostLines';
+import { RoundingNote } from '../recipes/RoundingNote';
 import { Card, Section } from '../ui/Card';
 import { Figure } from '../ui/Figure';
 
-interface Props {
-  recipe: FullRecipe;
-  factor: number;
-}
-
-export const ScaledIngredients = memo(function ScaledIngredients({ recipe, factor }: Props) {
+export function ScaledIngredients({ recipe, scale }: { recipe: FullRecipe; scale: Scale }) {
   const format = useFormat();
-  const lines = priceIngredients(recipe.lines, useCatalog().items, factor);
+  const items = useItemsById();
+  const lines = recipe.lines.map((line) => ({
+    ...line,
+    cost: recipeCost([line], items, scale.factor),
+  }));
   return (
-    <Section title={t('scale.result', { count: servingsAt(recipe, factor) })}>
+    <Section title={t('scale.result', { count: servingsAt(recipe, scale) })}>
       <Card testID="scale-lines">
-        {lines.map((line, index) => (
+        {lines.map(({ itemId, measure, cost }, index) => (
           <Figure
             key={index}
-            label={line.name}
-            detail={format.money(lineCost(line))}
-            value={format.qty(line.qty, line.unit)}
+            label={lookUp(items, itemId).name}
+            detail={format.money(cost)}
+            value={format.measure(scaleMeasure(measure, scale.factor))}
           />
         ))}
       </Card>
-      <RoundingNote parts={lines.map(lineCost)} />
+      <RoundingNote parts={lines.map(({ cost }) => cost)} />
     </Section>
   );
-});
+}

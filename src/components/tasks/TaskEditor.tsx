@@ -1,63 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { Href } from 'expo-router';
 import { t } from 'i18next';
-import { useState, type ReactNode } from 'react';
-import { useForm, useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { useForm } from 'react-hook-form';
 import { dayOf, momentOf } from '@/domain/days';
+import type { TaskDraft } from '@/domain/drafts';
 import { TASK_CATEGORIES } from '@/domain/records';
-import type { OrderName } from '@/hooks/mutations/items';
+import { stepOf } from '@/domain/tasks';
 import { useDeleteTask, useSaveTask } from '@/hooks/mutations/tasks';
-import { useOpenOrders } from '@/hooks/queries/orders';
 import type { LinkedTask } from '@/hooks/queries/tasks';
-import { useFormat } from '@/hooks/useFormat';
 import { taskForm } from '@/schemas/forms/task';
 import { ChoiceField } from '../form/ChoiceField';
+import { confirmSave } from '../form/confirmations';
 import { EditorScreen } from '../form/EditorScreen';
 import { TextField } from '../form/TextField';
 import { useEditor } from '../form/useEditor';
-import { Button, IconButton } from '../ui/Button';
-import { DateInput } from '../ui/DateInput';
-import { FieldFrame } from '../ui/Input';
-import { layout } from '../ui/layout';
-import { Picker } from '../ui/Picker';
-import { SelectBox } from '../ui/Select';
-
-function Optional({
-  label,
-  onClear,
-  children,
-}: {
-  label: string;
-  onClear?: () => void;
-  children: ReactNode;
-}) {
-  return (
-    <FieldFrame label={label}>
-      <View style={layout.row}>
-        <View style={layout.fill}>{children}</View>
-        {onClear && (
-          <IconButton icon="close" label={t('action.clear', { name: label })} onPress={onClear} />
-        )}
-      </View>
-    </FieldFrame>
-  );
-}
-
-function OrderPicker(props: { onPick: (order: OrderName) => void; onClose: () => void }) {
-  const format = useFormat();
-  const orders = useOpenOrders().data ?? [];
-  return (
-    <Picker
-      title={t('picker.order')}
-      rows={orders.map((order) => ({ ...order, name: format.customer(order) }))}
-      figureOf={(order) => format.date(order.dueAt)}
-      {...props}
-    />
-  );
-}
+import { announceTask } from '../navigation/justSaved';
+import { Button } from '../ui/Button';
+import { ShoppingToday } from './ShoppingToday';
+import { TaskDateField, TaskOrderField } from './TaskFields';
 
 export function TaskEditor({ saved }: { saved?: LinkedTask }) {
-  const format = useFormat();
   const saveTask = useSaveTask(saved?.id ?? null);
   const deleteTask = useDeleteTask();
   const form = useForm({
@@ -69,35 +31,30 @@ export function TaskEditor({ saved }: { saved?: LinkedTask }) {
       orderId: saved?.orderId ?? null,
       done: saved?.done ?? false,
       notes: saved?.notes ?? '',
-    },
+    } satisfies TaskDraft,
     mode: 'onChange',
   });
   const { control } = form;
   const editor = useEditor(form, '/tasks');
-  const { field: dueAt } = useController({ control, name: 'dueAt' });
-  const { field: orderId } = useController({ control, name: 'orderId' });
-  const [order, setOrder] = useState(saved?.order ?? null);
-  const [picking, setPicking] = useState(false);
 
-  function link(picked: OrderName | null) {
-    setOrder(picked);
-    orderId.onChange(picked?.id ?? null);
-  }
-
-  const save = () =>
+  const saveThen = (next?: Href) =>
     editor.submit(async (task) => {
+      if (next && !editor.isDirty) return editor.leave(next);
+      if (next && !(await confirmSave(t('editor.saveAndGoOn')))) return;
       await saveTask.mutateAsync(task);
-      editor.finish(t('task.saved'));
+      announceTask(task);
+      editor.finish(t('task.saved'), next);
     });
 
   return (
     <EditorScreen
       title={t(saved ? 'task.edit' : 'task.new')}
       onCancel={editor.cancel}
+      onSave={() => saveThen()}
       saving={saveTask.isPending}
-      onSave={save}
     >
       <TextField control={control} name="title" label={t('task.title')} autoFocus={!saved} />
+      {saved && stepOf(saved) === 'shopping' && <ShoppingToday orderId={saved.orderId} />}
       <ChoiceField
         control={control}
         name="category"
@@ -105,25 +62,13 @@ export function TaskEditor({ saved }: { saved?: LinkedTask }) {
         options={TASK_CATEGORIES}
         labelOf={(category) => t(`category.${category}`)}
       />
-      <Optional
-        label={t('field.dueDate')}
-        onClear={dueAt.value ? () => dueAt.onChange(null) : undefined}
-      >
-        <DateInput
-          mode="date"
-          label={t('field.dueDate')}
-          value={dueAt.value ? dayOf(dueAt.value) : ''}
-          onChange={(day) => dueAt.onChange(momentOf(day).toISOString())}
-        />
-      </Optional>
-      <Optional label={t('task.order')} onClear={order ? () => link(null) : undefined}>
-        <SelectBox
-          label={t('task.order')}
-          text={order ? format.order(order) : t('task.noOrder')}
-          onPress={() => setPicking(true)}
-        />
-      </Optional>
-      {picking && <OrderPicker onPick={link} onClose={() => setPicking(false)} />}
+      <TaskDateField control={control} />
+      {/* The order takes this screen's place, since changing it can move or remove the task. */}
+      <TaskOrderField
+        control={control}
+        linked={saved?.order ?? null}
+        onOpen={(id) => saveThen(`/order/${id}`)}
+      />
       <TextField multiline control={control} name="notes" label={t('field.notes')} />
       {saved && (
         <Button

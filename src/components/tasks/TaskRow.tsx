@@ -1,17 +1,21 @@
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { isCancelled } from '@/domain/statuses';
+import { stepOf } from '@/domain/tasks';
 import { useToggleTask } from '@/hooks/mutations/tasks';
 import type { LinkedTask } from '@/hooks/queries/tasks';
 import { useFormat } from '@/hooks/useFormat';
-import { space, TOUCH } from '@/theme';
+import { customerName } from '@/i18n/names';
 import { useAction } from '../form/useAction';
-import { cardRow, type Place } from '../ui/cardRow';
+import type { Place } from '../ui/cardRow';
+import { CheckRow, checkStyles } from '../ui/CheckRow';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { toast } from '../ui/Toast';
+import { ShoppingSummary } from './ShoppingToday';
 
 const ICONS = {
   shopping: 'cart-outline',
@@ -29,47 +33,42 @@ interface Props extends Place {
 
 export const TaskRow = memo(function TaskRow({ task, overdue, ...place }: Props) {
   const format = useFormat();
-  const toggle = useToggleTask();
+  const toggleTask = useToggleTask();
   const run = useAction();
+  const { order, done } = task;
   const facts = [
     overdue && t('list.overdue'),
     t(`category.${task.category}`),
     task.dueAt && format.date(task.dueAt),
-    task.order && t('task.forOrder', { order: format.order(task.order) }),
+    order &&
+      t(isCancelled(order) ? 'task.forCancelled' : 'task.forOrder', { order: format.order(order) }),
   ];
   const openTone = overdue ? 'bad' : 'ink';
 
-  return (
-    <View style={[cardRow(place), layout.abreast]} testID={`task-row-${task.id}`}>
-      <Touchable
-        onPress={() => router.push(`/task/${task.id}`)}
-        style={[layout.fill, layout.row, styles.words]}
-      >
-        <Icon name={ICONS[task.category]} />
-        <View style={layout.fill}>
-          <Text tone={task.done ? 'muted' : openTone} style={task.done && styles.done}>
-            {task.title}
-          </Text>
-          <Text variant="caption" tone={overdue ? 'bad' : 'muted'}>
-            {facts.filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-      </Touchable>
-      <Touchable
-        role="checkbox"
-        aria-checked={task.done}
-        aria-label={task.title}
-        onPress={() => run(() => toggle.mutateAsync(task))}
-        style={styles.box}
-      >
-        <Icon name={task.done ? 'checkbox' : 'square-outline'} size="large" />
-      </Touchable>
-    </View>
-  );
-});
+  async function toggle() {
+    const started = await toggleTask.mutateAsync(task);
+    if (started) toast.success(t('task.startedOrder', { customer: customerName(started) }));
+  }
 
-const styles = StyleSheet.create({
-  words: { paddingLeft: space.md, paddingVertical: space.sm + space.xs },
-  done: { textDecorationLine: 'line-through' },
-  box: { width: TOUCH + space.md, alignItems: 'center', justifyContent: 'center' },
+  return (
+    <CheckRow
+      testID={`task-row-${task.id}`}
+      label={task.title}
+      checked={done}
+      onToggle={() => run(toggle)}
+      onPress={() => router.push(`/task/${task.id}`)}
+      {...place}
+    >
+      <Icon name={ICONS[task.category]} />
+      <View style={layout.fill}>
+        <Text tone={done ? 'muted' : openTone} style={done && checkStyles.struck}>
+          {task.title}
+        </Text>
+        {!done && stepOf(task) === 'shopping' && <ShoppingSummary orderId={task.orderId} />}
+        <Text variant="caption" tone={overdue ? 'bad' : 'muted'}>
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </CheckRow>
+  );
 });

@@ -3,11 +3,13 @@ import { t } from 'i18next';
 import groupBy from 'lodash/groupBy';
 import { useState } from 'react';
 import { dayOf } from '@/domain/days';
-import { isTaskOverdue } from '@/domain/planning';
 import { TASK_CATEGORIES } from '@/domain/records';
+import { isTaskOverdue } from '@/domain/tasks';
 import { useTasks, type TaskFilter } from '@/hooks/queries/tasks';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
+import { useOnTaskSaved } from '../navigation/justSaved';
+import { ShoppingButton } from '../shopping/ShoppingButton';
 import { placeIn } from '../ui/cardRow';
 import { Chips } from '../ui/Chips';
 import { EmptyState, NoMatch } from '../ui/EmptyState';
@@ -25,6 +27,9 @@ export function TasksScreen() {
   const [{ filter, limit }, setView] = useState({ filter: OPEN, limit: PAGE });
   const setFilter = (change: TaskFilter) => setView({ filter: change, limit: PAGE });
   const addTask = () => router.push('/task/new');
+  useOnTaskSaved(({ done, category }) => {
+    if (done !== filter.done || category !== (filter.category ?? category)) setFilter({ done });
+  });
   const query = useTasks(filter, limit);
   const tasks = query.data ?? [];
 
@@ -78,6 +83,7 @@ export function TasksScreen() {
     >
       <List
         data={rows}
+        ListHeaderComponent={<ShoppingButton />}
         onEndReached={() => tasks.length === limit && setView({ filter, limit: limit * 2 })}
         ListEmptyComponent={query.data ? empty : <ReadError queries={[query]} />}
         renderItem={({ item: { day, task, place } }) => (

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, type Tone } from '@/theme';
+import { layout } from './layout';
 import { Text } from './Text';
 
 interface Props {
@@ -20,14 +21,14 @@ export const Figure = memo(function Figure(props: Props) {
     <View style={styles.line}>
       {swatch && <View style={[styles.swatch, { backgroundColor: swatch }]} />}
       {detail ? (
-        <View style={styles.words}>
+        <View style={layout.words}>
           <Text variant={size}>{label}</Text>
           <Text variant="caption" tone="muted">
             {detail}
           </Text>
         </View>
       ) : (
-        <Text variant={size} style={styles.words}>
+        <Text variant={size} style={layout.words}>
           {label}
         </Text>
       )}
@@ -40,7 +41,6 @@ export const Figure = memo(function Figure(props: Props) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: 0 },
   value: { marginLeft: 'auto', maxWidth: '100%', textAlign: 'right' },
   swatch: { width: 10, height: 10, borderRadius: 5, alignSelf: 'center' },
 });

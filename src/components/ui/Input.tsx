@@ -1,13 +1,4 @@
-import { t } from 'i18next';
-import {
-  memo,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ComponentType,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useRef, useState, type ComponentType, type Ref } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -19,58 +10,15 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { colors, outline, radii, space, TOUCH, type } from '@/theme';
-import { IconButton } from './Button';
-import { Icon } from './Icon';
-import { layout } from './layout';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 import { useKeyboardAfterSheet } from './useKeyboardAfterSheet';
-
-export interface FieldLook {
-  label: string;
-  /** In a line of a list, the label is spoken and not shown. */
-  bare?: boolean;
-  hint?: string;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function FieldError({ message }: { message?: string }) {
-  useAnnouncement(message);
-  if (!message) return null;
-  return (
-    <Text variant="small" tone="bad" role="alert">
-      {message}
-    </Text>
-  );
-}
-
-interface FrameProps extends FieldLook {
-  error?: string;
-  /** Goes beneath the messages. */
-  after?: ReactNode;
-  children: ReactNode;
-}
-
-export function FieldFrame({ label, bare, hint, error, style, after, children }: FrameProps) {
-  return (
-    <View style={[inputStyles.frame, style]}>
-      {!bare && <Text variant="small">{label}</Text>}
-      {children}
-      {error && <FieldError message={error} />}
-      {hint && (
-        <Text variant="caption" tone="muted">
-          {hint}
-        </Text>
-      )}
-      {after}
-    </View>
-  );
-}
 
 type InputRef = Ref<{ focus(): void }>;
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   label: string;
+  /** What a screen reader says, where several fields share a label. */
+  spoken?: string;
   invalid?: boolean;
   prefix?: string;
   suffix?: string;
@@ -83,6 +31,7 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
 
 export function Input({
   label,
+  spoken = label,
   invalid,
   prefix,
   suffix,
@@ -121,14 +70,14 @@ export function Input({
       )}
       <Native
         {...{ ref: input }}
-        aria-label={label}
+        aria-label={spoken}
         // Android and the web can select again after the first digit, which the second replaces.
         selectTextOnFocus={selectTextOnFocus && Platform.OS === 'ios'}
         placeholderTextColor={colors.muted}
         style={[
           inputStyles.text,
           prefix !== undefined && inputStyles.prefixed,
-          props.multiline && inputStyles.tall,
+          props.multiline && [inputStyles.tall, { minHeight: (props.numberOfLines ?? 3) * LINE }],
         ]}
         onFocus={() => setFocus(true)}
         onBlur={() => setFocus(false)}
@@ -143,38 +92,10 @@ export function Input({
   );
 }
 
-interface SearchProps {
-  label: string;
-  value: string;
-  onChange: (text: string) => void;
-}
-
-export const SearchField = memo(function SearchField({ label, value, onChange }: SearchProps) {
-  return (
-    <View style={[inputStyles.box, inputStyles.pill]}>
-      <Icon name="search" size="small" tone="muted" />
-      <TextInput
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={colors.muted}
-        autoCorrect={false}
-        returnKeyType="search"
-        value={value}
-        onChangeText={onChange}
-        style={[inputStyles.text, layout.fill]}
-      />
-      {value !== '' && (
-        <IconButton icon="close" label={t('action.clearSearch')} onPress={() => onChange('')} />
-      )}
-    </View>
-  );
-});
-
+const LINE = 28;
 const PADDING = space.sm + space.xs;
 
 export const inputStyles = StyleSheet.create({
-  frame: { gap: space.xs },
   box: {
     ...outline,
     flexDirection: 'row',
@@ -200,7 +121,7 @@ export const inputStyles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   prefixed: { paddingLeft: space.xs },
-  tall: { minHeight: 2 * TOUCH, textAlignVertical: 'top' },
+  tall: { textAlignVertical: 'top' },
   prefix: { paddingLeft: PADDING },
   suffix: { paddingRight: PADDING },
 });

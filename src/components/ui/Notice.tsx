@@ -5,7 +5,7 @@ import { layout } from './layout';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-type Meaning = keyof typeof tints;
+export type Meaning = keyof typeof tints;
 
 const ICONS = {
   good: 'checkmark-circle-outline',

@@ -7,7 +7,7 @@ import { layout } from './layout';
 import { Notice } from './Notice';
 
 /** Shows nothing unless one of the reads has failed. */
-export function ReadError({ queries }: { queries: UseQueryResult[] }) {
+export function ReadError({ queries }: { queries: Pick<UseQueryResult, 'error' | 'refetch'>[] }) {
   const failed = queries.filter((query) => query.error);
   const cause = failed[0]?.error?.message;
   if (cause === undefined) return null;

@@ -30,7 +30,7 @@ export function SelectBox({
     <Touchable
       aria-label={`${label}: ${text}`}
       onPress={onPress}
-      style={[inputStyles.box, inputStyles.padded, invalid && inputStyles.invalid]}
+      style={[layout.shrink, inputStyles.box, inputStyles.padded, invalid && inputStyles.invalid]}
     >
       <Text style={layout.grow}>{text}</Text>
       <Icon name={icon} size="small" />

@@ -15,6 +15,18 @@ export function SheetTitle({ children }: { children: string }) {
   );
 }
 
+export function Scrim({ onPress }: { onPress: () => void }) {
+  return (
+    <Pressable
+      aria-hidden
+      testID="scrim"
+      tabIndex={-1}
+      onPress={useMeantPress(onPress)}
+      style={[StyleSheet.absoluteFill, sheetStyles.scrim]}
+    />
+  );
+}
+
 interface Props {
   title: string;
   onClose: () => void;
@@ -23,7 +35,6 @@ interface Props {
 
 export function Sheet({ title, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
-  const pressScrim = useMeantPress(onClose);
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
@@ -33,12 +44,7 @@ export function Sheet({ title, onClose, children }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={pressScrim}
-        style={[StyleSheet.absoluteFill, sheetStyles.scrim]}
-      />
+      <Scrim onPress={onClose} />
       <AboveKeyboard>
         <View style={[sheetStyles.room, { paddingTop: top, paddingBottom: bottom }]}>
           <View style={[sheetStyles.panel, sheetStyles.content, sheetStyles.floating]}>

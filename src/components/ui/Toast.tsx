@@ -11,7 +11,8 @@ const show = (type: 'good' | 'bad', text1: string, visibilityTime: number) =>
   Toast.show({ type, text1, visibilityTime, props: { id: ++shown } });
 
 export const toast = {
-  success: (text: string) => show('good', text, 2000),
+  // News that takes longer to read stays as long as an error does.
+  success: (text: string) => show('good', text, text.length > 40 ? 5000 : 2000),
   error: (text: string) => show('bad', text, 5000),
 };
 

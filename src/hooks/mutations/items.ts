@@ -1,21 +1,41 @@
-import type { AdjustReason, ItemDraft } from '@/domain/records';
+import type { ItemDraft } from '@/domain/drafts';
 import { catalogKeys } from '../queries/catalog';
+import { orderKeys } from '../queries/orders';
 import { stockKeys } from '../queries/stock';
+import { useRepository } from '../useRepository';
 import { useWrite } from './useWrite';
 
-export { InUse, type OrderName, type Users } from '@/services/repository/users';
+export { InUse, type Usage } from '@/services/repository/usage';
 
-const touched = { awaits: [catalogKeys.items], invalidates: [stockKeys.all] };
+const ITEMS = { awaits: [catalogKeys.items] };
 
-export const useSaveItem = (id: string | null) =>
-  useWrite((repository, draft: ItemDraft) => repository.saveItem(id, draft), touched);
+export const useCreateItem = () =>
+  useWrite(
+    (repository, draft: ItemDraft) => repository.createItem(draft),
+    () => ITEMS,
+  );
+
+export const useCreateItems = () =>
+  useWrite(
+    (repository, drafts: ItemDraft[]) => repository.createItems(drafts),
+    () => ITEMS,
+  );
+
+/** A count can start orders, and the weight of a cup reaches recipes and their orders. */
+export const useUpdateItem = () =>
+  useWrite(
+    (repository, { id, draft }: { id: string; draft: ItemDraft }) =>
+      repository.updateItem(id, draft),
+    ({ draft }) => ({
+      awaits: [draft.cupWeight ? catalogKeys.all : catalogKeys.items],
+      invalidates: draft.cupWeight || draft.count ? [orderKeys.lists, stockKeys.all] : [],
+    }),
+  );
 
 export const useDeleteItem = () =>
-  useWrite((repository, id: string) => repository.deleteItem(id), touched);
-
-export const useAdjustStock = (id: string) =>
   useWrite(
-    (repository, { delta, reason }: { delta: number; reason: AdjustReason }) =>
-      repository.adjustStock(id, delta, reason),
-    touched,
+    (repository, id: string) => repository.deleteItem(id),
+    () => ITEMS,
   );
+
+export const useCheckItemUnused = () => useRepository().checkItemUnused;

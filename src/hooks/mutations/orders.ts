@@ -1,27 +1,27 @@
-import type { OrderDraft } from '@/domain/records';
-import type { Release } from '@/services/repository/orders';
+import type { OrderDraft } from '@/domain/drafts';
+import type { OrderChoices } from '@/domain/orderLife';
 import { catalogKeys } from '../queries/catalog';
 import { orderKeys } from '../queries/orders';
+import { settingsKey } from '../queries/settings';
 import { stockKeys } from '../queries/stock';
 import { taskKeys } from '../queries/tasks';
 import { useWrite } from './useWrite';
 
-export type { Release };
+const touched = () => ({
+  invalidates: [orderKeys.lists, settingsKey, catalogKeys.items, stockKeys.all, taskKeys.lists],
+});
 
-const touched = {
-  invalidates: [orderKeys.lists, catalogKeys.items, stockKeys.all, taskKeys.lists],
-};
-
+/** Creates the order where `id` is null. */
 export const useSaveOrder = (id: string | null) =>
   useWrite(
-    (repository, { draft, release }: { draft: OrderDraft; release: Release }) =>
-      id === null ? repository.createOrder(draft) : repository.updateOrder(id, draft, release),
+    (repository, { draft, choices }: { draft: OrderDraft; choices: OrderChoices }) =>
+      id === null ? repository.createOrder(draft) : repository.updateOrder(id, draft, choices),
     touched,
   );
 
 export const useDeleteOrder = () =>
   useWrite(
-    (repository, { id, release }: { id: string; release: Release }) =>
-      repository.deleteOrder(id, release),
+    (repository, { id, choices }: { id: string; choices: OrderChoices }) =>
+      repository.deleteOrder(id, choices),
     touched,
   );

@@ -3,6 +3,7 @@ import { settingsKey } from '../queries/settings';
 import { useWrite } from './useWrite';
 
 export const useSaveSettings = () =>
-  useWrite((repository, settings: Settings) => repository.saveSettings(settings), {
-    awaits: [settingsKey],
-  });
+  useWrite(
+    (repository, settings: Settings) => repository.saveSettings(settings),
+    () => ({ awaits: [settingsKey] }),
+  );

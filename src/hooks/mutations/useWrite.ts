@@ -11,14 +11,15 @@ interface Touched {
 /** A repository write as a mutation that invalidates the queries it touches. */
 export function useWrite<Input, Result>(
   write: (repository: Repository, input: Input) => Promise<Result>,
-  { awaits = [], invalidates = [] }: Touched,
+  touched: (input: NoInfer<Input>, result: NoInfer<Result>) => Touched,
 ) {
   const repository = useRepository();
   const client = useQueryClient();
   const invalidate = (queryKey: QueryKey) => client.invalidateQueries({ queryKey });
   return useMutation({
     mutationFn: (input: Input) => write(repository, input),
-    onSuccess() {
+    onSuccess(result, input) {
+      const { awaits = [], invalidates = [] } = touched(input, result);
       const reads = awaits.map(invalidate);
       invalidates.forEach(invalidate);
       return Promise.all(reads);

@@ -1,6 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { byId, type Catalog } from '@/domain/catalog';
+import { compareNames } from '@/domain/names';
 import type { Repository } from '@/services/repository';
 import { useRepository } from '../useRepository';
 import { useLoaded } from './useLoaded';
@@ -11,9 +12,8 @@ export const catalogKeys = {
   recipes: ['catalog', 'recipes'],
 } as const;
 
-const collator = new Intl.Collator();
 const byName = <Row extends { name: string }>(rows: Row[]) =>
-  rows.sort((a, b) => collator.compare(a.name, b.name));
+  rows.sort((a, b) => compareNames(a.name, b.name));
 
 export const readItems = async (repository: Repository) => byName(await repository.listItems());
 export const readRecipes = async (repository: Repository) => byName(await repository.listRecipes());
@@ -35,10 +35,19 @@ export const recipesQuery = (repository: Repository) =>
 export const useItems = () => useLoaded(itemsQuery(useRepository()));
 export const useRecipes = () => useLoaded(recipesQuery(useRepository()));
 
+// Every screen that looks records up shares one map of each list.
+const maps = new WeakMap<object, Map<string, unknown>>();
+
+function mapOf<Row extends { id: string }>(rows: Row[]) {
+  if (!maps.has(rows)) maps.set(rows, byId(rows));
+  return maps.get(rows) as ReadonlyMap<string, Row>;
+}
+
+export const useItemsById = () => mapOf(useItems());
+export const useRecipesById = () => mapOf(useRecipes());
+
 export function useCatalog(): Catalog {
-  const itemList = useItems();
-  const recipeList = useRecipes();
-  const items = useMemo(() => byId(itemList), [itemList]);
-  const recipes = useMemo(() => byId(recipeList), [recipeList]);
+  const items = useItemsById();
+  const recipes = useRecipesById();
   return useMemo(() => ({ items, recipes }), [items, recipes]);
 }

@@ -1,14 +1,16 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
-import { dayOf, monthOf, spanOf, type Day, type Span } from '@/domain/days';
+import type { Span } from '@/domain/days';
 import { useRepository } from '../useRepository';
 
 export const orderKeys = {
   lists: ['orders'],
   due: (span: Span) => ['orders', 'due', span],
-  month: (month: Day) => ['orders', 'month', month],
   overdue: (now: Date, limit: number) => ['orders', 'overdue', now, limit],
   open: ['orders', 'open'],
+  quotes: (limit: number) => ['orders', 'quotes', limit],
+  found: (search: string, limit: number) => ['orders', 'found', search, limit],
+  lastOf: (recipeId: string) => ['lastOrder', recipeId],
   opened: (id: string, editor: string) => ['order', id, editor],
 } as const;
 
@@ -26,25 +28,35 @@ export function useOverdueOrders(now: Date, limit: number) {
   });
 }
 
-/** For each day of a month that has orders, how many of them are not cancelled. */
-export function useDueCounts(month: Day) {
-  const repository = useRepository();
-  return useQuery({
-    queryKey: orderKeys.month(month),
-    async queryFn() {
-      const counts: Partial<Record<Day, number>> = {};
-      for (const order of await repository.listDueDates(spanOf(month, monthOf(month, 1)))) {
-        const day = dayOf(order.dueAt);
-        counts[day] = (counts[day] ?? 0) + Number(order.status !== 'cancelled');
-      }
-      return counts;
-    },
-  });
-}
-
 export function useOpenOrders() {
   const repository = useRepository();
   return useQuery({ queryKey: orderKeys.open, queryFn: () => repository.listOpenOrders() });
+}
+
+export function useQuotes(limit: number) {
+  const repository = useRepository();
+  return useQuery({
+    queryKey: orderKeys.quotes(limit),
+    queryFn: () => repository.listQuotes(limit),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useFoundOrders(search: string, limit: number) {
+  const repository = useRepository();
+  return useQuery({
+    queryKey: orderKeys.found(search, limit),
+    queryFn: () => repository.searchOrders(search, limit),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useLastOrderOf(recipeId: string) {
+  const repository = useRepository();
+  return useQuery({
+    queryKey: orderKeys.lastOf(recipeId),
+    queryFn: () => repository.getLastOrderOf(recipeId),
+  });
 }
 
 /** An order as it stood when this editor opened. */

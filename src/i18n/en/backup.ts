@@ -56,7 +56,6 @@ export const backup = {
     missingItem: 'Its item ({{id}}) is missing from the file.',
     missingRecipe: 'Its recipe ({{id}}) is missing from the file.',
     missingOrder: 'Its order ({{id}}) is missing from the file.',
-    cancelledHoldsStock: 'It is cancelled, but its movements still hold stock.',
     sheetMismatch: 'Its cost sheet does not match its cakes and materials.',
     record: {
       items: 'Item {{place}}',

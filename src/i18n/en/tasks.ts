@@ -17,6 +17,11 @@ export const tasks = {
     noOrder: 'None',
     noDate: 'No date',
     forOrder: 'for {{order}}',
+    forCancelled: 'for a cancelled order: {{order}}',
+    openOrder: 'Open the order',
+    startedOrder: '{{customer}} is now In progress',
+    items: '{{count}} items',
+    toBuy: 'To buy',
   },
   category: {
     all: 'All',

@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { clockOf, momentOf, type Day } from '@/domain/days';
 import { intl } from './intl';
 
@@ -11,17 +12,22 @@ export function dateFormats(tag: string, uses24Hours: boolean | undefined) {
     return write(moment, { weekday: 'short', day: 'numeric', month: 'short', year });
   }
 
+  // Asked for a 24-hour clock, Intl can write half past midnight as 24:30.
+  const time = (moment: Date | string) =>
+    uses24Hours
+      ? clockOf(new Date(moment))
+      : write(moment, {
+          hour: 'numeric',
+          minute: '2-digit',
+          hour12: uses24Hours === false || undefined,
+        });
+
   return {
     date,
-    // Asked for a 24-hour clock, Intl can write half past midnight as 24:30.
-    time: (moment: Date | string) =>
-      uses24Hours
-        ? clockOf(new Date(moment))
-        : write(moment, {
-            hour: 'numeric',
-            minute: '2-digit',
-            hour12: uses24Hours === false || undefined,
-          }),
+    time,
+    moment: (at: Date) => t('format.moment', { date: date(at), time: time(at) }),
+    fullDate: (moment: string) =>
+      write(moment, { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
     day: (day: Day) => date(momentOf(day)),
     longDay: (day: Day) => write(momentOf(day), { day: 'numeric', month: 'long', year: 'numeric' }),
     weekday: (day: Day) => write(momentOf(day), { weekday: 'narrow' }),

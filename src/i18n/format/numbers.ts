@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { roundMoney, roundTo } from '@/domain/rounding';
 import { intl } from './intl';
 
@@ -38,10 +39,15 @@ export function numberFormats(tag: string, currency: string) {
     return minus(value) + (symbolFollows ? `${figure}\u00A0${currency}` : currency + gap + figure);
   }
 
+  const money = (value: number | null) =>
+    value === null ? NO_FIGURE : price(roundMoney(value), 2);
+
   return {
     number,
     factor: (value: number) => `×${number(value, 4)}`,
-    money: (value: number | null) => (value === null ? NO_FIGURE : price(roundMoney(value), 2)),
+    money,
+    drift: (value: number) =>
+      t(value > 0 ? 'history.up' : 'history.down', { amount: money(Math.abs(value)) }),
     unitPrice(cost: number) {
       const decimals = Math.max(2, decimalsFor(cost, 4));
       return price(roundTo(cost, decimals), decimals);

@@ -1,11 +1,10 @@
 import { t } from 'i18next';
-import { linesByOrder, withIngredients } from '@/domain/assemble';
-import { byId } from '@/domain/catalog';
-import { breakdownOf, sheetToday } from '@/domain/costing';
-import type { Bakery, Item, Order } from '@/domain/records';
+import type { Bakery } from '@/domain/records';
 import { netByItem, shownStock } from '@/domain/stock';
 import { accept, Refusal } from '../refusal';
 import { amount } from '../rules';
+import { completeCatalog } from './completeCatalog';
+import { completeOrders, SheetMismatch } from './completeOrders';
 import { nameRecord, type BackupFile } from './format';
 
 export interface Backup {
@@ -14,31 +13,14 @@ export interface Backup {
   recounted: string[];
 }
 
-function completeOrders(file: BackupFile, items: Item[]): Order[] {
-  const recipes = withIngredients(file.recipes, file.recipeLines);
-  const catalog = { items: byId(items), recipes: byId(recipes) };
-  const linesOf = linesByOrder(file.orderCakes, file.orderMaterials);
-
-  return file.orders.map((order, index) => {
-    const name = () => nameRecord('orders', index, order);
-    const lines = linesOf(order.id);
-    const costSheet = order.costSheet ?? sheetToday(lines, catalog);
-    if (
-      costSheet.cakes.length !== lines.cakes.length ||
-      costSheet.materials.length !== lines.materials.length
-    ) {
-      throw new Refusal(`${name()}: ${t('backup.sheetMismatch')}`);
-    }
-
-    const extras = order.extras ?? [];
-    if (extras.length === 0 && order.extraCost > 0) {
-      const value = accept(amount, order.extraCost, () => `${name()}: extraCost`);
-      extras.push({ name: t('order.extraCost'), kind: 'amount', value });
-    }
-    const extraCost = breakdownOf(costSheet, { ...order, extras }).extras;
-    return { ...order, extras, extraCost, costSheet };
+/** An extra cost that the file gives only as a sum becomes one row. */
+const withExtraRows = ({ orders }: BackupFile) =>
+  orders.map((order, index) => {
+    if (order.extras?.length || order.extraCost === 0) return order;
+    const where = () => `${nameRecord('orders', index, order)}: extraCost`;
+    const value = accept(amount, order.extraCost, where);
+    return { ...order, extras: [{ name: t('order.extraCost'), kind: 'amount' as const, value }] };
   });
-}
 
 /** Fills in what a file may leave out, and works out again what the app derives. */
 export function completeBackup(file: BackupFile): Backup {
@@ -47,7 +29,16 @@ export function completeBackup(file: BackupFile): Backup {
   const items = file.items.map((item) => {
     const stock = stocks.get(item.id) ?? 0;
     if (shownStock(stock - item.stock) !== 0) recounted.push(item.name);
-    return { ...item, packUnit: item.packUnit ?? item.baseUnit, stock };
+    return { ...item, stock };
   });
-  return { bakery: { ...file, items, orders: completeOrders(file, items) }, recounted };
+
+  const { catalog, ...records } = completeCatalog({ ...file, items });
+  try {
+    const orders = completeOrders({ ...file, orders: withExtraRows(file) }, catalog);
+    return { bakery: { ...file, ...records, ...orders }, recounted };
+  } catch (error) {
+    if (!(error instanceof SheetMismatch)) throw error;
+    const name = nameRecord('orders', error.index, file.orders[error.index]);
+    throw new Refusal(`${name}: ${t('backup.sheetMismatch')}`);
+  }
 }

@@ -4,7 +4,7 @@ import type { RecordTable, Settings } from '@/domain/records';
 import type { fileRecords } from '../records';
 
 export const BACKUP_FORMAT = 'bakery-cost-planner';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 export const MAX_BACKUP_MB = 200;
 
 export type FileRecords = { [Table in RecordTable]: z.output<(typeof fileRecords)[Table]> };

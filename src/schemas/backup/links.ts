@@ -1,8 +1,10 @@
 import { t } from 'i18next';
 import { byParent } from '@/domain/catalog';
+import { holdingsOf } from '@/domain/orderStock';
 import type { RecordTable } from '@/domain/records';
-import { holdingsOf, shownStock } from '@/domain/stock';
-import { unitProblem } from '../records';
+import { rulesOf } from '@/domain/statuses';
+import { shownStock } from '@/domain/stock';
+import { unitProblem } from '../measures';
 import { Refusal } from '../refusal';
 import { nameRecord, type BackupFile, type FileRecords } from './format';
 
@@ -27,14 +29,17 @@ export function checkLinks(file: BackupFile): void {
   const items = check('items');
   const recipes = check('recipes');
 
-  const cancelled = new Set(file.orders.filter((o) => o.status === 'cancelled').map((o) => o.id));
+  const released = new Set(file.orders.filter((o) => !rulesOf(o).holdsStock).map((o) => o.id));
   const movementsOf = byParent(
-    file.stockMovements.filter(({ orderId }) => orderId !== null && cancelled.has(orderId)),
+    file.stockMovements.filter(({ orderId }) => orderId !== null && released.has(orderId)),
     ({ orderId }) => orderId ?? '',
   );
   const holdsStock = (orderId: string) =>
     [...holdingsOf(movementsOf(orderId)).values()].some((qty) => shownStock(qty) !== 0);
-  const orders = check('orders', ({ id }) => holdsStock(id) && t('backup.cancelledHoldsStock'));
+  const orders = check(
+    'orders',
+    ({ id, status }) => holdsStock(id) && t('rule.holdsStock', { status: t(`status.${status}`) }),
+  );
 
   const noItem = (id: string) => !items.has(id) && t('backup.missingItem', { id });
   const noRecipe = (id: string) => !recipes.has(id) && t('backup.missingRecipe', { id });

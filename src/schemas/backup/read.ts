@@ -24,7 +24,7 @@ export function openBackup(text: string): OpenedBackup {
   }
   const file: OpenedBackup = Object(json);
   if (file.format !== BACKUP_FORMAT) throw new Refusal(t('backup.foreign'));
-  if (file.version !== BACKUP_VERSION) {
+  if (!z.int().min(1).max(BACKUP_VERSION).safeParse(file.version).success) {
     const isNewer = typeof file.version === 'number' && file.version > BACKUP_VERSION;
     throw new Refusal(t(isNewer ? 'backup.newer' : 'backup.noVersion'));
   }

@@ -1,75 +1,97 @@
 import { z } from 'zod';
-import { ADJUST_REASONS, BASE_UNITS, ITEM_KINDS, UNITS, type Item } from '@/domain/records';
-import { fromBase, toBase } from '@/domain/specUnits';
-import { shownStock } from '@/domain/stock';
-import { writeNumber } from '@/domain/typedNumbers';
+import type { ItemDraft } from '@/domain/drafts';
+import { ITEM_KINDS, type Item } from '@/domain/records';
+import { roundTo } from '@/domain/rounding';
+import { measureText, type MeasureText } from '@/domain/typedMeasures';
+import { writeMoney, writeNumber } from '@/domain/typedNumbers';
+import { stockUnitOf } from '@/domain/unitChoices';
+import { BASE_UNITS, isMetric, sizeOf, type BaseUnit, type Measure } from '@/domain/units';
 import * as rule from '../rules';
-import { numberFields, trimmed, within, type NumberStyle } from './fields';
+import { numberFields, trimmed, type NumberStyle } from './fields';
+import { blankMeasure, shelfField } from './measure';
 
-/** The part of the item form that gives the unit cost. */
-export function packForm(numberStyle: NumberStyle) {
-  const number = numberFields(numberStyle);
-  return z
+/** The schema of each field that is read as the baker types. */
+export function itemFormFields(style: NumberStyle, baseUnit: BaseUnit, saved?: Item) {
+  const number = numberFields(style);
+  const needsCount = !!saved?.stock && saved.baseUnit !== baseUnit;
+  return {
+    pack: shelfField(style, baseUnit, rule.quantity),
+    packPrice: number.required(rule.amount, 'money'),
+    count: shelfField(style, baseUnit, rule.signed, needsCount ? 'required' : 'orZero'),
+    low: shelfField(style, baseUnit, rule.amount, 'orZero'),
+    cupGrams: number.orNull(rule.quantity, 'grams'),
+  };
+}
+
+export type ItemFormFields = ReturnType<typeof itemFormFields>;
+
+export const itemForm = (fields: ItemFormFields, saved?: Item) =>
+  z
     .object({
-      packQty: number.required(rule.quantity),
-      packUnit: z.enum(UNITS),
-      packPrice: number.required(rule.amount, 'money'),
+      name: trimmed(rule.itemName),
+      kind: z.enum(ITEM_KINDS),
+      baseUnit: z.enum(BASE_UNITS),
+      ...fields,
+      /** False until she types a count. Until then the field shows what the shelf should hold. */
+      counted: z.boolean(),
+      used: z.record(z.string(), z.boolean()),
     })
-    .transform((pack, context) => ({
-      ...pack,
-      packQty: within(rule.quantity, toBase(pack.packQty, pack.packUnit), context, ['packQty']),
+    .transform(({ pack, low, cupGrams, count, counted, used, ...item }): ItemDraft => ({
+      ...item,
+      packMeasure: pack.measure,
+      lowMeasure: low.measure,
+      cupWeight:
+        saved?.cupWeight && cupGrams && saved.baseUnit === item.baseUnit
+          ? { ...saved.cupWeight, grams: cupGrams }
+          : null,
+      count: counted ? { qty: count.qty, used } : undefined,
     }));
-}
-
-export function itemForm(numberStyle: NumberStyle) {
-  const number = numberFields(numberStyle);
-  return z.object({
-    name: trimmed(rule.itemName),
-    kind: z.enum(ITEM_KINDS),
-    baseUnit: z.enum(BASE_UNITS),
-    pack: packForm(numberStyle),
-    stock: number.orZero(rule.signed),
-    lowThreshold: number.orZero(rule.amount),
-  });
-}
 
 export type ItemForm = ReturnType<typeof itemForm>;
+export type ItemValues = z.input<ItemForm>;
 
-export type ItemStart = Pick<Item, 'name' | 'kind' | 'baseUnit' | 'packUnit' | 'lowThreshold'> &
-  Partial<Item>;
+/** A base quantity in a field's unit, to the thousandth that stock is compared to. */
+export function countText(
+  qty: number,
+  { unit, system }: Pick<Measure, 'unit' | 'system'>,
+  style: NumberStyle,
+): MeasureText {
+  const amount = roundTo(roundTo(qty, 3) / sizeOf({ unit, system }), isMetric(unit) ? 6 : 3);
+  return { text: writeNumber(amount, style.mark), unit, system };
+}
 
-export const stockText = (stock: number, { mark }: NumberStyle) =>
-  writeNumber(shownStock(stock), mark);
+export function itemValues(item: Item, shelf: number, style: NumberStyle): ItemValues {
+  const { packMeasure, lowMeasure } = item;
+  const stockUnit = { unit: stockUnitOf(packMeasure.unit), system: packMeasure.system };
+  return {
+    name: item.name,
+    kind: item.kind,
+    baseUnit: item.baseUnit,
+    pack: measureText(packMeasure, style.mark),
+    packPrice: writeMoney(item.packPrice, style.mark),
+    count: countText(shelf, stockUnit, style),
+    counted: false,
+    used: {},
+    low: lowMeasure.amount ? measureText(lowMeasure, style.mark) : { text: '', ...stockUnit },
+    cupGrams: writeNumber(item.cupWeight?.grams ?? null, style.mark),
+  };
+}
 
-export const itemValues = (item: ItemStart, numberStyle: NumberStyle): z.input<ItemForm> => ({
-  name: item.name,
-  kind: item.kind,
-  baseUnit: item.baseUnit,
-  pack: {
-    packQty: writeNumber(
-      item.packQty ? fromBase(item.packQty, item.packUnit) : null,
-      numberStyle.mark,
-    ),
-    packUnit: item.packUnit,
-    packPrice: writeNumber(item.packPrice ?? null, numberStyle.mark),
-  },
-  stock: item.stock === undefined ? '' : stockText(item.stock, numberStyle),
-  lowThreshold: writeNumber(item.lowThreshold || null, numberStyle.mark),
-});
-
-export const DIRECTIONS = ['add', 'remove'] as const;
-
-export function adjustmentForm(numberStyle: NumberStyle) {
-  return z
-    .object({
-      direction: z.enum(DIRECTIONS),
-      qty: numberFields(numberStyle).required(rule.signed),
-      unit: z.enum(UNITS),
-      reason: z.enum(ADJUST_REASONS),
-    })
-    .transform(({ direction, qty, unit, reason }, context) => {
-      const size = within(rule.quantity, toBase(Math.abs(qty), unit), context, ['qty']);
-      // A typed minus means "remove", whichever way the switch stands.
-      return { delta: direction === 'remove' || qty < 0 ? -size : size, reason };
-    });
+export function newItemValues(
+  start: Pick<Item, 'name' | 'kind' | 'lowThreshold'>,
+  style: NumberStyle,
+): ItemValues {
+  const baseUnit = start.kind === 'material' ? 'pcs' : 'g';
+  return {
+    name: start.name,
+    kind: start.kind,
+    baseUnit,
+    pack: blankMeasure(baseUnit, style),
+    packPrice: '',
+    count: blankMeasure(baseUnit, style),
+    counted: false,
+    used: {},
+    low: blankMeasure(baseUnit, style, writeNumber(start.lowThreshold || null, style.mark)),
+    cupGrams: '',
+  };
 }

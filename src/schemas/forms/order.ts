@@ -1,19 +1,26 @@
-import memoize from 'lodash/memoize';
 import { z } from 'zod';
+import type { Catalog } from '@/domain/catalog';
+import type { MaterialDraft, OrderDraft } from '@/domain/drafts';
 import type { Quotable } from '@/domain/quote';
-import {
-  EXTRA_KINDS,
-  ORDER_STATUSES,
-  type CakeLine,
-  type CakeSize,
-  type OrderDraft,
-} from '@/domain/records';
-import { writeNumber } from '@/domain/typedNumbers';
+import { EXTRA_KINDS, ORDER_STATUSES } from '@/domain/records';
+import { measureOf, measureText, writeAmount } from '@/domain/typedMeasures';
+import { writeMoney, writeNumber } from '@/domain/typedNumbers';
+import { measureProblem } from '../measures';
 import * as rule from '../rules';
-import { notesField, numberFields, trimmed, within, type NumberStyle } from './fields';
+import {
+  fault,
+  notesField,
+  numberFields,
+  passOn,
+  perStyle,
+  trimmed,
+  type NumberStyle,
+} from './fields';
+import { quantityField } from './measure';
+import { cakesOfTiers, countedParts, tierForm, tierValues } from './tier';
 
-function buildOrderForm(numberStyle: NumberStyle) {
-  const number = numberFields(numberStyle);
+export const orderFormFields = perStyle((style) => {
+  const number = numberFields(style);
   const extraValue = {
     amount: number.required(rule.amount, 'money'),
     percent: number.required(rule.amount, 'percent'),
@@ -23,90 +30,127 @@ function buildOrderForm(numberStyle: NumberStyle) {
     customerLabel: trimmed(rule.label),
     dueAt: z.string(),
     status: z.enum(ORDER_STATUSES),
-    cakes: z.array(
-      z.object({
-        recipeId: z.string(),
-        factor: number.required(rule.factor),
-        size: z.custom<CakeSize | null>(),
-      }),
+    tiers: z.array(tierForm(style)),
+    materials: z.array(
+      z
+        .object({ lineId: z.string(), itemId: z.string(), qty: quantityField(style) })
+        .transform(({ lineId, itemId, qty }): MaterialDraft => ({
+          id: lineId,
+          itemId,
+          measure: qty,
+        })),
     ),
-    materials: z.array(z.object({ itemId: z.string(), qty: number.required(rule.quantity) })),
-    labourHours: number.orZero(rule.amount),
-    hourlyRate: number.orZero(rule.amount, 'money'),
+    labourHours: number.orZero(rule.amount, 'hours'),
+    hourlyRate: number.orNull(rule.amount, 'money'),
     extras: z.array(
       z
         .object({ name: trimmed(rule.label), kind: z.enum(EXTRA_KINDS), value: z.string() })
         .transform((extra, context) => ({
           ...extra,
-          value: within(extraValue[extra.kind], extra.value, context, ['value']),
+          value: passOn(extraValue[extra.kind].safeParse(extra.value), context, ['value']),
         })),
     ),
     salePrice: number.orNull(rule.amount, 'money'),
     servings: number.orNull(rule.servings),
     notes: notesField,
+    /** She has asked for a started order to take today's recipes and prices. */
+    refresh: z.literal('all').nullable(),
   });
-}
-
-/** Kept from one order to the next, because it is slow to build. */
-export const orderForm = memoize(buildOrderForm);
-
-export type OrderForm = ReturnType<typeof orderForm>;
-export type OrderValues = z.input<OrderForm>;
-
-export const cakeValues = (cake: CakeLine, { mark }: NumberStyle) => ({
-  ...cake,
-  factor: writeNumber(cake.factor, mark),
 });
 
-export function orderValues(order: OrderDraft, numberStyle: NumberStyle): OrderValues {
-  const text = (value: number | null) => writeNumber(value, numberStyle.mark);
+const rateOf = (rate: number | null) => ({ hourlyRate: rate ?? 0, rateGiven: rate !== null });
+
+const materialProblem = ({ itemId, measure }: MaterialDraft, items: Catalog['items']) => {
+  const item = items.get(itemId);
+  return item && measureProblem(measure, item);
+};
+
+export function orderForm(style: NumberStyle, items: Catalog['items']) {
+  const fields = orderFormFields(style);
+  const material = fields.shape.materials.element.transform((line, context) => {
+    const problem = materialProblem(line, items);
+    return problem ? fault(context, ['qty'], problem) : line;
+  });
+  return fields
+    .extend({ materials: z.array(material) })
+    .transform(({ tiers, hourlyRate, refresh, ...rest }) => {
+      const draft: OrderDraft = { ...rest, ...rateOf(hourlyRate), cakes: cakesOfTiers(tiers) };
+      return { draft, refresh };
+    });
+}
+
+export type OrderForm = ReturnType<typeof orderForm>;
+export type OrderSubmission = z.output<OrderForm>;
+export type OrderValues = z.input<OrderForm>;
+
+export function orderValues(order: OrderDraft, style: NumberStyle): OrderValues {
+  const { mark } = style;
   return {
     customerLabel: order.customerLabel,
     dueAt: order.dueAt,
     status: order.status,
-    cakes: order.cakes.map((cake) => cakeValues(cake, numberStyle)),
-    materials: order.materials.map((line) => ({ ...line, qty: text(line.qty) })),
-    labourHours: text(order.labourHours || null),
-    hourlyRate: text(order.hourlyRate || null),
-    extras: order.extras.map((extra) => ({ ...extra, value: text(extra.value) })),
-    salePrice: text(order.salePrice),
-    servings: text(order.servings),
+    tiers: tierValues(order.cakes, style),
+    materials: order.materials.map(({ id, itemId, measure }) => ({
+      lineId: id,
+      itemId,
+      qty: measureText(measure, mark),
+    })),
+    labourHours: order.labourHours ? writeAmount(order.labourHours, mark) : '',
+    hourlyRate: writeMoney(order.rateGiven ? order.hourlyRate : null, mark),
+    extras: order.extras.map((extra) => ({
+      ...extra,
+      value: (extra.kind === 'amount' ? writeMoney : writeNumber)(extra.value, mark),
+    })),
+    salePrice: writeMoney(order.salePrice, mark),
+    servings: writeNumber(order.servings, mark),
     notes: order.notes,
+    refresh: null,
   };
 }
 
 /** A field that the total needs and that cannot be read yet. `index` is its line. */
 export interface Gap {
-  field: 'cakes' | 'materials' | 'extras' | 'labourHours' | 'hourlyRate';
+  field: 'tiers' | 'materials' | 'extras' | 'labourHours' | 'hourlyRate';
   index: number;
 }
 
-/** Reads an order in the middle of typing. Each gap counts as 0, and is reported. */
-export function readUnfinished({ shape }: OrderForm, values: OrderValues) {
+/** Reads an order in the middle of typing. Each gap gets a stand-in, and is reported. */
+export function readUnfinished(values: OrderValues, style: NumberStyle, items: Catalog['items']) {
+  const { shape } = orderFormFields(style);
   const gaps: Gap[] = [];
-  function read(value: number | undefined, field: Gap['field'], index = 0) {
-    if (value === undefined) gaps.push({ field, index });
-    return value ?? 0;
+  function gap<Value>(field: Gap['field'], index: number, standIn: Value) {
+    gaps.push({ field, index });
+    return standIn;
   }
-  const { factor } = shape.cakes.element.shape;
-  const { qty } = shape.materials.element.shape;
+
+  const tiers = values.tiers.map(
+    (tier, index) =>
+      shape.tiers.element.safeParse(tier).data ?? gap('tiers', index, countedParts(tier.parts, 1)),
+  );
+  const materials = values.materials.map((typed, index) => {
+    const line = shape.materials.element.safeParse(typed).data;
+    if (line && !materialProblem(line, items)) return line;
+    return gap('materials', index, {
+      id: typed.lineId,
+      itemId: typed.itemId,
+      measure: measureOf(typed.qty, 0),
+    });
+  });
+  const labourHours =
+    shape.labourHours.safeParse(values.labourHours).data ?? gap('labourHours', 0, 0);
+  const rate = shape.hourlyRate.safeParse(values.hourlyRate);
 
   const order: Quotable = {
+    dueAt: values.dueAt,
     status: values.status,
-    cakes: values.cakes.map((cake, index) => ({
-      ...cake,
-      factor: read(factor.safeParse(cake.factor).data, 'cakes', index),
-    })),
-    materials: values.materials.map((line, index) => ({
-      ...line,
-      qty: read(qty.safeParse(line.qty).data, 'materials', index),
-    })),
-    labourHours: read(shape.labourHours.safeParse(values.labourHours).data, 'labourHours'),
-    hourlyRate: read(shape.hourlyRate.safeParse(values.hourlyRate).data, 'hourlyRate'),
-    extras: values.extras.map((extra, index) => ({
-      ...extra,
-      value: read(shape.extras.element.safeParse(extra).data?.value, 'extras', index),
-    })),
+    cakes: cakesOfTiers(tiers),
+    materials,
+    labourHours,
+    ...rateOf(rate.success ? rate.data : gap('hourlyRate', 0, 0)),
+    extras: values.extras.map(
+      (extra, index) =>
+        shape.extras.element.safeParse(extra).data ?? gap('extras', index, { ...extra, value: 0 }),
+    ),
     salePrice: shape.salePrice.safeParse(values.salePrice).data ?? null,
     servings: shape.servings.safeParse(values.servings).data ?? null,
   };

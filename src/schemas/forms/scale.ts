@@ -1,29 +1,35 @@
 import { t } from 'i18next';
 import { z } from 'zod';
+import { panOf } from '@/domain/pans';
 import type { CakeSize, Recipe } from '@/domain/records';
-import { roundTo } from '@/domain/rounding';
 import {
+  byPan,
   factorFor,
-  isAllowedFactor,
   MAX_FACTOR,
   MIN_FACTOR,
-  panOf,
+  scaleTo,
   servingsAt,
   type Scale,
 } from '@/domain/scaling';
-import { writeNumber } from '@/domain/typedNumbers';
+import { writeAmount } from '@/domain/typedMeasures';
 import * as rule from '../rules';
-import { numberFields, within, type NumberStyle } from './fields';
+import { fault, numberFields, passOn, type NumberStyle } from './fields';
 import { panForm, panValues, type PanValues } from './pan';
 
 export const SCALE_WAYS = ['pan', 'servings', 'multiplier'] as const;
 
-/** Reads the target that is chosen and ignores the other two. */
-export function scaleForm(numberStyle: NumberStyle, recipe: Recipe) {
-  const number = numberFields(numberStyle);
-  const multiplier = number.required(rule.factor);
+/** Why a recipe cannot be made in a size. */
+export function sizeProblem(recipe: Recipe, size: CakeSize | null) {
+  const factor = size && factorFor(recipe, size);
+  if (factor === null) return t('scale.noPan');
+  return t('rule.sizeOutOfRange', { factor, min: MIN_FACTOR, max: MAX_FACTOR });
+}
+
+/** Reads the target that is chosen and ignores the other two. The size is as she typed it. */
+export function scaleForm(style: NumberStyle, recipe: Recipe) {
+  const number = numberFields(style);
+  const multiplier = number.required(rule.factor, 'amount');
   const servings = number.required(rule.servings);
-  const pan = panForm(numberStyle);
 
   return z
     .object({
@@ -33,61 +39,35 @@ export function scaleForm(numberStyle: NumberStyle, recipe: Recipe) {
       multiplier: z.string(),
     })
     .transform((values, context): Scale => {
-      if (values.by === 'multiplier') {
-        return {
-          factor: within(multiplier, values.multiplier, context, ['multiplier']),
-          size: null,
-        };
-      }
+      const { by } = values;
+      const read = <Value>(schema: z.ZodType<Value>) =>
+        passOn(schema.safeParse(values[by]), context, [by]);
+      if (by === 'multiplier') return { factor: read(multiplier), size: null };
 
-      let size: CakeSize | null;
-      if (values.by === 'servings') {
-        size = {
-          by: 'servings',
-          servings: within(servings, values.servings, context, ['servings']),
-        };
-      } else {
-        const target = panOf(within(pan, values.pan, context, ['pan']));
-        size = target && { by: 'pan', ...target };
-      }
+      const pan = by === 'pan' ? panOf(read(panForm(style))) : null;
+      const size: CakeSize | null =
+        by === 'servings' ? { by, servings: read(servings) } : pan && byPan(pan);
       if (context.issues.length > 0) return z.NEVER;
 
-      const factor = size && factorFor(recipe, size);
-      if (factor !== null && isAllowedFactor(factor)) return { factor, size };
-      const written = (value: number) => writeNumber(roundTo(value, 4), numberStyle.mark);
-      context.addIssue({
-        code: 'custom',
-        path: ['by'],
-        message:
-          factor === null
-            ? t('scale.noPan')
-            : t('rule.sizeOutOfRange', {
-                factor: written(factor),
-                min: written(MIN_FACTOR),
-                max: written(MAX_FACTOR),
-              }),
-      });
-      return z.NEVER;
+      const scale = size && scaleTo(recipe, size);
+      return scale ? { ...scale, size } : fault(context, ['by'], sizeProblem(recipe, size));
     });
 }
 
 export type ScaleForm = ReturnType<typeof scaleForm>;
+export type ScaleValues = z.input<ScaleForm>;
 
 /** What is wrong with the size as a whole, where no single field is at fault. */
 export const faultOfSize = (error?: z.ZodError) =>
   error?.issues.find((issue) => issue.path[0] === 'by')?.message;
 
-export function scaleValues(
-  recipe: Recipe,
-  scale: Scale,
-  numberStyle: NumberStyle,
-): z.input<ScaleForm> {
+export function scaleValues(recipe: Recipe, scale: Scale, style: NumberStyle): ScaleValues {
   const { size, factor } = scale;
   const usualWay = panOf(recipe) ? 'pan' : 'servings';
   return {
     by: size?.by ?? (factor === 1 ? usualWay : 'multiplier'),
-    pan: panValues(size?.by === 'pan' ? size : recipe, numberStyle),
-    servings: writeNumber(servingsAt(recipe, factor), numberStyle.mark),
-    multiplier: writeNumber(factor, numberStyle.mark),
+    pan: panValues(size?.by === 'pan' ? size : recipe, style),
+    servings: String(servingsAt(recipe, scale)),
+    multiplier: writeAmount(factor, style.mark),
   };
 }

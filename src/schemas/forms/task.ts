@@ -1,4 +1,4 @@
-import { taskDraft } from '../records';
+import { taskDraft } from '../drafts';
 import * as rule from '../rules';
 import { notesField, trimmed } from './fields';
 

@@ -1,10 +1,13 @@
 import { createQueue } from '../queue';
 import type { Storage } from '../storage/storage';
 import * as backup from './backup';
+import * as catalog from './catalog';
 import type { Context } from './context';
+import * as holdings from './holdings';
 import * as items from './items';
 import * as orderLists from './orderLists';
 import * as orders from './orders';
+import * as orderTasks from './orderTasks';
 import * as recipes from './recipes';
 import * as settings from './settings';
 import * as stock from './stock';
@@ -31,21 +34,33 @@ export function createRepository({ storage, clock, newId }: Parts) {
     read<Args, Result>((context, ...args) => storage.transaction(() => call(context, ...args)));
 
   return {
-    listItems: read(items.listItems),
-    saveItem: write(items.saveItem),
+    listItems: read(catalog.listItems),
+    createItem: write(items.createItem),
+    createItems: write(items.createItems),
+    updateItem: write(items.updateItem),
+    checkItemUnused: read(items.checkItemUnused),
     deleteItem: write(items.deleteItem),
-    adjustStock: write(stock.adjustStock),
-    getStockHistory: read(stock.getStockHistory),
 
-    listRecipes: read(recipes.listRecipes),
-    saveRecipe: write(recipes.saveRecipe),
+    listMovements: read(stock.listMovements),
+    listHolders: read(holdings.listHolders),
+    listToBeMade: read(holdings.listToBeMade),
+    adjustStock: write(stock.adjustStock),
+    buyPacks: write(stock.buyPacks),
+    undoPurchase: write(stock.undoPurchase),
+
+    listRecipes: read(catalog.listRecipes),
+    createRecipe: write(recipes.createRecipe),
+    updateRecipe: write(recipes.updateRecipe),
+    checkRecipeUnused: read(recipes.checkRecipeUnused),
     deleteRecipe: write(recipes.deleteRecipe),
 
     getOrder: read(orderLists.getOrder),
+    getLastOrderOf: read(orderLists.getLastOrderOf),
     listOrders: read(orderLists.listOrders),
-    listDueDates: read(orderLists.listDueDates),
     listOverdue: read(orderLists.listOverdue),
     listOpenOrders: read(orderLists.listOpenOrders),
+    listQuotes: read(orderLists.listQuotes),
+    searchOrders: read(orderLists.searchOrders),
     createOrder: write(orders.createOrder),
     updateOrder: write(orders.updateOrder),
     setStatus: write(orders.setStatus),
@@ -56,11 +71,11 @@ export function createRepository({ storage, clock, newId }: Parts) {
     saveTask: write(tasks.saveTask),
     setTaskDone: write(tasks.setTaskDone),
     deleteTask: write(tasks.deleteTask),
-    generateTasks: write(tasks.generateTasks),
+    generateTasks: write(orderTasks.generateTasks),
 
     getSettings: read(settings.getSettings),
     saveSettings: write(settings.saveSettings),
-    startSettings: read(settings.startSettings),
+    startSettings: write(settings.startSettings),
 
     exportData: read(backup.exportData),
     countRecords: read(backup.countRecords),

@@ -1,11 +1,34 @@
 import { linesByOrder } from '@/domain/assemble';
+import { byParent } from '@/domain/catalog';
 import type { Span } from '@/domain/days';
-import type { SavedOrder } from '@/domain/quote';
-import { OPEN_STATUSES, type FullOrder, type Order } from '@/domain/records';
-import { holdingsOf } from '@/domain/stock';
+import type { SavedOrder } from '@/domain/orderLife';
+import { holdingsOf, writtenOffBy } from '@/domain/orderStock';
+import type { FullOrder, Order, OrderHeading } from '@/domain/records';
+import { searchByName, searchWords } from '@/domain/search';
+import { isCancelled, OPEN_STATUSES, QUOTE_STATUSES } from '@/domain/statuses';
 import type { Query } from '../storage/storage';
-import { findOne, together, type Context } from './context';
-import type { OrderName } from './users';
+import { distinct, together, type Context } from './context';
+
+const MAX_SEARCH_WORDS = 8;
+const LINES_FOR_EACH_ORDER = 10;
+const LATEST_ORDERS = 10;
+
+const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
+
+export const listHeadings = ({ tables }: Context, query: Query<Order>): Promise<OrderHeading[]> =>
+  tables.find('orders', { ...query, fields: ['id', 'customerLabel', 'dueAt', 'status'] });
+
+export const findHeadings = (context: Context, ids: (string | null)[]) =>
+  listHeadings(context, { where: { id: distinct(ids) } });
+
+/** The movements of some orders, by order, and of one item where it is given. */
+export async function findMovements({ tables }: Context, orderId: string[], itemId?: string) {
+  const movements = await tables.find('stockMovements', {
+    where: { orderId, itemId },
+    fields: ['orderId', 'itemId', 'delta', 'reason'],
+  });
+  return byParent(movements, (movement) => movement.orderId ?? '');
+}
 
 async function findLines({ tables }: Context, orderId: string[]) {
   const where = { orderId };
@@ -20,44 +43,79 @@ async function findLines({ tables }: Context, orderId: string[]) {
 async function findOrders(context: Context, query: Query<Order>): Promise<FullOrder[]> {
   const orders = await context.tables.find('orders', query);
   if (orders.length === 0) return [];
-  const linesOf = await findLines(
-    context,
-    orders.map(({ id }) => id),
-  );
+  const linesOf = await findLines(context, idsOf(orders));
   return orders.map((order) => ({ ...order, ...linesOf(order.id) }));
 }
 
-export async function getOrder(context: Context, id: string): Promise<SavedOrder | null> {
-  const [order, linesOf, movements] = await together(
-    findOne(context, 'orders', id),
-    findLines(context, [id]),
-    context.tables.find('stockMovements', {
-      where: { orderId: id },
-      fields: ['itemId', 'delta', 'reason'],
-    }),
+export async function findSavedOrders(context: Context, ids: string[]): Promise<SavedOrder[]> {
+  const [orders, linesOf, movementsOf] = await together(
+    context.tables.find('orders', { where: { id: ids } }),
+    findLines(context, ids),
+    findMovements(context, ids),
   );
-  return order && { ...order, ...linesOf(id), held: holdingsOf(movements) };
+  return orders.map((order) => ({
+    ...order,
+    ...linesOf(order.id),
+    holdings: holdingsOf(movementsOf(order.id)),
+    writtenOff: writtenOffBy(movementsOf(order.id)),
+  }));
 }
+
+export const getOrder = async (context: Context, id: string) =>
+  (await findSavedOrders(context, [id]))[0] ?? null;
 
 export const listOrders = (context: Context, dueAt: Span) =>
   findOrders(context, { where: { dueAt }, orderBy: 'dueAt' });
 
-/** Just enough of each order to mark its day on the calendar. */
-export const listDueDates = ({ tables }: Context, dueAt: Span) =>
-  tables.find('orders', { where: { dueAt }, fields: ['dueAt', 'status'], orderBy: 'dueAt' });
+const latest = (limit: number) => ({ orderBy: 'dueAt', descending: true, limit }) as const;
 
 /** The overdue orders, latest first, and how many there are in all. */
 export async function listOverdue(context: Context, limit: number) {
   const where = { status: OPEN_STATUSES, dueAt: { before: context.now.toISOString() } };
   return {
-    orders: await findOrders(context, { where, orderBy: 'dueAt', descending: true, limit }),
+    orders: await findOrders(context, { where, ...latest(limit) }),
     count: await context.tables.count('orders', where),
   };
 }
 
-export const listOpenOrders = ({ tables }: Context): Promise<OrderName[]> =>
-  tables.find('orders', {
-    where: { status: OPEN_STATUSES },
-    fields: ['id', 'customerLabel', 'dueAt'],
-    orderBy: 'dueAt',
+export const listQuotes = (context: Context, limit: number) =>
+  findOrders(context, { where: { status: QUOTE_STATUSES }, ...latest(limit) });
+
+export const listOpenOrders = (context: Context) =>
+  listHeadings(context, { where: { status: OPEN_STATUSES }, orderBy: 'dueAt' });
+
+/** The ids of the orders that were last saved with any of the recipes. */
+async function latestUsing({ tables }: Context, recipeId: string[], orders: number) {
+  const cakes = await tables.find('orderCakes', {
+    where: { recipeId },
+    fields: ['orderId'],
+    descending: true,
+    limit: orders * LINES_FOR_EACH_ORDER,
   });
+  return distinct(cakes.map(({ orderId }) => orderId));
+}
+
+/** The newest order or quote with the recipe that was not cancelled. */
+export async function getLastOrderOf(context: Context, recipeId: string) {
+  const id = await latestUsing(context, [recipeId], LATEST_ORDERS);
+  const headings = await listHeadings(context, { where: { id }, descending: true });
+  const last = headings.find((order) => !isCancelled(order));
+  return (last && (await findOrders(context, { where: { id: last.id } }))[0]) ?? null;
+}
+
+/** The latest orders whose customer or one of whose cakes matches. */
+export async function searchOrders(context: Context, search: string, limit: number) {
+  const page = latest(limit);
+  const contains = searchWords(search).slice(0, MAX_SEARCH_WORDS);
+  const [byCustomer, recipes] = await together(
+    context.tables.find('orders', {
+      ...page,
+      where: { customerKey: { contains } },
+      fields: ['id'],
+    }),
+    context.tables.find('recipes', { fields: ['id', 'name'] }),
+  );
+  const byCake = await latestUsing(context, idsOf(searchByName(recipes, search)), limit);
+  const id = [...idsOf(byCustomer), ...byCake];
+  return findOrders(context, { ...page, where: { id } });
+}

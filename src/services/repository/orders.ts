@@ -1,60 +1,106 @@
-import { byId, type Catalog } from '@/domain/catalog';
-import { costOrder } from '@/domain/costing';
-import type { SavedOrder } from '@/domain/quote';
-import type { OrderDraft, OrderLines, OrderStatus } from '@/domain/records';
-import { planRelease, planStock, type Holdings } from '@/domain/stock';
-import { orderDraft } from '@/schemas/records';
+import type { OrderDraft } from '@/domain/drafts';
+import { planOrder, type OrderChoices, type SavedOrder } from '@/domain/orderLife';
+import { planRelease } from '@/domain/orderStock';
+import type { OrderStatus } from '@/domain/records';
+import { searchKey } from '@/domain/search';
+import { orderDraft } from '@/schemas/drafts';
+import { acceptMeasure } from '@/schemas/measures';
 import { accept } from '@/schemas/refusal';
-import { distinct, existing, together, type Context } from './context';
-import { findItems } from './items';
+import { catalogFor, findItems } from './catalog';
+import { existing, type Context } from './context';
 import { getOrder } from './orderLists';
-import { listRecipes } from './recipes';
+import { carryTasks, unlinkTasks } from './orderTasks';
+import { keepFirstRate } from './settings';
 import { applyMoves } from './stock';
 
-/** How a cancelled or deleted order lets go of its stock: `used` stock does not come back. */
-export interface Release {
-  used?: boolean;
-}
-
-async function catalogFor(context: Context, order: OrderLines, held: Holdings): Promise<Catalog> {
-  const recipeIds = distinct(order.cakes.map((cake) => cake.recipeId));
-  const recipes = byId(await listRecipes(context, recipeIds));
-  const lines = [...recipeIds.flatMap((id) => existing(recipes.get(id)).lines), ...order.materials];
-  const itemIds = distinct([...lines.map((line) => line.itemId), ...held.keys()]);
-  const items = await findItems(context, itemIds);
-  for (const id of itemIds) existing(items.get(id));
-  return { recipes, items };
-}
-
-async function removeLines({ tables }: Context, orderId: string) {
+async function removeLines({ tables }: Context, orderId: string[]) {
+  if (orderId.length === 0) return;
   await tables.remove('orderCakes', { orderId });
   await tables.remove('orderMaterials', { orderId });
 }
 
+export interface PlannedSave {
+  id: string;
+  isNew: boolean;
+  draft: OrderDraft;
+  plan: ReturnType<typeof planOrder>;
+}
+
+/** Writes orders, their lines and their movements as they were planned. */
+export async function storeOrders(
+  context: Context,
+  saves: PlannedSave[],
+  items: Parameters<typeof applyMoves>[2],
+) {
+  const { tables } = context;
+  const ofEach = <Row>(rowsOf: (plan: PlannedSave['plan']) => Row[]) =>
+    saves.flatMap(({ id, plan }) => rowsOf(plan).map((row) => ({ ...row, orderId: id })));
+
+  await tables.put(
+    'orders',
+    saves.map(({ id, draft: { cakes: _, materials: __, ...fields }, plan }) => ({
+      id,
+      ...fields,
+      customerKey: searchKey(fields.customerLabel),
+      status: plan.status,
+      extraCost: plan.breakdown.extras,
+      costSheet: plan.sheet,
+    })),
+  );
+  await removeLines(
+    context,
+    saves.flatMap(({ id, isNew }) => (isNew ? [] : id)),
+  );
+  await tables.add(
+    'orderCakes',
+    ofEach((plan) => plan.cakes),
+  );
+  await tables.add(
+    'orderMaterials',
+    ofEach((plan) => plan.materials),
+  );
+  await applyMoves(
+    context,
+    ofEach((plan) => plan.moves),
+    items,
+  );
+}
+
+/** A line keeps its id if the stored order has it. */
+function withIds<Line extends { id: string }>(
+  context: Context,
+  lines: Line[],
+  stored: { id: string }[] = [],
+) {
+  const free = new Set(stored.map(({ id }) => id));
+  return lines.map((line) => (free.delete(line.id) ? line : { ...line, id: context.newId() }));
+}
+
+/** The one way that an order is created or changed. Returns its id. */
 async function saveOrder(
   context: Context,
   saved: SavedOrder | null,
-  draft: OrderDraft,
-  { used }: Release = {},
+  input: OrderDraft,
+  choices?: OrderChoices,
 ) {
-  const { tables, newId } = context;
-  const order = accept(orderDraft, draft);
-  const { cakes, materials, ...fields } = order;
-  const held = saved?.held ?? new Map<string, number>();
-  const catalog = await catalogFor(context, { cakes, materials }, held);
-  const costing = costOrder(order, saved, catalog);
-  const moves = planStock({ status: order.status, costing, held, catalog, used });
+  const id = saved?.id ?? context.newId();
+  const accepted = accept(orderDraft, input);
+  const draft = {
+    ...accepted,
+    rateGiven: accepted.rateGiven || accepted.hourlyRate > 0,
+    cakes: withIds(context, accepted.cakes, saved?.cakes),
+    materials: withIds(context, accepted.materials, saved?.materials),
+  };
+  const catalog = await catalogFor(context, [draft], saved ? [saved] : []);
+  for (const { itemId, measure } of draft.materials) {
+    acceptMeasure(measure, existing(catalog.items.get(itemId)));
+  }
 
-  const orderId = saved?.id ?? newId();
-  const asRow = <Line>(line: Line) => ({ id: newId(), orderId, ...line });
-  await tables.put('orders', [
-    { id: orderId, ...fields, extraCost: costing.breakdown.extras, costSheet: costing.sheet },
-  ]);
-  if (saved) await removeLines(context, orderId);
-  await tables.add('orderCakes', costing.cakes.map(asRow));
-  await tables.add('orderMaterials', costing.materials.map(asRow));
-  await applyMoves(context, moves, catalog.items, orderId);
-  return orderId;
+  const plan = planOrder(draft, { saved, catalog, now: context.now, choices });
+  await storeOrders(context, [{ id, isNew: !saved, draft, plan }], catalog.items);
+  if (saved) await carryTasks(context, saved, { ...draft, id, status: plan.status });
+  if (draft.rateGiven && !saved?.rateGiven) await keepFirstRate(context, draft.hourlyRate);
+  return id;
 }
 
 export const createOrder = (context: Context, draft: OrderDraft) => saveOrder(context, null, draft);
@@ -63,31 +109,25 @@ export const updateOrder = async (
   context: Context,
   id: string,
   draft: OrderDraft,
-  release?: Release,
-) => saveOrder(context, existing(await getOrder(context, id)), draft, release);
+  choices?: OrderChoices,
+) => saveOrder(context, existing(await getOrder(context, id)), draft, choices);
 
 export async function setStatus(
   context: Context,
   id: string,
   status: OrderStatus,
-  release?: Release,
+  choices?: OrderChoices,
 ) {
   const saved = existing(await getOrder(context, id));
-  return saveOrder(context, saved, { ...saved, status }, release);
+  return saveOrder(context, saved, { ...saved, status }, choices);
 }
 
-export async function deleteOrder(context: Context, id: string, { used }: Release = {}) {
-  const { tables } = context;
-  const { held } = existing(await getOrder(context, id));
-  const [items, tasks] = await together(
-    findItems(context, [...held.keys()]),
-    tables.find('tasks', { where: { orderId: id } }),
-  );
-  await applyMoves(context, planRelease(held, used), items, id);
-  await tables.put(
-    'tasks',
-    tasks.map((task) => ({ ...task, orderId: null })),
-  );
-  await removeLines(context, id);
-  await tables.remove('orders', { id });
+export async function deleteOrder(context: Context, id: string, { used }: OrderChoices = {}) {
+  const { holdings } = existing(await getOrder(context, id));
+  const items = await findItems(context, [...holdings.keys()]);
+  const moves = planRelease(holdings, items, used).map((move) => ({ ...move, orderId: id }));
+  await applyMoves(context, moves, items);
+  await unlinkTasks(context, id);
+  await removeLines(context, [id]);
+  await context.tables.remove('orders', { id });
 }

@@ -1,47 +1,104 @@
 import { t } from 'i18next';
-import { withIngredients } from '@/domain/assemble';
-import type { RecipeDraft } from '@/domain/records';
-import { recipeDraft, unitProblem } from '@/schemas/records';
+import { ingredientOf } from '@/domain/costing';
+import type { RecipeDraft } from '@/domain/drafts';
+import type { OrderHeading, Recipe } from '@/domain/records';
+import { losesSize } from '@/domain/tiers';
+import { recipeDraft } from '@/schemas/drafts';
+import { acceptMeasure } from '@/schemas/measures';
 import { accept, Refusal } from '@/schemas/refusal';
-import { existing, findOne, together, type Context } from './context';
-import { findItems } from './items';
-import { refuseIfRecipeUsed } from './users';
+import { findItems } from './catalog';
+import { existing, findOne, type Context } from './context';
+import { saveCupWeights, type CupWeights } from './cupWeights';
+import { listFollowingCakes, updateWaitingOrders } from './followers';
+import { findHeadings } from './orderLists';
+import { refuseIfRecipeUsed } from './usage';
 
-/** Every recipe, or those with the given ids. */
-export const listRecipes = async ({ tables }: Context, ids?: string[]) =>
-  withIngredients(
-    ...(await together(
-      tables.find('recipes', { where: { id: ids } }),
-      tables.find('recipeLines', { where: { recipeId: ids } }),
-    )),
-  );
+/** The changed recipe cannot be made in the size that these orders have. */
+export class SizeLost extends Refusal {
+  constructor(
+    message: string,
+    readonly orders: OrderHeading[],
+  ) {
+    super(message);
+  }
+}
 
-/** Creates the recipe where `id` is null. Returns its id. */
-export async function saveRecipe(context: Context, id: string | null, draft: RecipeDraft) {
+export interface RecipeAnswers {
+  cupWeights?: CupWeights;
+  /** Orders that lose their size keep their last factor. */
+  dropSizes?: boolean;
+}
+
+/** Returns how many waiting orders changed with it. */
+async function storeRecipe(
+  context: Context,
+  id: string,
+  draft: RecipeDraft,
+  weights: CupWeights = new Map(),
+) {
   const { tables, newId } = context;
-  const { lines, ...fields } = accept(recipeDraft, draft);
+  const { lines, ...fields } = draft;
+  const weighed = await saveCupWeights(context, weights);
   const items = await findItems(
     context,
     lines.map((line) => line.itemId),
   );
-  for (const line of lines) {
-    const problem = unitProblem(line.unit, existing(items.get(line.itemId)));
-    if (problem) throw new Refusal(problem);
-  }
+  const rows = lines.map((line) => {
+    const item = existing(items.get(line.itemId));
+    acceptMeasure(line.measure, item);
+    return { id: newId(), recipeId: id, ...existing(ingredientOf(line, item)) };
+  });
 
-  const recipeId = id === null ? newId() : existing(await findOne(context, 'recipes', id)).id;
-  await tables.put('recipes', [{ id: recipeId, ...fields }]);
-  await tables.remove('recipeLines', { recipeId });
-  await tables.add(
-    'recipeLines',
-    lines.map((line) => ({ id: newId(), recipeId, ...line })),
+  await tables.put('recipes', [{ id, ...fields }]);
+  await tables.remove('recipeLines', { recipeId: id });
+  await tables.add('recipeLines', rows);
+  return updateWaitingOrders(context, { ...weighed, recipeIds: [id, ...weighed.recipeIds] });
+}
+
+/** Returns its id. */
+export async function createRecipe(
+  context: Context,
+  draft: RecipeDraft,
+  answers: RecipeAnswers = {},
+) {
+  const id = context.newId();
+  await storeRecipe(context, id, accept(recipeDraft, draft), answers.cupWeights);
+  return id;
+}
+
+async function refuseIfSizeLost(context: Context, saved: Recipe, draft: RecipeDraft) {
+  const cakes = await listFollowingCakes(context, saved.id);
+  const losing = cakes.filter((cake) => losesSize(cake, draft) && !losesSize(cake, saved));
+  if (losing.length === 0) return;
+  throw new SizeLost(
+    t('refusal.sizeLost', { name: draft.name }),
+    await findHeadings(
+      context,
+      losing.map(({ orderId }) => orderId),
+    ),
   );
-  return recipeId;
+}
+
+/** Returns how many waiting orders changed with it. */
+export async function updateRecipe(
+  context: Context,
+  id: string,
+  input: RecipeDraft,
+  answers: RecipeAnswers = {},
+) {
+  const draft = accept(recipeDraft, input);
+  const saved = existing(await findOne(context, 'recipes', id));
+  if (!answers.dropSizes) await refuseIfSizeLost(context, saved, draft);
+  return storeRecipe(context, id, draft, answers.cupWeights);
+}
+
+export async function checkRecipeUnused(context: Context, id: string) {
+  const { name } = existing(await findOne(context, 'recipes', id));
+  await refuseIfRecipeUsed(context, id, t('refusal.delete', { name }));
 }
 
 export async function deleteRecipe(context: Context, id: string) {
-  const { name } = existing(await findOne(context, 'recipes', id));
-  await refuseIfRecipeUsed(context, id, t('refusal.delete', { name }));
+  await checkRecipeUnused(context, id);
   await context.tables.remove('recipeLines', { recipeId: id });
   await context.tables.remove('recipes', { id });
 }

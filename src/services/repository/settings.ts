@@ -21,3 +21,10 @@ export async function startSettings({ tables }: Context, phoneCurrency: string |
   const currency = fits ? phoneCurrency : DEFAULT_SETTINGS.currency;
   await tables.put('settings', [settingsRow({ ...DEFAULT_SETTINGS, currency })]);
 }
+
+/** The first hourly rate that she types becomes the default. */
+export async function keepFirstRate(context: Context, defaultHourlyRate: number) {
+  const settings = await getSettings(context);
+  if (!settings.rateGiven)
+    await saveSettings(context, { ...settings, defaultHourlyRate, rateGiven: true });
+}

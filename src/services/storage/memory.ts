@@ -1,5 +1,6 @@
 import {
   isRange,
+  isWords,
   type Contents,
   type Query,
   type Rows,
@@ -10,6 +11,7 @@ import {
 
 function meets(value: unknown, condition: unknown): boolean {
   if (Array.isArray(condition)) return condition.includes(value);
+  if (isWords(condition)) return condition.contains.every((word) => String(value).includes(word));
   if (!isRange(condition)) return condition === undefined || value === condition;
   const { from, before } = condition;
   return typeof value === 'string' && (!from || value >= from) && (!before || value < before);

@@ -11,8 +11,14 @@ interface Range {
   before?: string;
 }
 
-/** Each field equals a value, is one of a list of texts, or lies in a range. */
-export type Where<Row> = { [Field in keyof Row]?: Row[Field] | readonly Row[Field][] | Range };
+interface Words {
+  contains: string[];
+}
+
+/** Each field equals a value, is one of a list of texts, lies in a range, or holds some words. */
+export type Where<Row> = {
+  [Field in keyof Row]?: Row[Field] | readonly Row[Field][] | Range | Words;
+};
 
 export interface Query<Row, Field extends keyof Row = keyof Row> {
   where?: Where<Row>;
@@ -54,6 +60,9 @@ export interface Storage extends Tables {
   /** Keeps all of the work's writes, or none if it throws. */
   transaction<Result>(work: () => Promise<Result>): Promise<Result>;
 }
+
+export const isWords = (condition: unknown): condition is Words =>
+  typeof condition === 'object' && condition !== null && 'contains' in condition;
 
 export const isRange = (condition: unknown): condition is Range =>
   typeof condition === 'object' && condition !== null && !Array.isArray(condition);

@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import type { Quote } from '@/domain/quote';
 import { useFormat } from '@/hooks/useFormat';
 import { shareColors } from '@/theme';
-import { RoundingNote } from '../../recipes/CostLines';
+import { RoundingNote } from '../../recipes/RoundingNote';
 import { Card, Section } from '../../ui/Card';
 import { Disclosure } from '../../ui/Disclosure';
 import { Figure } from '../../ui/Figure';
 import { layout } from '../../ui/layout';
 import { barStyles } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
-import { useQuote } from './quote';
+import { useQuote } from './QuoteContext';
 
 const PARTS = ['cakes', 'materials', 'labour', 'extras'] as const;
 
@@ -86,6 +86,7 @@ export function CostBreakdown() {
   const format = useFormat();
   const quote = useQuote();
   const [open, setOpen] = useState(false);
+  if (quote.breakdown.total === 0) return null;
   return (
     <Section title={t('cost.breakdown')}>
       {quote.gaps.length > 0 ? (

@@ -1,26 +1,52 @@
 import { t } from 'i18next';
 import { useMemo } from 'react';
-import { standingCost } from '@/domain/costing';
-import type { SavedOrder } from '@/domain/quote';
-import { useCatalog } from '@/hooks/queries/catalog';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { planOrder, standingCost, type SavedOrder } from '@/domain/orderLife';
+import { shownDifference } from '@/domain/rounding';
+import { rulesOf } from '@/domain/statuses';
 import { useFormat } from '@/hooks/useFormat';
+import { Button } from '../../ui/Button';
+import { layout } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { useQuote } from './quote';
+import { useQuote, type OrderFormProps } from './QuoteContext';
 
-/** Says which prices a stored order is costed at. */
-export function HistoryNotice({ saved }: { saved: SavedOrder }) {
+/** Says which recipes and prices a stored order is costed at, and offers today's. */
+export function HistoryNotice({ form, saved }: OrderFormProps & { saved: SavedOrder }) {
   const format = useFormat();
-  const catalog = useCatalog();
-  const { asDelivered } = useQuote();
-  const { drift } = useMemo(() => standingCost(saved, catalog), [saved, catalog]);
+  const { kept, order, circumstances } = useQuote();
+  const { catalog, now } = circumstances;
+  const { field: refresh } = useController({ control: form.control, name: 'refresh' });
 
-  if (asDelivered) return <Notice meaning="info" text={t('history.kept')} />;
-  if (saved.status === 'delivered') return <Notice meaning="low" text={t('history.recosted')} />;
-  if (drift === 0) return null;
+  const { drift, isBehind } = useMemo(() => {
+    const standing = standingCost(saved, catalog, now);
+    const today = planOrder(saved, { saved, catalog, now, choices: { refresh: 'all' } });
+    return {
+      ...standing,
+      isBehind:
+        today.moves.length > 0 || shownDifference(today.breakdown.total, standing.total) !== 0,
+    };
+  }, [saved, catalog, now]);
+
+  if (!rulesOf(order).showsEarnings) return null;
+  if (refresh.value) return <Notice meaning="info" text={t('history.refreshed')} />;
+
+  const notes = [
+    kept.quantities && t(kept.prices ? 'history.started' : 'history.pastDay'),
+    !kept.prices && !rulesOf(saved).followsPrices && t('history.refreshed'),
+    drift !== 0 && t('history.moved', { drift: format.drift(drift) }),
+  ].filter(Boolean);
+  if (notes.length === 0) return null;
   return (
-    <Notice
-      meaning={drift > 0 ? 'low' : 'info'}
-      text={t('history.moved', { drift: format.drift(drift) })}
-    />
+    <View style={layout.stack}>
+      <Notice meaning={drift > 0 ? 'low' : 'info'} text={notes.join(' ')} />
+      {isBehind && kept.quantities && rulesOf(order).isOpen && (
+        <Button
+          icon="refresh"
+          label={t('history.refresh')}
+          onPress={() => refresh.onChange('all')}
+        />
+      )}
+    </View>
   );
 }

@@ -3,74 +3,102 @@ import { memo } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { lookUp } from '@/domain/catalog';
 import { lineCost } from '@/domain/costing';
+import { NEW_LINE } from '@/domain/drafts';
 import type { Item } from '@/domain/records';
-import { useCatalog } from '@/hooks/queries/catalog';
+import { materialUnits } from '@/domain/unitChoices';
+import { useItemsById } from '@/hooks/queries/catalog';
 import { useFormat } from '@/hooks/useFormat';
-import { NumberField } from '../../form/NumberField';
+import { blankMeasure } from '@/schemas/forms/measure';
+import { MeasureField } from '../../form/MeasureField';
 import { RemoveLine } from '../../form/RemoveLine';
 import { AddItemLine } from '../../inventory/AddItemLine';
+import { RoundingNote } from '../../recipes/RoundingNote';
 import { Card, Section } from '../../ui/Card';
+import { distinctLabels } from '../../ui/distinctLabels';
 import { Figure } from '../../ui/Figure';
-import { hasGap, useQuote, type OrderFormProps } from './quote';
+import { hasGap, useQuote, type OrderFormProps } from './QuoteContext';
 
 function MaterialCost({ index, item }: { index: number; item: Item }) {
   const format = useFormat();
-  const costs = useQuote();
-  const line = costs.sheet.materials[index];
+  const quote = useQuote();
+  const line = quote.sheet.materials[index];
   return (
     <Figure
       label={item.name}
-      detail={line && format.unitCost(line.unitCost, line.unit)}
-      value={format.money(line && !hasGap(costs, 'materials', index) ? lineCost(line) : null)}
+      detail={line && format.unitCosts(line.unitCost, item)[0]}
+      value={format.money(line && !hasGap(quote, 'materials', index) ? lineCost(line) : null)}
     />
   );
 }
 
+const MaterialRounding = () => <RoundingNote parts={useQuote().sheet.materials.map(lineCost)} />;
+
 interface RowProps extends OrderFormProps {
   index: number;
   item: Item;
+  name: string;
   isBlank: boolean;
   remove: (index: number) => void;
 }
 
-const MaterialRow = memo(function MaterialRow({ control, index, item, isBlank, remove }: RowProps) {
+const MaterialRow = memo(function MaterialRow({
+  form,
+  index,
+  item,
+  name,
+  isBlank,
+  remove,
+}: RowProps) {
+  const { system } = useFormat().numberStyle;
   return (
     <>
       <MaterialCost index={index} item={item} />
-      <NumberField
+      <MeasureField
         bare
-        control={control}
+        control={form.control}
         name={`materials.${index}.qty`}
-        label={t('field.quantityOf', { name: item.name })}
+        label={t('field.quantityOf', { name })}
         placeholder={t('field.quantity')}
-        suffix={t(`unit.${item.baseUnit}`)}
+        unitLabel={t('field.unitOf', { name })}
+        units={materialUnits(item, system)}
         autoFocus={isBlank}
       >
-        <RemoveLine name={item.name} onPress={() => remove(index)} />
-      </NumberField>
+        <RemoveLine name={name} onPress={() => remove(index)} />
+      </MeasureField>
     </>
   );
 });
 
-export function MaterialLines({ control }: OrderFormProps) {
-  const { items } = useCatalog();
-  const { fields, append, remove } = useFieldArray({ control, name: 'materials' });
+export function MaterialLines({ form }: OrderFormProps) {
+  const { numberStyle } = useFormat();
+  const items = useItemsById();
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'materials' });
+  const names = distinctLabels(fields.map(({ itemId }) => lookUp(items, itemId).name));
   return (
     <Section title={t('order.materials')}>
       <Card>
         {fields.map(({ id, itemId, qty }, index) => (
           <MaterialRow
             key={id}
-            isBlank={qty === ''}
+            isBlank={qty.text === ''}
             item={lookUp(items, itemId)}
-            {...{ control, index, remove }}
+            name={names[index] ?? ''}
+            {...{ form, index, remove }}
           />
         ))}
       </Card>
+      <MaterialRounding />
       <AddItemLine
         kind="material"
         onPick={({ id, baseUnit }) =>
-          append({ itemId: id, qty: baseUnit === 'pcs' ? '1' : '' }, { shouldFocus: false })
+          append(
+            {
+              lineId: NEW_LINE,
+              itemId: id,
+              qty: blankMeasure(baseUnit, numberStyle, baseUnit === 'pcs' ? '1' : ''),
+            },
+            { shouldFocus: false },
+          )
         }
       />
     </Section>

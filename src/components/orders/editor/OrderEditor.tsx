@@ -1,17 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
-import { useForm } from 'react-hook-form';
+import { memo, useMemo } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { isOpen } from '@/domain/planning';
-import type { SavedOrder } from '@/domain/quote';
-import type { OrderDraft } from '@/domain/records';
+import type { OrderDraft } from '@/domain/drafts';
+import type { SavedOrder } from '@/domain/orderLife';
+import { isQuote, STATUS_RULES } from '@/domain/statuses';
+import { useItemsById } from '@/hooks/queries/catalog';
 import { useFormat } from '@/hooks/useFormat';
 import { orderForm, orderValues } from '@/schemas/forms/order';
 import { EditorScreen } from '../../form/EditorScreen';
 import { TextField } from '../../form/TextField';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
-import { CakeLines } from './CakeLines';
+import { Notice } from '../../ui/Notice';
 import { CostBreakdown } from './CostBreakdown';
 import { HistoryNotice } from './HistoryNotice';
 import { MaterialLines } from './MaterialLines';
@@ -19,45 +21,97 @@ import { OrderDetails, StatusField } from './OrderDetails';
 import { PriceBar } from './PriceBar';
 import { PriceSection } from './PriceSection';
 import { Production } from './Production';
-import { QuoteProvider } from './quote';
+import { QuoteProvider, type OrderFormProps } from './QuoteContext';
+import { SameAsLastTime } from './SameAsLastTime';
+import { ShareQuote } from './ShareQuote';
 import { StockPreview } from './StockPreview';
+import { TierLines } from './TierLines';
 import { useOrderActions } from './useOrderActions';
 
-export function OrderEditor({ start, saved }: { start: OrderDraft; saved: SavedOrder | null }) {
+interface PartProps extends OrderFormProps {
+  saved: SavedOrder | null;
+}
+
+const CostsAndPrice = memo(function CostsAndPrice({ form, saved }: PartProps) {
+  return (
+    <>
+      <OrderDetails form={form} />
+      {saved && <StatusField form={form} saved={saved} />}
+      {saved && <HistoryNotice form={form} saved={saved} />}
+      <TierLines form={form} />
+      {!saved && <SameAsLastTime form={form} />}
+      <MaterialLines form={form} />
+      <Production form={form} />
+      <PriceSection form={form} />
+    </>
+  );
+});
+
+const Outcome = memo(function Outcome({ form, saved }: PartProps) {
+  return (
+    <>
+      <CostBreakdown />
+      <StockPreview />
+      {/* A new order is nearly always planned, so its status keeps out of the way. */}
+      {!saved && <StatusField form={form} saved={saved} />}
+      <TextField multiline control={form.control} name="notes" label={t('field.notes')} />
+    </>
+  );
+});
+
+interface Props {
+  start: OrderDraft;
+  saved: SavedOrder | null;
+  /** The recipes that can no longer be made in the size that was stored. */
+  unsized?: string[];
+}
+
+export function OrderEditor({ start, saved, unsized = [] }: Props) {
   const { numberStyle } = useFormat();
-  const schema = orderForm(numberStyle);
+  const items = useItemsById();
+  const schema = useMemo(() => orderForm(numberStyle, items), [numberStyle, items]);
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: orderValues(start, numberStyle),
     mode: 'onChange',
   });
-  const { control } = form;
   const actions = useOrderActions(form, saved);
+  const rules = STATUS_RULES[useWatch({ control: form.control, name: 'status' })];
+  const wasQuote = saved !== null && isQuote(saved);
+  const savedTitle = t(wasQuote ? 'status.quote' : 'order.edit');
 
   return (
-    <QuoteProvider control={control} schema={schema} saved={saved}>
+    <QuoteProvider form={form} saved={saved}>
       <EditorScreen
-        title={t(saved ? 'order.edit' : 'order.new')}
+        title={saved ? savedTitle : t('order.new')}
         onCancel={actions.cancel}
-        saving={actions.saving}
         onSave={actions.save}
-        footer={<PriceBar saved={saved} />}
+        saving={actions.saving}
+        footer={<PriceBar />}
       >
-        <OrderDetails control={control} />
-        {saved && <StatusField control={control} />}
-        {saved && <HistoryNotice saved={saved} />}
-        <CakeLines control={control} />
-
-        <MaterialLines control={control} />
-        <Production control={control} />
-        <PriceSection control={control} />
-        <CostBreakdown />
-        <StockPreview isSaved={saved !== null} />
-        {/* A new order is nearly always planned, so its status keeps out of the way. */}
-        {!saved && <StatusField control={control} />}
-        <TextField multiline control={control} name="notes" label={t('field.notes')} />
+        {wasQuote && (
+          <Button
+            variant="primary"
+            icon="checkmark"
+            label={t('quote.accept')}
+            onPress={actions.acceptQuote}
+          />
+        )}
+        {unsized.length > 0 && (
+          <Notice meaning="low" text={t('history.unsized', { names: unsized.join(', ') })} />
+        )}
+        <CostsAndPrice form={form} saved={saved} />
+        {rules.showsEarnings && (
+          <View style={layout.wrap}>
+            <ShareQuote form={form} />
+            {!saved && (
+              <Button label={t('quote.saveAs')} onPress={actions.saveAsQuote} style={layout.grow} />
+            )}
+          </View>
+        )}
+        <Outcome form={form} saved={saved} />
         <View style={layout.wrap}>
-          {isOpen(start.status) && (
+          {rules.tasks === 'open' && (
             <Button
               label={t('order.generateTasks')}
               onPress={actions.generateTasks}

@@ -1,9 +1,8 @@
 import { t } from 'i18next';
-import { memo } from 'react';
-import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { suggestPrice } from '@/domain/pricing';
-import { writeNumber } from '@/domain/typedNumbers';
+import { rulesOf } from '@/domain/statuses';
+import { writeMoney } from '@/domain/typedNumbers';
 import { useSettings } from '@/hooks/queries/settings';
 import { useFormat } from '@/hooks/useFormat';
 import { NumberField } from '../../form/NumberField';
@@ -11,14 +10,23 @@ import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Card';
 import { layout } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { useQuote, type OrderFormProps } from './quote';
+import { useQuote, type OrderFormProps } from './QuoteContext';
+import { PanForGuests, ServingsField } from './Servings';
 
-function SuggestedPrice({ control }: OrderFormProps) {
+function SuggestedPrice({ form }: OrderFormProps) {
   const format = useFormat();
   const { targetMarginPercent, priceStep } = useSettings();
-  const { breakdown, gaps } = useQuote();
-  const { field } = useController({ control, name: 'salePrice' });
-  if (gaps.length > 0 || breakdown.total === 0) return null;
+  const { order, breakdown, gaps, lacksRate } = useQuote();
+  if (gaps.length > 0 || !rulesOf(order).showsEarnings) return null;
+  if (lacksRate)
+    return (
+      <Button
+        icon="time-outline"
+        label={t('price.enterRate')}
+        onPress={() => form.setFocus('hourlyRate')}
+      />
+    );
+  if (breakdown.total === 0) return null;
 
   const price = suggestPrice(breakdown.total, targetMarginPercent, priceStep);
   return (
@@ -28,34 +36,19 @@ function SuggestedPrice({ control }: OrderFormProps) {
         price: format.money(price),
         margin: format.number(targetMarginPercent),
       })}
-      onPress={() => field.onChange(writeNumber(price, format.numberStyle.mark))}
+      onPress={() =>
+        form.setValue('salePrice', writeMoney(price, format.numberStyle.mark), {
+          shouldDirty: true,
+          shouldValidate: true,
+        })
+      }
     />
   );
-}
-
-const ServingsInput = memo(function ServingsInput({
-  control,
-  automatic,
-}: OrderFormProps & { automatic: string }) {
-  return (
-    <NumberField
-      {...{ control, automatic }}
-      name="servings"
-      label={t('field.servings')}
-      style={styles.servings}
-    />
-  );
-});
-
-function Servings({ control }: OrderFormProps) {
-  const { cakeServings, gaps } = useQuote();
-  const isKnown = cakeServings !== null && !gaps.some((gap) => gap.field === 'cakes');
-  return <ServingsInput control={control} automatic={isKnown ? String(cakeServings) : ''} />;
 }
 
 function PriceWarnings() {
   const format = useFormat();
-  const { gaps, isLoss, margin, unpriced, sheet, order } = useQuote();
+  const { gaps, isLoss, margin, unpriced, sheet } = useQuote();
   return (
     <>
       {gaps.length === 0 && isLoss && margin !== null && (
@@ -64,33 +57,31 @@ function PriceWarnings() {
       {unpriced.length > 0 && (
         <Notice meaning="low" text={t('price.unpriced', { names: unpriced.join(', ') })} />
       )}
-      {sheet.cakes.some((lines) => lines.length === 0) && (
+      {sheet.cakes.some(({ lines }) => lines.length === 0) && (
         <Notice meaning="low" text={t('price.emptyRecipe')} />
-      )}
-      {gaps.length === 0 && order.labourHours > 0 && order.hourlyRate === 0 && (
-        <Notice meaning="low" text={t('price.unpaidHours')} />
       )}
     </>
   );
 }
 
-export function PriceSection({ control }: OrderFormProps) {
+export function PriceSection({ form }: OrderFormProps) {
   return (
     <Section title={t('price.title')}>
       <View style={layout.fields}>
         <NumberField
-          control={control}
+          control={form.control}
           name="salePrice"
           label={t('price.salePrice')}
-          measure="money"
+          kind="money"
           style={styles.price}
         />
-        <Servings control={control} />
+        <ServingsField form={form} />
       </View>
-      <SuggestedPrice control={control} />
+      <PanForGuests form={form} />
+      <SuggestedPrice form={form} />
       <PriceWarnings />
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ price: { flex: 2 }, servings: { flex: 1 } });
+const styles = StyleSheet.create({ price: { flex: 2 } });

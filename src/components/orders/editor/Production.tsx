@@ -11,14 +11,17 @@ import { TextField } from '../../form/TextField';
 import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
 import { layout } from '../../ui/layout';
-import type { OrderFormProps } from './quote';
+import { Notice } from '../../ui/Notice';
+import { useQuote, type OrderFormProps } from './QuoteContext';
+import { UsualExtraSwitch } from './UsualExtraSwitch';
 
 interface RowProps extends OrderFormProps {
   index: number;
   remove: (index: number) => void;
 }
 
-const ExtraRow = memo(function ExtraRow({ control, index, remove }: RowProps) {
+const ExtraRow = memo(function ExtraRow({ form, index, remove }: RowProps) {
+  const { control } = form;
   const { currency } = useFormat().numberStyle;
   const isPercent = useWatch({ control, name: `extras.${index}.kind` }) === 'percent';
   const name = t('order.extraRow', { place: index + 1 });
@@ -40,7 +43,7 @@ const ExtraRow = memo(function ExtraRow({ control, index, remove }: RowProps) {
         control={control}
         name={`extras.${index}.value`}
         label={name}
-        measure={isPercent ? 'percent' : 'money'}
+        kind={isPercent ? 'percent' : 'money'}
         hint={isPercent ? t('order.percentHint') : undefined}
       >
         <ChoiceField
@@ -53,27 +56,38 @@ const ExtraRow = memo(function ExtraRow({ control, index, remove }: RowProps) {
           labelOf={(kind) => (kind === 'percent' ? '%' : currency)}
         />
       </NumberField>
+      <UsualExtraSwitch {...{ form, index, name }} />
     </View>
   );
 });
 
-export function Production({ control }: OrderFormProps) {
+function RateRequest() {
+  const { lacksRate } = useQuote();
+  return lacksRate && <Notice meaning="low" text={t('price.needsRate')} />;
+}
+
+export function Production({ form }: OrderFormProps) {
+  const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'extras' });
-  const field = { control, placeholder: '0', style: layout.fill };
+  const field = { control, style: layout.fill };
   return (
     <Section title={t('order.production')}>
       <View style={layout.fields}>
         <NumberField
           {...field}
           name="labourHours"
+          kind="hours"
+          narrow
+          placeholder="0"
           label={t('order.labourHours')}
           suffix={t('order.hours')}
         />
-        <NumberField {...field} name="hourlyRate" label={t('order.hourlyRate')} measure="money" />
+        <NumberField {...field} name="hourlyRate" label={t('order.hourlyRate')} kind="money" />
       </View>
+      <RateRequest />
       <Card>
         {fields.map(({ id }, index) => (
-          <ExtraRow key={id} {...{ control, index, remove }} />
+          <ExtraRow key={id} {...{ form, index, remove }} />
         ))}
       </Card>
       <Button

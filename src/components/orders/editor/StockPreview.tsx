@@ -1,100 +1,68 @@
 import { t } from 'i18next';
+import isEqual from 'lodash/isEqual';
 import { memo, useState } from 'react';
-import { View } from 'react-native';
-import { sum } from '@/domain/rounding';
-import { shownStock, type StockEffect } from '@/domain/stock';
+import { isQuote } from '@/domain/statuses';
+import { costToBuy, isShort, type StockEffect } from '@/domain/stockEffect';
 import { useFormat } from '@/hooks/useFormat';
-import { LevelBadge } from '../../inventory/LevelBadge';
+import { openShopping } from '../../shopping/ShoppingButton';
+import { StockEffectRow } from '../../shopping/StockEffectRow';
+import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
 import { Disclosure } from '../../ui/Disclosure';
-import { Figure } from '../../ui/Figure';
-import { layout } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
+import { ReadError } from '../../ui/ReadError';
 import { Text } from '../../ui/Text';
-import { useQuote } from './quote';
+import { hasGap, useQuote } from './QuoteContext';
 
-const ROWS_AT_FIRST = 6;
-
-const StockRow = memo(
-  function StockRow({ item, change, after, level, purchase }: StockEffect) {
-    const format = useFormat();
-    const unit = item.baseUnit;
-    const isTaken = shownStock(change) === 0;
-    return (
-      <View testID={`stock-row-${item.id}`}>
-        <Figure
-          label={item.name}
-          value={isTaken ? t('stock.taken') : format.change(change, unit)}
-        />
-        <View style={layout.row}>
-          <Text variant="small" tone="muted" style={layout.fill}>
-            {t(isTaken ? 'stock.now' : 'stock.nowAfter', {
-              now: format.stock(item.stock, unit),
-              after: format.stock(after, unit),
-            })}
-          </Text>
-          <LevelBadge level={level} />
-        </View>
-        {purchase && (
-          <Text variant="small" tone="bad">
-            {t('stock.buy', {
-              short: format.stock(purchase.short, unit),
-              packs: format.purchase(item, purchase),
-            })}
-          </Text>
-        )}
-      </View>
-    );
-  },
-  (a, b) => a.item === b.item && a.change === b.change,
-);
-
-export function StockPreview({ isSaved }: { isSaved: boolean }) {
+const Effects = memo(function Effects({ stock, note }: { stock: StockEffect[]; note?: string }) {
   const format = useFormat();
-  const { stock, gaps } = useQuote();
   const [open, setOpen] = useState(false);
+  if (stock.length === 0) return <Text tone="muted">{t('stock.noChange')}</Text>;
 
-  const purchases = stock.flatMap(({ purchase }) => purchase ?? []);
-  const shownAtFirst = Math.max(ROWS_AT_FIRST, purchases.length);
-  const isWaiting = gaps.some(({ field }) => field === 'cakes' || field === 'materials');
-
-  if (isWaiting || stock.length === 0) {
-    return (
-      <Section title={t('stock.title')}>
-        <Text tone="muted">{t(isWaiting ? 'cost.waiting' : 'stock.noChange')}</Text>
-      </Section>
-    );
-  }
+  const short = stock.filter(isShort);
+  const count = stock.length - short.length;
+  const rest = t(short.length > 0 ? 'stock.more' : 'stock.noneShort', { count });
   return (
-    <Section title={t('stock.title')}>
-      {purchases.length > 0 && (
+    <>
+      {short.length > 0 && (
         <Notice
-          meaning="bad"
-          text={t('stock.short', {
-            count: purchases.length,
-            cost: format.money(sum(purchases.map(({ cost }) => cost))),
-          })}
+          meaning="low"
+          text={t('stock.short', { count: short.length, cost: format.money(costToBuy(short)) })}
         />
       )}
       <Card testID="order-stock">
-        {stock.slice(0, open ? undefined : shownAtFirst).map((effect) => (
-          <StockRow key={effect.item.id} {...effect} />
+        {(open ? stock : short).map((effect) => (
+          <StockEffectRow key={effect.item.id} {...effect} />
         ))}
-        {stock.length > shownAtFirst && (
-          <Disclosure
-            label={
-              open ? t('stock.fewer') : t('stock.more', { count: stock.length - shownAtFirst })
-            }
-            open={open}
-            onToggle={setOpen}
-          />
+        {count > 0 && (
+          <Disclosure label={open ? t('list.fewer') : rest} open={open} onToggle={setOpen} />
         )}
       </Card>
-      {isSaved && (
+      {note && (
         <Text variant="caption" tone="muted">
-          {t('stock.difference')}
+          {note}
         </Text>
       )}
-    </Section>
+      {short.length > 0 && (
+        <Button icon="cart-outline" label={t('shopping.title')} onPress={openShopping} />
+      )}
+    </>
   );
+}, isEqual);
+
+function LiveEffects() {
+  const quote = useQuote();
+  const { stock, order, otherOrders, circumstances } = quote;
+  if (hasGap(quote, 'tiers') || hasGap(quote, 'materials'))
+    return <Text tone="muted">{t('cost.waiting')}</Text>;
+  if (otherOrders.error || !otherOrders.data) return <ReadError queries={[otherOrders]} />;
+
+  const difference = circumstances.saved?.holdings.size ? t('stock.difference') : undefined;
+  return <Effects stock={stock} note={isQuote(order) ? t('stock.ofQuote') : difference} />;
 }
+
+export const StockPreview = () => (
+  <Section title={t('stock.title')}>
+    <LiveEffects />
+  </Section>
+);

@@ -1,38 +1,44 @@
 import { t } from 'i18next';
 import { dayOf } from '@/domain/days';
-import { quoteOrder, type SavedOrder } from '@/domain/quote';
-import type { OrderDraft } from '@/domain/records';
-import { useDeleteOrder, useSaveOrder, type Release } from '@/hooks/mutations/orders';
+import { standingCost, type SavedOrder } from '@/domain/orderLife';
+import type { OrderStatus } from '@/domain/records';
+import { isQuote } from '@/domain/statuses';
+import { useDeleteOrder, useSaveOrder } from '@/hooks/mutations/orders';
 import { useGenerateTasks } from '@/hooks/mutations/tasks';
 import { useCatalog } from '@/hooks/queries/catalog';
-import { useRemember } from '@/hooks/queries/remembered';
-import type { OrderForm } from '@/schemas/forms/order';
+import { useFormat } from '@/hooks/useFormat';
+import { useShowDay } from '@/hooks/usePickedDay';
+import type { OrderForm, OrderSubmission } from '@/schemas/forms/order';
 import type { FormOf } from '../../form/bound';
 import { confirmSave } from '../../form/confirmations';
 import { useEditor } from '../../form/useEditor';
 import { toast } from '../../ui/Toast';
-import { confirmRelease } from './confirmRelease';
+import { askAboutChange, confirmRelease } from './orderQuestions';
 
 export function useOrderActions(form: FormOf<OrderForm>, saved: SavedOrder | null) {
   const editor = useEditor(form, '/orders');
+  const format = useFormat();
   const catalog = useCatalog();
   const saveOrder = useSaveOrder(saved?.id ?? null);
   const deleteOrder = useDeleteOrder();
   const generateTasks = useGenerateTasks();
-  const showDay = useRemember('calendarDay');
+  const showDay = useShowDay();
 
-  /** The order's id, or null where the baker backed out of cancelling it. */
-  async function store(draft: OrderDraft) {
-    let release: Release | null = {};
-    if (saved && saved.status !== 'cancelled' && draft.status === 'cancelled') {
-      release = await confirmRelease(saved, 'cancel');
-    }
-    if (!release) return null;
-
-    const id = await saveOrder.mutateAsync({ draft, release });
+  /** The order's id, or null where she backed out of a question. */
+  async function store({ draft, refresh }: OrderSubmission) {
+    const answers = await askAboutChange(saved, draft);
+    if (!answers) return null;
+    const id = await saveOrder.mutateAsync({ draft, choices: { ...answers, refresh } });
     if (draft.dueAt !== saved?.dueAt) showDay(dayOf(draft.dueAt));
     return id;
   }
+
+  const saveAs = (status?: OrderStatus, news?: string) =>
+    editor.submit(async (typed) => {
+      const draft = { ...typed.draft, status: status ?? typed.draft.status };
+      if (await store({ ...typed, draft }))
+        editor.finish(news ?? t(isQuote(draft) ? 'quote.saved' : 'order.saved'));
+    });
 
   async function addTasks(id: string) {
     const count = await generateTasks.mutateAsync(id);
@@ -42,43 +48,44 @@ export function useOrderActions(form: FormOf<OrderForm>, saved: SavedOrder | nul
   const openCopy = (id: string) => editor.leave({ pathname: '/order/new', params: { copy: id } });
 
   /** Goes on with the stored order, once any changes are saved. */
-  const afterSaving = (label: string, next: (id: string) => unknown) =>
-    editor.submit(async (draft) => {
-      const id = (await confirmSave(label)) && (await store(draft));
-      if (id) await next(id);
+  function withStored(label: string, next: (id: string, wasSaved: boolean) => unknown) {
+    if (saved && !editor.isDirty) return editor.run(() => next(saved.id, false));
+    editor.submit(async (typed) => {
+      const id = (await confirmSave(label)) && (await store(typed));
+      if (id) await next(id, true);
     });
+  }
 
   return {
-    cancel: editor.cancel,
     saving: saveOrder.isPending,
+    cancel: editor.cancel,
+    save: () => saveAs(),
+    saveAsQuote: () => saveAs('quote'),
 
-    save: () =>
-      editor.submit(async (draft) => {
-        if (!(await store(draft))) return;
-        editor.finish(t('order.saved'));
+    acceptQuote() {
+      const drift = saved ? standingCost(saved, catalog, new Date()).drift : 0;
+      saveAs(
+        'planned',
+        t(drift === 0 ? 'quote.accepted' : 'quote.acceptedMoved', { drift: format.drift(drift) }),
+      );
+    },
+
+    generateTasks: () =>
+      withStored(t('order.saveAndGenerate'), (id, wasSaved) => {
+        if (wasSaved) editor.leave();
+        return addTasks(id);
       }),
 
-    generateTasks() {
-      // An edited recipe leaves stock to apply, and the shopping list depends on it.
-      const isSettled = saved && !editor.isDirty && !quoteOrder(saved, saved, catalog).movesStock;
-      if (isSettled) return editor.run(() => addTasks(saved.id));
-      afterSaving(t('order.saveAndGenerate'), (id) => {
-        editor.leave();
-        return addTasks(id);
-      });
-    },
-
-    duplicate() {
-      if (saved && !editor.isDirty) editor.run(() => openCopy(saved.id));
-      else afterSaving(t('order.saveAndDuplicate'), openCopy);
-    },
+    duplicate: () => withStored(t('order.saveAndDuplicate'), openCopy),
 
     remove: () =>
       editor.run(async () => {
-        const release = saved && (await confirmRelease(saved, 'delete'));
-        if (!release) return;
-        await deleteOrder.mutateAsync({ id: saved.id, release });
+        const choices = saved && (await confirmRelease(saved, 'delete'));
+        if (!choices) return;
+        await deleteOrder.mutateAsync({ id: saved.id, choices });
         editor.finish(t('editor.deleted'));
       }),
   };
 }
+
+export type OrderActions = ReturnType<typeof useOrderActions>;

@@ -1,56 +1,108 @@
 import type { Rows, Table } from '../storage';
 import type { SqlValue } from './connection';
 
-/** Each table's columns, which bear the names of the record's fields. Parents come first. */
-export const COLUMNS: { [Name in Table]: (keyof Rows[Name] & string)[] } = {
-  settings: [
-    'id',
-    'currency',
-    'defaultHourlyRate',
-    'defaultLowThreshold',
-    'targetMarginPercent',
-    'priceStep',
-  ],
-  items: [
-    'id',
-    'name',
-    'kind',
-    'baseUnit',
-    'packQty',
-    'packUnit',
-    'packPrice',
-    'stock',
-    'lowThreshold',
-    'createdAt',
-    'updatedAt',
-  ],
-  recipes: ['id', 'name', 'baseServings', 'panShape', 'panA', 'panB', 'heightCm', 'notes'],
-  recipeLines: ['id', 'recipeId', 'itemId', 'qty', 'unit'],
-  orders: [
-    'id',
-    'customerLabel',
-    'dueAt',
-    'status',
-    'labourHours',
-    'hourlyRate',
-    'extraCost',
-    'salePrice',
-    'extras',
-    'servings',
-    'notes',
-    'costSheet',
-  ],
-  orderCakes: ['id', 'orderId', 'recipeId', 'factor', 'size'],
-  orderMaterials: ['id', 'orderId', 'itemId', 'qty'],
-  stockMovements: ['id', 'itemId', 'delta', 'reason', 'orderId', 'at'],
-  tasks: ['id', 'title', 'category', 'dueAt', 'orderId', 'done', 'notes'],
+const DECODERS = { plain: undefined, flag: Boolean, json: JSON.parse };
+
+type Encoding = keyof typeof DECODERS;
+
+/** How every field of every record is stored, in a column of its name. Parents come first. */
+const ENCODINGS: { [Name in Table]: Record<keyof Rows[Name], Encoding> } = {
+  settings: {
+    id: 'plain',
+    currency: 'plain',
+    defaultHourlyRate: 'plain',
+    rateGiven: 'flag',
+    defaultLowThreshold: 'plain',
+    targetMarginPercent: 'plain',
+    priceStep: 'plain',
+    measures: 'plain',
+    usualExtras: 'json',
+  },
+  items: {
+    id: 'plain',
+    name: 'plain',
+    kind: 'plain',
+    baseUnit: 'plain',
+    packQty: 'plain',
+    packMeasure: 'json',
+    packPrice: 'plain',
+    stock: 'plain',
+    lowThreshold: 'plain',
+    lowMeasure: 'json',
+    cupWeight: 'json',
+    createdAt: 'plain',
+    updatedAt: 'plain',
+  },
+  recipes: {
+    id: 'plain',
+    name: 'plain',
+    baseServings: 'plain',
+    panShape: 'plain',
+    panA: 'plain',
+    panB: 'plain',
+    panUnit: 'plain',
+    heightCm: 'plain',
+    heightUnit: 'plain',
+    isCovering: 'flag',
+    notes: 'plain',
+  },
+  recipeLines: {
+    id: 'plain',
+    recipeId: 'plain',
+    itemId: 'plain',
+    qty: 'plain',
+    unit: 'plain',
+    measure: 'json',
+  },
+  orders: {
+    id: 'plain',
+    customerLabel: 'plain',
+    customerKey: 'plain',
+    dueAt: 'plain',
+    status: 'plain',
+    labourHours: 'plain',
+    hourlyRate: 'plain',
+    rateGiven: 'flag',
+    extraCost: 'plain',
+    salePrice: 'plain',
+    extras: 'json',
+    servings: 'plain',
+    notes: 'plain',
+    costSheet: 'json',
+  },
+  orderCakes: {
+    id: 'plain',
+    orderId: 'plain',
+    recipeId: 'plain',
+    factor: 'plain',
+    size: 'json',
+    count: 'plain',
+    tier: 'plain',
+  },
+  orderMaterials: { id: 'plain', orderId: 'plain', itemId: 'plain', qty: 'plain', measure: 'json' },
+  stockMovements: {
+    id: 'plain',
+    itemId: 'plain',
+    delta: 'plain',
+    reason: 'plain',
+    orderId: 'plain',
+    at: 'plain',
+  },
+  tasks: {
+    id: 'plain',
+    title: 'plain',
+    category: 'plain',
+    dueAt: 'plain',
+    orderId: 'plain',
+    done: 'flag',
+    notes: 'plain',
+    origin: 'plain',
+  },
 };
 
-const DECODERS: Partial<Record<Table, Record<string, (stored: string) => unknown>>> = {
-  orders: { extras: JSON.parse, costSheet: JSON.parse },
-  orderCakes: { size: JSON.parse },
-  tasks: { done: Boolean },
-};
+export const COLUMNS = Object.fromEntries(
+  Object.entries(ENCODINGS).map(([table, fields]) => [table, Object.keys(fields)]),
+) as { [Name in Table]: (keyof Rows[Name] & string)[] };
 
 export function encode(value: unknown): SqlValue {
   if (value === null || typeof value === 'string' || typeof value === 'number') return value;
@@ -58,7 +110,8 @@ export function encode(value: unknown): SqlValue {
 }
 
 export function decodeRows<Row>(table: Table, fields: string[], rows: SqlValue[][]): Row[] {
-  const decoders = fields.map((field) => DECODERS[table]?.[field]);
+  const encodings: Partial<Record<string, Encoding>> = ENCODINGS[table];
+  const decoders = fields.map((field) => DECODERS[encodings[field] ?? 'plain']);
   return rows.map((values) => {
     const row: Record<string, unknown> = {};
     let index = 0;

@@ -1,4 +1,5 @@
 import { inTransaction, keptStatements, type Connection } from './connection';
+import { completeVersion1 } from './version1';
 
 /** A database's version is the number of these that it has run. Add to the end; never edit one. */
 export const MIGRATIONS = [
@@ -68,19 +69,42 @@ export const MIGRATIONS = [
   CREATE INDEX tasksByCategory ON tasks (done, category, dueAt);
   CREATE INDEX tasksByOrder ON tasks (orderId);
   `,
+  `
+  ALTER TABLE settings ADD rateGiven INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE settings ADD measures TEXT;
+  ALTER TABLE settings ADD usualExtras TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE items RENAME packUnit TO packMeasure;
+  ALTER TABLE items ADD lowMeasure TEXT NOT NULL DEFAULT '';
+  ALTER TABLE items ADD cupWeight TEXT;
+  ALTER TABLE recipes ADD panUnit TEXT NOT NULL DEFAULT 'cm';
+  ALTER TABLE recipes ADD heightUnit TEXT NOT NULL DEFAULT 'cm';
+  ALTER TABLE recipes ADD isCovering INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE recipeLines ADD measure TEXT NOT NULL DEFAULT '';
+  ALTER TABLE orders ADD customerKey TEXT NOT NULL DEFAULT '';
+  ALTER TABLE orders ADD rateGiven INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE orderCakes ADD count REAL NOT NULL DEFAULT 1;
+  ALTER TABLE orderCakes ADD tier INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE orderMaterials ADD measure TEXT NOT NULL DEFAULT '';
+  ALTER TABLE tasks ADD origin TEXT NOT NULL DEFAULT 'own';
+
+  -- A search for a customer reads this index, and not the orders' large rows.
+  DROP INDEX ordersByDue;
+  CREATE INDEX ordersByDue ON orders (dueAt, seq, customerKey);
+  `,
 ];
 
 export class NewerDatabaseError extends Error {}
 
 /** Brings a database up to date in one transaction, or leaves it untouched. */
-export async function migrate(db: Connection, migrations = MIGRATIONS): Promise<void> {
+export async function migrate(db: Connection): Promise<void> {
   const [row] = await keptStatements(db)<[number]>('PRAGMA user_version');
   const version = row?.[0] ?? 0;
-  if (version > migrations.length) throw new NewerDatabaseError(`Database version ${version}`);
-  if (version === migrations.length) return;
+  if (version > MIGRATIONS.length) throw new NewerDatabaseError(`Database version ${version}`);
+  if (version === MIGRATIONS.length) return;
 
   await inTransaction(db, async () => {
-    for (const migration of migrations.slice(version)) await db.execAsync(migration);
-    await db.execAsync(`PRAGMA user_version = ${migrations.length}`);
+    for (const migration of MIGRATIONS.slice(version)) await db.execAsync(migration);
+    if (version === 1) await completeVersion1(db);
+    await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
 }

@@ -1,4 +1,4 @@
-import { isRange, type Query, type Rows, type Table } from '../storage';
+import { isRange, isWords, type Query, type Rows, type Table } from '../storage';
 import { COLUMNS, encode } from './columns';
 import type { SqlValue } from './connection';
 
@@ -16,7 +16,9 @@ export function whereClause(where: object = {}): Statement {
   }
 
   for (const [column, condition] of Object.entries<unknown>({ ...where })) {
-    if (isRange(condition)) {
+    if (isWords(condition)) {
+      for (const word of condition.contains) test(`instr(${column}, ?)`, word);
+    } else if (isRange(condition)) {
       test(`${column} >= ?`, condition.from);
       test(`${column} < ?`, condition.before);
     } else if (Array.isArray(condition)) {

@@ -1,0 +1,86 @@
+import { t } from 'i18next';
+import { useState } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { View } from 'react-native';
+import { NEW_LINE } from '@/domain/drafts';
+import type { Recipe } from '@/domain/records';
+import { cakeOf, nextTierSize, tierSize } from '@/domain/tiers';
+import { useFormat } from '@/hooks/useFormat';
+import { sizedParts, tierValues, type TierValues } from '@/schemas/forms/tier';
+import { useAction } from '../../form/useAction';
+import { RecipePicker } from '../../recipes/RecipePicker';
+import { RoundingNote } from '../../recipes/RoundingNote';
+import { Button } from '../../ui/Button';
+import { Card, Section } from '../../ui/Card';
+import { distinctLabels } from '../../ui/distinctLabels';
+import { layout } from '../../ui/layout';
+import { hasGap, useQuote, type OrderFormProps } from './QuoteContext';
+import { TierCard } from './TierCard';
+import { TierStack } from './TierStack';
+
+export function TierLines({ form }: OrderFormProps) {
+  const { numberStyle } = useFormat();
+  const quote = useQuote();
+  const { recipes } = quote.circumstances.catalog;
+  const run = useAction();
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'tiers' });
+  const [picking, setPicking] = useState(false);
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+
+  const names = distinctLabels(
+    quote.tiers.map(({ parts }) => recipes.get(parts[0].recipeId)?.name ?? ''),
+  );
+
+  function add(tiers: TierValues[]) {
+    append(tiers, { shouldFocus: false });
+    setOpenIndex(form.getValues('tiers').length - 1);
+  }
+
+  const addCake = ({ id }: Recipe) => add(tierValues([cakeOf(id)], numberStyle));
+
+  function addTier() {
+    const tiers = form.getValues('tiers');
+    const parts = (tiers.at(-1)?.parts ?? []).map((part) => ({ ...part, id: NEW_LINE }));
+    const previous = tiers.at(-2);
+    const size = nextTierSize(
+      tierSize(parts, recipes),
+      previous && tierSize(previous.parts, recipes),
+    );
+    add([{ count: '1', parts: sizedParts(parts, size, recipes) }]);
+  }
+
+  return (
+    <Section title={t('order.cakes')}>
+      <Card>
+        {fields.map(({ id }, index) => (
+          <TierCard
+            key={id}
+            name={names[index] ?? ''}
+            costed={hasGap(quote, 'tiers', index) ? undefined : quote.tiers[index]}
+            isOpen={index === openIndex}
+            {...{ form, index, setOpenIndex, remove }}
+          />
+        ))}
+      </Card>
+      <RoundingNote parts={quote.tiers.map(({ cost }) => cost)} />
+      <View style={layout.wrap}>
+        <Button
+          variant="add"
+          label={t('order.addCake')}
+          onPress={() => setPicking(true)}
+          style={layout.grow}
+        />
+        {quote.tiers.at(-1)?.pan && (
+          <Button
+            variant="add"
+            label={t('tier.add')}
+            onPress={() => run(addTier)}
+            style={layout.grow}
+          />
+        )}
+      </View>
+      <TierStack tiers={quote.tiers} />
+      {picking && <RecipePicker onPick={addCake} onClose={() => setPicking(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,120 @@
+import { t } from 'i18next';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dayOf, type Day } from '@/domain/days';
+import { compareNames } from '@/domain/names';
+import { sum } from '@/domain/rounding';
+import type { ShoppingLine } from '@/domain/shopping';
+import { useShoppingList } from '@/hooks/queries/stock';
+import { useFormat } from '@/hooks/useFormat';
+import { space } from '@/theme';
+import { BarFigure, barFigures } from '../form/BarFigure';
+import { useClose } from '../navigation/useClose';
+import { placeIn } from '../ui/cardRow';
+import { Chips } from '../ui/Chips';
+import { EmptyState } from '../ui/EmptyState';
+import { AboveKeyboard } from '../ui/keyboard';
+import { List } from '../ui/List';
+import { ModalScreen, ScreenFooter } from '../ui/ModalScreen';
+import { ReadError } from '../ui/ReadError';
+import { PurchaseRow } from './PurchaseRow';
+import { ShoppingRow } from './ShoppingRow';
+import { useBasket, type BasketLine } from './useBasket';
+
+const ALL = 'all';
+
+const daysWithShopping = (lines: ShoppingLine[]): Day[] =>
+  [
+    ...new Set(
+      lines.flatMap(({ shortfalls }) =>
+        shortfalls.flatMap(({ order, packs }) => (packs ? dayOf(order.dueAt) : [])),
+      ),
+    ),
+  ].sort();
+
+const costOf = (lines: ShoppingLine[]) => sum(lines.map(({ cost }) => cost));
+
+export function ShoppingScreen() {
+  const format = useFormat();
+  const { close } = useClose('/inventory');
+  const [upTo, setUpTo] = useState(ALL);
+  const [changing, setChanging] = useState<string>();
+  const { query, lines } = useShoppingList(upTo === ALL ? undefined : upTo);
+  const everyLine = useShoppingList().lines ?? [];
+  const { bought, buy, undo } = useBasket();
+
+  // A bought line keeps its place, so that the next one does not move under her thumb.
+  const rows: BasketLine[] = [...bought, ...(lines ?? [])].sort((a, b) =>
+    compareNames(a.item.name, b.item.name),
+  );
+  const days = daysWithShopping([...everyLine, ...bought]).slice(0, -1);
+
+  return (
+    <ModalScreen title={t('shopping.title')} closeLabel={t('action.close')} onClose={() => close()}>
+      <AboveKeyboard>
+        <List
+          data={rows}
+          keyExtractor={({ item, receipt }, index) => (receipt ? `${item.id} ${index}` : item.id)}
+          ListHeaderComponent={
+            <View style={styles.head}>
+              {days.length > 0 && (
+                <Chips
+                  scrolls
+                  label={t('shopping.for')}
+                  options={[ALL, ...days]}
+                  labelOf={(day) =>
+                    day === ALL ? t('shopping.all') : t('shopping.upTo', { day: format.day(day) })
+                  }
+                  value={upTo}
+                  onChange={setUpTo}
+                />
+              )}
+              <ReadError queries={[query]} />
+            </View>
+          }
+          ListEmptyComponent={
+            lines && (
+              <EmptyState
+                icon="cart-outline"
+                title={t('shopping.emptyTitle')}
+                line={t('shopping.emptyLine')}
+              />
+            )
+          }
+          renderItem={({ item: line, index }) =>
+            line.item.id === changing && !line.receipt ? (
+              <PurchaseRow
+                line={line}
+                onBuy={buy}
+                onClose={() => setChanging(undefined)}
+                {...placeIn(rows, index)}
+              />
+            ) : (
+              <ShoppingRow
+                line={line}
+                onBuy={buy}
+                onUndo={undo}
+                onChange={() => setChanging(line.item.id)}
+                {...placeIn(rows, index)}
+              />
+            )
+          }
+        />
+      </AboveKeyboard>
+      <ScreenFooter>
+        <View style={barFigures.line}>
+          <BarFigure
+            testID="shopping-total"
+            label={t('shopping.total')}
+            value={format.money(lines ? costOf(lines) : null)}
+          />
+          {bought.length > 0 && (
+            <BarFigure label={t('shopping.spent')} value={format.money(costOf(bought))} />
+          )}
+        </View>
+      </ScreenFooter>
+    </ModalScreen>
+  );
+}
+
+const styles = StyleSheet.create({ head: { paddingVertical: space.sm, gap: space.sm } });

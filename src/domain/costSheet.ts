@@ -1,0 +1,114 @@
+import isEqual from 'lodash/isEqual';
+import { lookUp, type Catalog } from './catalog';
+import { priceIngredients, priceItem, unitCostOf } from './costing';
+import type { MaterialDraft, OrderDraft } from './drafts';
+import type { CakeLine, CostLine, CostSheet, FullOrder, OrderLines, Recipe } from './records';
+import { roundTo } from './rounding';
+import { servingsAt } from './scaling';
+import { followRecipe, timesCount } from './tiers';
+import { quantityOf } from './units';
+
+/** What an order keeps of its stored sheet. The rest is today's. */
+export interface Kept {
+  quantities: boolean;
+  prices: boolean;
+}
+
+export const NOTHING_KEPT: Kept = { quantities: false, prices: false };
+
+interface Basis {
+  catalog: Catalog;
+  saved: FullOrder | null;
+  kept: Kept;
+}
+
+/** The item that a stored line stands for, unless it is gone or is now measured another way. */
+export function itemOf(line: CostLine, items: Catalog['items']) {
+  const item = items.get(line.itemId ?? '');
+  return item?.baseUnit === line.unit ? item : undefined;
+}
+
+/** A covering feeds nobody by itself. */
+export function lineServings(cake: CakeLine, recipe: Recipe): number {
+  if (recipe.isCovering) return 0;
+  return roundTo(servingsAt(recipe, cake) * (cake.size ? cake.count : 1), 0);
+}
+
+const cakeToday = (cake: CakeLine, catalog: Catalog) => {
+  const recipe = lookUp(catalog.recipes, cake.recipeId);
+  const lines = priceIngredients(recipe.lines, catalog.items, cake.factor);
+  return { id: cake.id, servings: lineServings(cake, recipe), lines };
+};
+
+/** The lines' own factors and quantities, at today's recipes and prices. */
+export const sheetToday = ({ cakes, materials }: OrderLines, catalog: Catalog): CostSheet => ({
+  cakes: cakes.map((cake) => cakeToday(cake, catalog)),
+  materials: materials.map(({ id, itemId, qty }) => ({
+    id,
+    ...priceItem(lookUp(catalog.items, itemId), qty),
+  })),
+});
+
+function priced(line: CostLine, stored: CostLine[], { catalog, kept }: Basis): CostLine {
+  const item = itemOf(line, catalog.items);
+  if (!item) return line;
+  const before = kept.prices && stored.find(({ itemId }) => itemId === item.id);
+  return { ...line, unitCost: before ? before.unitCost : unitCostOf(item) };
+}
+
+function costCake(draft: CakeLine, basis: Basis) {
+  const { catalog, saved, kept } = basis;
+  const { id, recipeId } = draft;
+  const before = saved?.cakes.find((cake) => cake.id === id && cake.recipeId === recipeId);
+  const stored = before && saved?.costSheet.cakes.find((entry) => entry.id === id);
+  const entryOf = (servings: number, lines: CostLine[]) => ({
+    id,
+    servings,
+    lines: stored ? lines.map((line) => priced(line, stored.lines, basis)) : lines,
+  });
+
+  if (kept.quantities && before && stored && isEqual(before.size, draft.size)) {
+    const count = draft.size ? draft.count : draft.factor;
+    const times = count / before.count;
+    const lines = stored.lines.map((line) => ({ ...line, qty: line.qty * times }));
+    const factor = draft.size ? timesCount(before.factor, times) : draft.factor;
+    return {
+      line: { ...draft, count, factor },
+      entry: entryOf(roundTo(stored.servings * times, 0), lines),
+    };
+  }
+
+  const line = followRecipe(draft, lookUp(catalog.recipes, recipeId));
+  const { servings, lines } = cakeToday(line, catalog);
+  return { line, entry: entryOf(servings, lines) };
+}
+
+function costMaterial({ id, itemId, measure }: MaterialDraft, basis: Basis) {
+  const { catalog, saved, kept } = basis;
+  const item = lookUp(catalog.items, itemId);
+  const before = saved?.materials.find((line) => line.id === id && line.itemId === itemId);
+  const stored = saved?.costSheet.materials.filter((entry) => entry.id === id) ?? [];
+  const isAsTaken = kept.quantities && before && isEqual(before.measure, measure);
+  const qty = isAsTaken ? before.qty : (quantityOf(measure, item) ?? 0);
+  return {
+    line: { id, itemId, qty, measure },
+    entry: { id, ...priced(priceItem(item, qty), stored, basis) },
+  };
+}
+
+/** An order's lines and their costs. Each line is matched to its stored one by its id. */
+export function costLines(
+  order: Pick<OrderDraft, 'cakes' | 'materials'>,
+  basis: Basis,
+): OrderLines & { sheet: CostSheet } {
+  const cakes = order.cakes.map((cake) => costCake(cake, basis));
+  const materials = order.materials.map((material) => costMaterial(material, basis));
+  return {
+    cakes: cakes.map(({ line }) => line),
+    materials: materials.map(({ line }) => line),
+    sheet: {
+      cakes: cakes.map(({ entry }) => entry),
+      materials: materials.map(({ entry }) => entry),
+    },
+  };
+}
