@@ -33,6 +33,8 @@ export function drive(page) {
     tab: (name) => control('tab', name).click(),
     fill: (label, text) => app.field(label).fill(text),
 
+    inDialog: (text) => page.getByRole('dialog').getByText(text, { exact: true }).click(),
+
     async pickFile(file, button = 'Import data') {
       const chooser = page.waitForEvent('filechooser');
       await app.tap(button);

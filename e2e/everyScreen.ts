@@ -6,6 +6,7 @@ import {
   aTask,
   cake,
   line,
+  material,
   round,
 } from '../__tests__/support/drafts';
 
@@ -13,7 +14,7 @@ const longName = (start) =>
   `${start} with a very long name that runs on to the limit of sixty`.slice(0, 60);
 const daysOn = (days) => new Date(Date.now() + days * 86_400_000).toISOString();
 
-/** A 12-line order, 60-character names and prices in the millions. */
+/** Five tiers, 60-character names and prices in the millions. */
 async function awkwardBakery(bakery) {
   await bakery.saveSettings({ currency: 'Rp', defaultHourlyRate: 250_000, defaultLowThreshold: 0 });
   const item = await bakery.createItem(
@@ -29,31 +30,36 @@ async function awkwardBakery(bakery) {
       heightCm: null,
     }),
   );
-  const cakes = [1, 2, 3, 4, 5, 6, 7, 8, 9].map((n) =>
-    cake(recipe, 1.44, n % 3 ? round(24, 9) : null),
+  const icing = await bakery.createRecipe(
+    aRecipe([line(item, 2, 'stick')], { name: longName('Icing'), isCovering: true }),
+  );
+  const cakes = [10, 15, 20, 25, 30].flatMap((cm, tier) =>
+    [recipe, icing].map((id) => cake(id, 1, round(cm, 9), { tier })),
   );
   const draft = anOrder(cakes, {
     customerLabel: longName('Wedding'),
     status: 'ready',
     dueAt: daysOn(-3),
-    materials: [1, 2, 30].map((qty) => ({ itemId: box, qty })),
+    materials: [1, 2, 30].map((qty) => material(box, qty)),
     labourHours: 40,
     hourlyRate: 250_000,
     extras: [{ name: longName('Overhead'), kind: 'percent', value: 12.5 }],
     salePrice: 98_765_432.1,
   });
   const order = await bakery.createOrder(draft);
-  await bakery.createOrder({
+  const quote = await bakery.createOrder({ ...draft, status: 'quote', dueAt: daysOn(1) });
+  const planned = await bakery.createOrder({
     ...draft,
     status: 'planned',
     dueAt: daysOn(2),
     salePrice: 987_654_321,
   });
+  await bakery.generateTasks(planned);
   const task = await bakery.saveTask(
     null,
     aTask({ title: longName('Task'), orderId: order, dueAt: daysOn(-2) }),
   );
-  return { item, recipe, order, task };
+  return { item, recipe, order, quote, task };
 }
 
 /** Opens each screen and sheet in turn, and calls `check` with its name. */
@@ -82,10 +88,20 @@ export async function visitEveryScreen(app, check) {
     await at(tab, app.id(new RegExp(`^${row}-row-`)));
   }
 
+  await app.text(/^Shop for/).click();
+  await at('shopping task', app.id('task-shopping'));
+  await app.tap('Shopping list');
+  await at('shopping', app.id(/^shopping-row-/));
+  await app.text('Change').first().click();
+  await at('purchase', app.field('Packs'));
+  await app.tap('Bought');
+  await at('unrecorded shopping', app.button('Correct it to 0'));
+
   await page.goto(`/task/${ids.task}`);
   await at('task', app.field('Title'));
   await page.goto(`/item/${ids.item}`);
-  await at('item', app.id('item-movements'));
+  await app.fill('On the shelf', '3 lb');
+  await at('item', app.id('item-holders'));
   await app.tap('Adjust stock');
   await at('stock sheet', app.button('Apply'));
 
@@ -94,16 +110,36 @@ export async function visitEveryScreen(app, check) {
   await app.tap('Add ingredient');
   await at('picker', app.field('Search'));
   await app.tap('Close');
+  await app.tap(/^Unit of W/);
+  await at('units', app.text('Other units'));
+  await app.tap('Close');
+  await app.tap('Paste a list');
+  await app.fill('Ingredient list', `2 cups chocolate\n1 tsp ${longName('Spice')}\nSprinkles`);
+  await at('paste', app.button('Read the list'));
+  await app.tap('Read the list');
+  await at('pasted rows', app.id('pasted-row-2'));
+  await app.tap('Cancel');
+  await app.tap('Discard');
   await app.tap('Scale');
-  await app.fill('Height (optional)', '9');
+  await app.fill('Height', '9');
   await at('calculator', app.id('pan-preview'));
 
   await page.goto(`/order/${ids.order}`);
   await app.tap('Markup, per hour and per serving');
+  await app.id('tier-4').click();
   await app.tap(/^Ingredients of/);
-  await at('order', app.id('order-stock'));
+  await at('order', app.id('tier-stack'));
   await app.id('order-breakdown').scrollIntoViewIfNeeded();
   await at('order breakdown', app.id('order-breakdown'));
   await app.tap('Delete');
   await at('delete order', app.button('Ingredients were used'));
+
+  await page.goto(`/order/${ids.quote}`);
+  await at('quote', app.button('Accept quote'));
+  for (const part of ['tier-stack', 'order-stock']) {
+    await app.id(part).scrollIntoViewIfNeeded();
+    await at(part, app.id(part));
+  }
+  await app.tap('Share quote');
+  await at('share quote', app.id('quote-text'));
 }

@@ -1,7 +1,7 @@
 import { anItem } from '../__tests__/support/drafts';
 import { expect, test } from './app';
 
-test('from an empty app to a priced order in at most 15 actions, kept after a reload', async ({
+test('from an empty app to a priced order in at most 13 actions, kept after a reload', async ({
   app,
   page,
 }) => {
@@ -27,7 +27,7 @@ test('from an empty app to a priced order in at most 15 actions, kept after a re
     () => app.fill('Sale price', '25'),
   ];
   for (const action of actions) await action();
-  expect(actions.length).toBeLessThanOrEqual(15);
+  expect(actions.length).toBeLessThanOrEqual(13);
   await expect(app.id('order-total-cost')).toHaveText('$1.00');
   await expect(app.id('order-margin')).toHaveText('$24.00');
   await expect(app.id('order-margin')).toBeInViewport();
@@ -42,14 +42,14 @@ test('from an empty app to a priced order in at most 15 actions, kept after a re
   await app.fill('Quantity', '1,5');
   await app.choose('kg');
   await app.tap('Apply');
-  await expect(app.field('Current stock')).toHaveValue('1000');
+  await expect(app.field('On the shelf')).toHaveValue('1500');
   await app.tap('Cancel');
 
   await app.tab('Orders');
   await app.id(/^order-row-/).click();
   await app.fill('Factor for Sponge', '2');
   await app.tap('Save');
-  await expect(app.id(/^order-row-/)).toHaveText(/Cost \$2\.00Margin \$23\.00/);
+  await expect(app.id(/^order-row-/)).toHaveText(/Cost \$2\.00 · Margin \$23\.00/);
   await app.id(/^order-row-/).click();
   await app.tap('Delete');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
@@ -62,8 +62,6 @@ test('going back from a changed form asks first', async ({ app, page }) => {
   await page.goto('/');
   await app.tap('Add ingredient');
   await app.fill('Name', 'Flour');
-  // The guard is set a moment after the first keystroke.
-  await page.waitForTimeout(500);
   await page.evaluate(() => history.back());
   await app.tap('Keep editing');
   await expect(app.field('Name')).toHaveValue('Flour');

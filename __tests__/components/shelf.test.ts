@@ -92,7 +92,7 @@ test('the shopping list stops at a day, takes other packs and prices, and undoes
   await order({}, 3);
   await order({ customerLabel: 'Wedding', dueAt: '2027-03-27T12:00:00.000Z' }, 4);
   await openApp('/tasks');
-  await tap('Shopping list');
+  await tap(/^Shopping/);
   expect(byId(`shopping-row-${flour}`)).toHaveTextContent(
     /\$6\.003 packs of 1000 g.*Birthday by Sun, Mar 14 · Wedding by/,
   );

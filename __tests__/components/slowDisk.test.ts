@@ -114,7 +114,7 @@ test('writes that wait together all reach the inventory, each once', async () =>
     anOrder([], { materials: [flour, sugar].map((id) => material(id, 100, 'g')) }),
   );
   await openApp('/inventory');
-  await tap('Shopping list');
+  await tap(/^Shopping/);
   await whileBusy(async () => {
     for (const name of ['Flour', 'Flour', 'Sugar'])
       await press(control('checkbox', `Bought ${name}`));

@@ -11,11 +11,12 @@ import { useAction } from './useAction';
 export function useEditor<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   home: Href,
+  { startsDirty = false } = {},
 ) {
   const runOnce = useAction();
   const { close, isClosed } = useClose(home);
   const [isLeaving, setLeaving] = useState(false);
-  const { isDirty } = form.formState;
+  const isDirty = form.formState.isDirty || startsDirty;
   const allowLeaving = usePreventRemove(isDirty && !isLeaving, async ({ repeat }) => {
     if (!(await confirmDiscard())) return;
     setLeaving(true);

@@ -12,7 +12,6 @@ export function ShoppingButton() {
     <Button
       icon="cart-outline"
       label={count ? t('shopping.toBuy', { count }) : t('shopping.short')}
-      spoken={t('shopping.title')}
       onPress={openShopping}
     />
   );

@@ -73,7 +73,7 @@ export const inventory = {
   shopping: {
     title: 'Shopping list',
     short: 'Shopping',
-    toBuy: '{{count}} to buy',
+    toBuy: 'Shopping ({{count}})',
     for: 'Shop for',
     all: 'All orders',
     upTo: 'Up to {{day}}',

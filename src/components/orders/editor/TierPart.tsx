@@ -8,14 +8,13 @@ import type { CostLine } from '@/domain/records';
 import { metricMeasure } from '@/domain/units';
 import { useItemsById } from '@/hooks/queries/catalog';
 import { useFormat } from '@/hooks/useFormat';
-import { space, TOUCH } from '@/theme';
+import { space } from '@/theme';
 import { RemoveLine } from '../../form/RemoveLine';
 import { RoundingNote } from '../../recipes/RoundingNote';
+import { IconButton } from '../../ui/Button';
 import { Figure } from '../../ui/Figure';
-import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
 
 function Ingredients({ lines }: { lines: CostLine[] }) {
   const format = useFormat();
@@ -58,22 +57,21 @@ export function TierPart({ name, part, onRemove }: Props) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <View style={layout.abreast}>
-        <Touchable
-          aria-label={t('order.ingredientsOf', { name })}
+      <View style={[layout.abreast, styles.head]}>
+        <IconButton
+          icon={open ? 'chevron-down' : 'chevron-forward'}
+          label={t('order.ingredientsOf', { name })}
           aria-expanded={open}
           onPress={() => setOpen(!open)}
-          style={[layout.fill, layout.row, styles.head]}
-        >
-          <Icon name={open ? 'chevron-down' : 'chevron-forward'} size="small" />
-          <View style={layout.fill}>
-            <Figure
-              size="small"
-              label={`${name} ${format.factor(part.factor)}`}
-              value={format.money(part.cost)}
-            />
-          </View>
-        </Touchable>
+        />
+        <View style={layout.fill}>
+          <Figure
+            size="small"
+            label={name}
+            detail={format.factor(part.factor)}
+            value={format.money(part.cost)}
+          />
+        </View>
         {onRemove && <RemoveLine name={t('tier.part', { name })} onPress={onRemove} />}
       </View>
       {open && <Ingredients lines={part.lines} />}
@@ -82,6 +80,6 @@ export function TierPart({ name, part, onRemove }: Props) {
 }
 
 const styles = StyleSheet.create({
-  head: { minHeight: TOUCH },
-  ingredients: { paddingLeft: space.lg, paddingBottom: space.sm },
+  head: { alignItems: 'center', marginLeft: -space.md, paddingVertical: space.xs },
+  ingredients: { paddingLeft: space.lg + space.xs, paddingBottom: space.sm },
 });

@@ -122,7 +122,7 @@ export const PastedRow = memo(function PastedRow(props: Props) {
           ))}
           <Chip
             label={t('paste.newItem')}
-            spoken={t('action.createNamed', { name })}
+            spoken={`${t('paste.newItem')}: ${name}`}
             onPress={() => create()}
           />
         </View>
