@@ -1,7 +1,8 @@
 import { salesOf } from '@/domain/sales';
-import { nowOf } from '../support/bakery';
+import { dump, importText, nowOf } from '../support/bakery';
 import {
   aMaterial,
+  anItem,
   anOrder,
   aRecipe,
   cake,
@@ -169,6 +170,52 @@ describe('editing a delivered order after recipe and price changes', () => {
 
     const copy = await k.bakery.getOrder(await k.bakery.createOrder(before));
     expect(new Set([...idsOf(copy), ...idsOf(before)]).size).toBe(6);
+  });
+});
+
+describe('what a started order keeps', () => {
+  kitchenTest('a line that is given another recipe is costed from that one', async (k) => {
+    const recipeId = await k.bakery.createRecipe(aRecipe([line(k.flour, 100)]));
+    const id = await k.order({ status: 'ready' });
+    await k.edit(id, ({ cakes }) => ({ cakes: [{ ...cakes[0], recipeId }] }));
+    expect([await k.cost(id), await k.stock()]).toEqual([0.2, 900]);
+  });
+
+  kitchenTest('twice the cake serves twice as many', async (k) => {
+    const id = await k.order({ status: 'ready' });
+    await k.edit(id, ({ cakes }) => ({ cakes: [{ ...cakes[0], factor: 2 }] }));
+    expect((await opened(k.bakery, id)).servings).toBe(24);
+  });
+
+  kitchenTest('set back to Planned, it is saved at today’s recipes and prices', async (k) => {
+    const id = await k.order({ status: 'ready' });
+    await k.setSponge(600);
+    await k.setFlour({ packPrice: 3 });
+    await k.bakery.setStatus(id, 'planned');
+    expect([await k.cost(id), (await listed(k.bakery, id)).drift, await k.stock()]).toEqual([
+      1.8, 0, 400,
+    ]);
+  });
+
+  kitchenTest('imported without its movements, it takes no stock when it is saved', async (k) => {
+    const id = await k.order({ status: 'delivered' });
+    const file = await dump(k.bakery);
+    await importText(
+      k.bakery,
+      JSON.stringify({ ...file, stockMovements: file.stockMovements.slice(0, 1) }),
+    );
+    await k.edit(id, { salePrice: 9 });
+    expect(await k.stock()).toBe(1000);
+  });
+
+  kitchenTest('its grams of an item are never taken as pieces', async (k) => {
+    const cocoa = await k.bakery.createItem(anItem({ name: 'Cocoa' }));
+    const id = await k.order({ materials: [material(cocoa, 5, 'g')] });
+    await k.bakery.setStatus(id, 'cancelled', { used: true });
+    await k.setSponge([]);
+    await k.setFlour({ baseUnit: 'pcs', packQty: 1, stock: 3 });
+    await k.bakery.setStatus(id, 'ready', { alreadyBaked: true });
+    expect([await k.cost(id), await k.stock()]).toEqual([1.01, 3]);
   });
 });
 

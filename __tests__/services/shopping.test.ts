@@ -87,8 +87,8 @@ kitchenTest('a need of exactly some packs buys no more, in grams or in pounds', 
   await k.order({}, 1.1);
   expect(await listOf(k)).toEqual(['1 Flour 2.00']);
 
-  await k.setFlour({ packQty: 1.1, packUnit: 'lb' });
-  await k.bakery.updateRecipe(k.sponge, aRecipe([line(k.flour, 3, 'lb')]));
+  await k.setFlour({ packQty: 2.2, packUnit: 'lb' });
+  await k.bakery.updateRecipe(k.sponge, aRecipe([line(k.flour, 6, 'lb')]));
   expect(await listOf(k)).toEqual(['3 Flour 6.00']);
 });
 
@@ -126,3 +126,17 @@ kitchenTest(
     expect(await listOf(k)).toEqual([]);
   },
 );
+
+kitchenTest('an order is short by what the packs before it leave it without', async (k) => {
+  const { third } = await threeOrders(k);
+  expect((await opened(k.bakery, third)).stock.map(({ purchase }) => purchase.short)).toEqual([
+    1200, 650,
+  ]);
+});
+
+kitchenTest('three thirds of two packs are two packs', async (k) => {
+  await k.setFlour({ stock: 0, packQty: 1 });
+  await k.setSponge(1);
+  for (let count = 0; count < 3; count++) await k.order({}, 2 / 3);
+  expect(await listOf(k)).toEqual(['2 Flour 4.00']);
+});

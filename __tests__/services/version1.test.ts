@@ -98,7 +98,7 @@ describe.each(Object.keys(WAYS_IN))('a version-1 %s', (way) => {
 
     test('a ready order is delivered as it stands, and a waiting one catches up when saved', async () => {
       expect(await stockChangeOf(() => bakery.setStatus(ids.Ready, 'delivered'))).toEqual({});
-      expect(await stockChangeOf(() => bakery.setStatus(ids.Waiting, 'planned'))).toEqual({
+      expect(await stockChangeOf(() => bakery.setStatus(ids.Waiting, 'in_progress'))).toEqual({
         Flour: -100,
         'Unsalted butter': 200,
         'Caster sugar': -50,
