@@ -107,10 +107,12 @@ test('one tap repeats her last order of a recipe, at today’s rate', async () =
   ]);
 });
 
-test('an extra that she always charges starts the next order', async () => {
+test('an extra that she always charges starts the next order, once', async () => {
   await openApp('/order/new');
   await tap('Add extra cost');
-  await fillAll({ 'Extra cost 1 is for': 'Energy', 'Extra cost 1': '2.5' });
+  await fill('Extra cost 1', '2.5');
+  await press(control('switch', /^Start every order/));
+  await fill('Extra cost 1 is for', 'Energy');
   await press(control('switch', /^Start every order/));
   await tap('Save');
   await tap('Add order');
@@ -126,14 +128,13 @@ test('more guests than the cake serves are offered the pan for them', async () =
   expect(byId('tier-0')).toHaveTextContent(/^Sponge19 servings\$1\.56/);
 });
 
-test('a tier names no height that one of its parts ignores, and offers to enter it', async () => {
+test('a tall tier says that one of its parts has no height, and offers to enter it', async () => {
   const { flour, sponge } = await flourAndSponge(bakery);
   const filling = await bakery.createRecipe(
     aRecipe([line(flour, 500)], { name: 'Filling', heightCm: null }),
   );
   const parts = [sponge, filling].map((id) => cake(id, 1, round(20, 15), { tier: 0 }));
   await openApp(`/order/${await bakery.createOrder(anOrder(parts))}`);
-  hides(/high$/);
   await press(byId('tier-0'));
   await fill('How high is the recipe’s pan?', '5');
   await tap('Add to recipe');
@@ -199,7 +200,7 @@ test('a recipe’s save says how many orders changed, and asks before one loses 
   await choose('None');
   await tap('Save');
   shows('Birthday');
-  await tap('Save, and keep their last factor');
+  await tap('Save anyway');
   shows('Recipe saved. 1 order changed with it.');
 });
 
@@ -219,4 +220,22 @@ test('days later, the calendar opens on today', async () => {
   await app.restart('/orders');
   await tap('Add order');
   expect(control('button', 'Due date: Tue, Mar 9')).toBeOnTheScreen();
+});
+
+test('a tier keeps its pan while its cake is swapped, and a size replaces a fractional factor', async () => {
+  const { flour, sponge } = await flourAndSponge(bakery);
+  await bakery.createOrder(anOrder([cake(sponge)]));
+  await bakery.createRecipe(aRecipe([line(flour, 120)], { name: 'Jam', panShape: 'none' }));
+  await openApp('/order/new');
+  await pick('Add cake', 'Sponge');
+  await fill('Factor for Sponge', '1.5');
+  hides('Same as last time');
+  await choose('30 cm');
+  expect(total()).toHaveTextContent('$2.25');
+
+  await pick('Add filling or icing', 'Jam');
+  await tap('Remove Sponge from this tier');
+  await pick('Add filling or icing', 'Sponge');
+  shows('Round 30 cm');
+  expect(byId('tier-0')).toHaveTextContent(/27 servings\$2\.79/);
 });

@@ -108,3 +108,10 @@ test('30 guests are ×1.5, and one tap gives the pan that serves them', async ()
   await tap('Round 25 cm gives 31 servings');
   expect(byId('scale-factor')).toHaveTextContent('×1.5625');
 });
+
+test('a length that is filled in keeps its unit when another one changes', async () => {
+  await openCalculator({ panShape: 'rect', panA: 25.4, panB: 20, heightCm: 5 });
+  await fill('Height', '10');
+  await fill('Length', '10 in');
+  expect(byId('scale-factor')).toHaveTextContent('×2');
+});

@@ -1,6 +1,6 @@
 import { panOf } from '@/domain/pans';
 import { byPan, factorFor, panServing, scaleRecipe, scaleTo, servingsAt } from '@/domain/scaling';
-import { scaleParts } from '@/domain/tiers';
+import { scalePart } from '@/domain/tiers';
 import { aRecipe, inches, line, round } from '../support/drafts';
 
 const tin = (panA, heightCm = null) => aRecipe([], { panA, heightCm });
@@ -82,5 +82,14 @@ test('the smallest whole pan for 30 guests, from round 20 cm for 20, is 25 cm fo
 
 test('a tier’s filling with no pan follows the servings of its cake', () => {
   const jam = aRecipe([], { panShape: 'none', baseServings: 9 });
-  expect(scaleParts([jam, tin(20)], round(30)).map(({ factor }) => factor)).toEqual([3, 2.25]);
+  expect(scalePart(jam, tin(20), round(30)).factor).toBe(3);
+});
+
+test('a covering follows the pan of a cake that is sized by servings, not servings of its own', () => {
+  const sponge = aRecipe([], { ...inches(8, 4), baseServings: 24 });
+  const icing = aRecipe([], { ...inches(8, 4), baseServings: 12, isCovering: true });
+  const factors = [24, 54].map(
+    (servings) => scalePart(icing, sponge, { by: 'servings', servings }).factor,
+  );
+  expect(factors).toEqual([1, 1.75]);
 });

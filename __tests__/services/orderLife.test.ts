@@ -243,6 +243,15 @@ describe('sizes', () => {
     });
   }
 
+  kitchenTest('a filling with no pan keeps in step with its cake’s servings', async (k) => {
+    const jam = await k.bakery.createRecipe(aRecipe([line(k.flour, 120)], NO_PAN));
+    const id = await k.bakery.createOrder(
+      anOrder([jam, k.sponge].map((recipe) => cake(recipe, 1, round(30), { tier: 0 }))),
+    );
+    await k.setSponge(500, { baseServings: 8 });
+    expect((await k.bakery.getOrder(id)).cakes.map(({ factor }) => factor)).toEqual([1.5, 2.25]);
+  });
+
   kitchenTest('a count that takes the factor out of range is asked about too', async (k) => {
     const id = await sized(k, { count: 30 });
     await expect(k.setSponge(500, { panA: 12 })).rejects.toMatchObject({ orders: [{ id }] });

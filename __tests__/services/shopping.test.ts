@@ -140,3 +140,11 @@ kitchenTest('three thirds of two packs are two packs', async (k) => {
   for (let count = 0; count < 3; count++) await k.order({}, 2 / 3);
   expect(await listOf(k)).toEqual(['2 Flour 4.00']);
 });
+
+kitchenTest('an order that the shelf covers is not said to wait for later shopping', async (k) => {
+  const first = await k.order();
+  await k.order({ dueAt: march(27) }, 3);
+  expect((await opened(k.bakery, first)).stock).toMatchObject([
+    { purchase: null, coveredBy: 'shelf' },
+  ]);
+});

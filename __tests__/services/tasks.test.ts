@@ -142,3 +142,14 @@ kitchenTest(
     ]);
   },
 );
+
+kitchenTest('a slip is undone: an unticked bake, or a delivery taken back', async (k) => {
+  const id = await planned(k);
+  const bake = await taskNamed(k, 'Bake');
+  await k.bakery.setTaskDone(bake.id, true);
+  expect(await k.bakery.setTaskDone(bake.id, false)).toMatchObject({ id, status: 'planned' });
+
+  await k.bakery.setStatus(id, 'delivered');
+  await k.bakery.setStatus(id, 'planned');
+  expect(await tasksOf(k)).toEqual(steps(17, 18, 19));
+});

@@ -56,7 +56,7 @@ function priced(line: CostLine, stored: CostLine[], { catalog, kept }: Basis): C
   return { ...line, unitCost: before ? before.unitCost : unitCostOf(item) };
 }
 
-function costCake(draft: CakeLine, basis: Basis) {
+function costCake(draft: CakeLine, cakes: CakeLine[], basis: Basis) {
   const { catalog, saved, kept } = basis;
   const { id, recipeId } = draft;
   const before = saved?.cakes.find((cake) => cake.id === id && cake.recipeId === recipeId);
@@ -78,7 +78,7 @@ function costCake(draft: CakeLine, basis: Basis) {
     };
   }
 
-  const line = followRecipe(draft, lookUp(catalog.recipes, recipeId));
+  const line = followRecipe(draft, cakes, catalog.recipes);
   const { servings, lines } = cakeToday(line, catalog);
   return { line, entry: entryOf(servings, lines) };
 }
@@ -101,7 +101,7 @@ export function costLines(
   order: Pick<OrderDraft, 'cakes' | 'materials'>,
   basis: Basis,
 ): OrderLines & { sheet: CostSheet } {
-  const cakes = order.cakes.map((cake) => costCake(cake, basis));
+  const cakes = order.cakes.map((cake) => costCake(cake, order.cakes, basis));
   const materials = order.materials.map((material) => costMaterial(material, basis));
   return {
     cakes: cakes.map(({ line }) => line),

@@ -47,7 +47,7 @@ export const blankOrder = (dueAt: Date, settings: Settings): OrderDraft => ({
 
 /** What went into an earlier order, for a new one to repeat at today's prices and rate. */
 export function repeatOf(order: FullOrder, { usualExtras }: Settings) {
-  const { cakes, materials, labourHours, servings, salePrice } = order;
+  const { cakes, materials, labourHours, salePrice } = order;
   const added = usualExtras.filter(
     (usual) => !order.extras.some(({ name }) => name === usual.name),
   );
@@ -55,7 +55,6 @@ export function repeatOf(order: FullOrder, { usualExtras }: Settings) {
     cakes,
     materials,
     labourHours,
-    servings,
     salePrice,
     extras: [...order.extras, ...added],
   };
@@ -66,5 +65,6 @@ export const duplicateOf = (order: FullOrder, dueAt: Date, settings: Settings): 
   ...repeatOf(order, settings),
   ...(!settings.rateGiven && { hourlyRate: order.hourlyRate, rateGiven: order.rateGiven }),
   customerLabel: order.customerLabel,
+  servings: order.servings,
   notes: order.notes,
 });

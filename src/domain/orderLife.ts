@@ -69,6 +69,8 @@ export function planOrder(draft: Costable, { saved, catalog, now, choices = {} }
   return { status, kept, ...costed, breakdown: breakdownOf(costed.sheet, order), moves };
 }
 
+export type OrderPlan = ReturnType<typeof planOrder>;
+
 /** A stored order's total now, and how far prices and recipes have moved it since its last save. */
 export function standingCost(order: FullOrder, catalog: Catalog, now: Date) {
   const kept = keptOf(order, order, now);

@@ -36,6 +36,12 @@ export function withSide(pan: Pan, side: number): Pan {
   return { ...pan, panA: toCm(side, pan.panUnit), panB: width && toCm(width, pan.panUnit) };
 }
 
+/** The same pan with some times the area. */
+export function withArea(pan: Pan, times: number): Pan {
+  const stretch = Math.sqrt(times);
+  return { ...pan, panA: pan.panA * stretch, panB: pan.panB && pan.panB * stretch };
+}
+
 export const COMMON_SIDES: Record<LengthUnit, number[]> = {
   cm: [15, 18, 20, 23, 25, 30],
   in: [4, 6, 8, 9, 10, 12],

@@ -1,38 +1,39 @@
 import { lookUp, type Catalog } from './catalog';
 import { linesCost } from './costing';
 import type { OrderDraft } from './drafts';
-import { planOrder, type Circumstances } from './orderLife';
+import { planOrder, type Circumstances, type OrderPlan } from './orderLife';
 import { planTaking } from './orderStock';
 import { panOf } from './pans';
 import { earnedPerHour, earningsOf, share, unpricedNames } from './pricing';
-import type { CakeLine, CostSheet } from './records';
+import type { CakeLine } from './records';
 import { sum } from './rounding';
 import { panServing } from './scaling';
 import { isQuote } from './statuses';
 import { stockEffects, type Shelves } from './stockEffect';
-import { costedSize, mainPart, tierSize, tiersOf } from './tiers';
+import { mainPart, tierSize, tiersOf } from './tiers';
 
 export type Quotable = Omit<OrderDraft, 'customerLabel' | 'notes'>;
 
 /** A tier's servings are counted once, from the part that it is sized by. */
-function costTiers(cakes: CakeLine[], sheet: CostSheet, recipes: Catalog['recipes']) {
-  const parts = cakes.map((cake, index) => {
-    const { lines = [], servings = 0 } = sheet.cakes[index] ?? {};
-    return { ...cake, lines, servings, cost: linesCost(lines) };
-  });
-  return tiersOf(parts).map((tier) => {
-    const { count } = tier[0];
-    const size = costedSize(tier);
+function costTiers(drafts: CakeLine[], plan: OrderPlan, recipes: Catalog['recipes']) {
+  const costedPart = (draft: CakeLine) => {
+    const index = drafts.indexOf(draft);
+    const { lines = [], servings = 0 } = plan.sheet.cakes[index] ?? {};
+    return { ...draft, ...plan.cakes[index], lines, servings, cost: linesCost(lines) };
+  };
+  return tiersOf(drafts).map((tier) => {
+    const parts = tier.map(costedPart);
+    const { size, count, servings, recipeId } = mainPart(parts, recipes);
     // Half of a recipe as it is written is in no pan that we know.
-    const shape = size ?? (Number.isInteger(count) ? tierSize(tier, recipes) : null);
-    const main = mainPart(tier.map((part) => ({ ...lookUp(recipes, part.recipeId), part }))).part;
+    const shape = size ?? (Number.isInteger(count) ? tierSize(parts, recipes) : null);
     return {
-      parts: tier,
+      parts,
+      recipeId,
       size,
       pan: shape?.by === 'pan' ? panOf(shape) : null,
       count,
-      cost: sum(tier.map(({ cost }) => cost)),
-      servings: main.servings,
+      cost: sum(parts.map(({ cost }) => cost)),
+      servings,
     };
   });
 }
@@ -43,7 +44,7 @@ export function quoteOrder(order: Quotable, at: Circumstances & Pick<Shelves, 't
   const { items } = catalog;
   const plan = planOrder(order, at);
   const { sheet, breakdown } = plan;
-  const tiers = costTiers(plan.cakes, sheet, catalog.recipes);
+  const tiers = costTiers(order.cakes, plan, catalog.recipes);
   const tierServings = sum(tiers.map((tier) => tier.servings)) || null;
   const servings = order.servings ?? tierServings;
 
@@ -86,7 +87,7 @@ export function largerTierFor(
   const [tier] = tiers.filter(({ pan }) => pan).sort((a, b) => b.servings - a.servings);
   if (lacking <= 0 || !tier?.pan || !tier.servings) return null;
 
-  const main = mainPart(tier.parts.map(({ recipeId }) => lookUp(recipes, recipeId)));
+  const main = lookUp(recipes, tier.recipeId);
   const found = panServing(main, tier.pan, Math.ceil((tier.servings + lacking) / tier.count));
   const others = (tierServings ?? 0) - tier.servings;
   return (

@@ -36,12 +36,16 @@ export function factorFor(recipe: Yield, size: CakeSize): number | null {
   );
 }
 
-/** Null where the recipe cannot be made in that size. A height that is not costed is not kept. */
+/** The size without a height that the recipe cannot cost. */
+export const costedSize = (recipe: Pick<Yield, 'heightCm'>, size: CakeSize): CakeSize =>
+  size.by === 'pan' && recipe.heightCm === null ? { ...size, heightCm: null } : size;
+
+/** Null where the recipe cannot be made in that size. */
 export function scaleTo(recipe: Yield, size: CakeSize): Scale | null {
   const factor = factorFor(recipe, size);
-  if (factor === null || !isAllowedFactor(factor)) return null;
-  const ignoresHeight = size.by === 'pan' && recipe.heightCm === null;
-  return { factor, size: ignoresHeight ? { ...size, heightCm: null } : size };
+  return factor !== null && isAllowedFactor(factor)
+    ? { factor, size: costedSize(recipe, size) }
+    : null;
 }
 
 /** A pan's servings go by its area, since a taller cake is cut the same. */

@@ -50,11 +50,11 @@ export function shortfallsOf(item: Item, orders: HoldingOrder[]): Shortfall[] {
   });
 }
 
-/** The order on whose list an item is bought, as seen from one that buys none of it itself. */
-export function buyerFor(orderId: string, shortfalls: Shortfall[]): OrderHeading | null {
+/** What serves an order that buys none of an item: the shelf, or an earlier order's pack. */
+export function coverOf(orderId: string, shortfalls: Shortfall[]): OrderHeading | 'shelf' {
   const place = shortfalls.findIndex(({ order }) => order.id === orderId);
-  const nearestFirst = place < 0 ? shortfalls : shortfalls.slice(0, place).reverse();
-  return nearestFirst.find(({ packs }) => packs > 0)?.order ?? null;
+  const earlier = shortfalls.slice(0, Math.max(place, 0)).reverse();
+  return earlier.find(({ packs }) => packs > 0)?.order ?? 'shelf';
 }
 
 /** What to buy for every order, or for those due up to a day. */

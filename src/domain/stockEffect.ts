@@ -1,8 +1,8 @@
 import { lookUp, type Catalog } from './catalog';
 import { holdingsAfter } from './orderStock';
-import type { Item, OrderHeading } from './records';
+import type { Item } from './records';
 import { sum } from './rounding';
-import { buyerFor, shortfallsOf } from './shopping';
+import { coverOf, shortfallsOf } from './shopping';
 import { isQuote, isToBeMade } from './statuses';
 import {
   addStock,
@@ -28,8 +28,8 @@ export interface StockEffect {
   level: StockLevel | null;
   /** This order's part of the shopping list. */
   purchase: Purchase | null;
-  /** Where it buys none of a short item: the order whose packs cover it. */
-  coveredBy: OrderHeading | null;
+  /** Where it buys none of a short item. */
+  coveredBy: ReturnType<typeof coverOf> | null;
 }
 
 export interface Shelves {
@@ -65,7 +65,7 @@ export function stockEffects(order: HoldingOrder, moves: Move[], shelves: Shelve
       const purchase = own?.packs
         ? { short: own.short, packs: own.packs, cost: own.packs * item.packPrice }
         : null;
-      const coveredBy = purchase ? null : buyerFor(order.id, shortfalls);
+      const coveredBy = purchase || shortfalls.length === 0 ? null : coverOf(order.id, shortfalls);
       return { item, change, after, level, purchase, coveredBy };
     })
     .filter((effect) => shownStock(effect.change) !== 0 || isShort(effect))

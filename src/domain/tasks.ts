@@ -1,7 +1,7 @@
 import { clockOf, dayOf, daysAfter, daysBetween, momentOf, type Day } from './days';
 import type { TaskDraft } from './drafts';
-import type { OrderHeading, Task, TaskCategory } from './records';
-import { rulesOf } from './statuses';
+import type { OrderHeading, OrderStatus, Task, TaskCategory } from './records';
+import { canStart, rulesOf } from './statuses';
 
 // The times keep the steps in their order when they fall on one day.
 const STEPS = {
@@ -47,6 +47,14 @@ export function originAfterEdit(saved: Task | null, draft: TaskDraft): Task['ori
   return draft.dueAt === saved.dueAt ? saved.origin : 'redated';
 }
 
+/** The status that ticking or unticking a task gives its order, if it changes it. */
+export function statusAfterTick(task: Task, order: OrderHeading): OrderStatus | null {
+  const [from, to] = task.done
+    ? (['planned', 'in_progress'] as const)
+    : (['in_progress', 'planned'] as const);
+  return stepOf(task) === 'baking' && order.status === from ? to : null;
+}
+
 interface OrderChange {
   before: OrderHeading;
   after: OrderHeading;
@@ -73,5 +81,7 @@ export function followOrder(task: Task, change: OrderChange): Task | null {
   const fate = rulesOf(after).tasks;
   if (fate === 'removed' && !task.done) return null;
   const title = task.title.replace(titleOf(step, before), () => titleOf(step, after));
-  return { ...task, dueAt, title, done: task.done || fate === 'done' };
+  // An order that goes back from delivered to planned has all its work ahead again.
+  const reopens = rulesOf(before).tasks === 'done' && canStart(after);
+  return { ...task, dueAt, title, done: fate === 'done' || (task.done && !reopens) };
 }

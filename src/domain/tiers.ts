@@ -1,17 +1,20 @@
 import { lookUp } from './catalog';
 import { NEW_LINE } from './drafts';
-import { nextTierPan, panOf } from './pans';
+import { nextTierPan, panOf, withArea } from './pans';
 import type { CakeLine, CakeSize } from './records';
 import { tidy } from './rounding';
 import {
   AS_WRITTEN,
   byPan,
+  costedSize,
   isAllowedFactor,
   scaleTo,
   servingsAt,
   type Scale,
   type Yield,
 } from './scaling';
+
+type Recipes = ReadonlyMap<string, Yield>;
 
 /** The parts of each tier, in order. One that has lost the tier's size or count stands alone. */
 export function tiersOf<Part extends CakeLine>(cakes: Part[]): [Part, ...Part[]][] {
@@ -25,48 +28,36 @@ export function tiersOf<Part extends CakeLine>(cakes: Part[]): [Part, ...Part[]]
   return [...tiers.values()];
 }
 
-function givenSize(parts: Pick<Scale, 'size'>[]): CakeSize | null {
-  // A part without a pan, or without a height, holds less of the size than the others.
-  const sizes = parts.flatMap(({ size }) => size ?? []);
-  const pans = sizes.filter((size) => size.by === 'pan');
-  return pans.find((pan) => pan.heightCm !== null) ?? pans[0] ?? sizes[0] ?? null;
-}
-
-/** The size that a tier was given, or else the one that its cake is written for. */
-export const tierSize = (
-  parts: Pick<CakeLine, 'size' | 'recipeId'>[],
-  recipes: ReadonlyMap<string, Yield>,
-) => givenSize(parts) ?? ownSize(mainPart(parts.map(({ recipeId }) => lookUp(recipes, recipeId))));
-
-/** The size to name a tier by. It has a height only if every part with a pan was costed at it. */
-export function costedSize(parts: Pick<Scale, 'size'>[]): CakeSize | null {
-  const flat = parts.find(({ size }) => size?.by === 'pan' && size.heightCm === null);
-  return flat?.size ?? givenSize(parts);
-}
-
 const cakeRank = (recipe: Yield) => (recipe.isCovering ? 0 : 1 + Number(panOf(recipe) !== null));
 
 /** The part that a tier is sized by: the cake itself, rather than its filling or icing. */
-export const mainPart = <Part extends Yield>(recipes: Part[]) =>
-  recipes.reduce((main, recipe) => (cakeRank(recipe) > cakeRank(main) ? recipe : main));
-
-/** The size that a recipe is written for. */
-function ownSize(recipe: Yield): CakeSize {
-  const pan = panOf(recipe);
-  return pan ? byPan(pan) : { by: 'servings', servings: recipe.baseServings };
+export function mainPart<Part extends Pick<CakeLine, 'recipeId'>>(parts: Part[], recipes: Recipes) {
+  const rankOf = ({ recipeId }: Part) => cakeRank(lookUp(recipes, recipeId));
+  return parts.reduce((main, part) => (rankOf(part) > rankOf(main) ? part : main));
 }
 
-/**
- * Each part's scale for one cake of the size, or null for a part that cannot be made in it.
- * A part with no pan of its own, such as a jam, follows the tier's servings.
- */
-export function scaleParts(recipes: Yield[], size: CakeSize | null): (Scale | null)[] {
-  if (!size) return recipes.map(() => AS_WRITTEN);
-  const main = mainPart(recipes);
-  const byServings: CakeSize = panOf(main)
-    ? { by: 'servings', servings: servingsAt(main, { factor: 1, size }) }
-    : size;
-  return recipes.map((recipe) => scaleTo(recipe, panOf(recipe) ? size : byServings));
+/** The size that a tier was given, or else the one that its cake is written for. */
+export function tierSize(parts: Pick<CakeLine, 'size' | 'recipeId'>[], recipes: Recipes): CakeSize {
+  const { size, recipeId } = mainPart(parts, recipes);
+  const recipe = lookUp(recipes, recipeId);
+  const pan = panOf(recipe);
+  return size ?? (pan ? byPan(pan) : { by: 'servings', servings: recipe.baseServings });
+}
+
+/** A filling with no pan goes by its cake's servings, and a covering always by its cake's pan. */
+function sizeForPart(part: Yield, cake: Yield, size: CakeSize): CakeSize {
+  const pan = panOf(cake);
+  if (!pan || part === cake) return size;
+  if (size.by === 'servings') {
+    return part.isCovering ? byPan(withArea(pan, size.servings / cake.baseServings)) : size;
+  }
+  return panOf(part) ? size : { by: 'servings', servings: servingsAt(cake, { factor: 1, size }) };
+}
+
+/** One part of one `cake` of the size. Null where the part cannot be made in it. */
+export function scalePart(part: Yield, cake: Yield, size: CakeSize): Scale | null {
+  const scale = scaleTo(part, sizeForPart(part, cake, size));
+  return scale && { factor: scale.factor, size: part === cake ? costedSize(cake, size) : size };
 }
 
 /** The size of a tier added after `last`: a step larger, or smaller where the tiers are shrinking. */
@@ -88,19 +79,34 @@ export const cakeOf = (recipeId: string, { factor, size }: Scale = AS_WRITTEN): 
   tier: 0,
 });
 
-function inOwnSize(cake: CakeLine, recipe: Yield): CakeLine | null {
-  const scale = cake.size && scaleTo(recipe, cake.size);
-  if (!scale) return null;
-  const factor = timesCount(scale.factor, cake.count);
-  return isAllowedFactor(factor) ? { ...cake, size: scale.size, factor } : null;
-}
-
-export const losesSize = (cake: CakeLine, recipe: Yield) =>
-  cake.size !== null && !inOwnSize(cake, recipe);
-
 /**
  * A cake ordered as "Round 24 cm" stays that cake when its recipe is rewritten for another pan.
- * Where it cannot, it keeps its last factor.
+ * Where it cannot, it keeps its last factor. `cakes` are all the lines of its order.
  */
-export const followRecipe = (cake: CakeLine, recipe: Yield): CakeLine =>
-  inOwnSize(cake, recipe) ?? { ...cake, size: null, count: cake.factor };
+export function followRecipe(cake: CakeLine, cakes: CakeLine[], recipes: Recipes): CakeLine {
+  if (cake.size) {
+    const main = mainPart(
+      cakes.filter(({ tier, size }) => size && tier === cake.tier),
+      recipes,
+    );
+    const scale = scalePart(
+      lookUp(recipes, cake.recipeId),
+      lookUp(recipes, main.recipeId),
+      cake.size,
+    );
+    const factor = scale ? timesCount(scale.factor, cake.count) : 0;
+    if (scale && isAllowedFactor(factor)) return { ...cake, size: scale.size, factor };
+  }
+  return { ...cake, size: null, count: cake.factor };
+}
+
+/** Whether an edit of the recipes takes its size, or the pan that it was scaled by, from a line. */
+export const losesSize = (cakes: CakeLine[], before: Recipes, after: Recipes) =>
+  cakes.some((cake) => {
+    const hasPan = (recipes: Recipes) => panOf(lookUp(recipes, cake.recipeId)) !== null;
+    if (!followRecipe(cake, cakes, before).size) return false;
+    return (
+      !followRecipe(cake, cakes, after).size ||
+      (cake.size?.by === 'pan' && hasPan(before) && !hasPan(after))
+    );
+  });

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { shelfOf } from '@/domain/shelf';
-import { addStock, type HoldingOrder } from '@/domain/stock';
+import { addStock, shownStock, type HoldingOrder } from '@/domain/stock';
 import { shelfUnits } from '@/domain/unitChoices';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
@@ -12,6 +12,7 @@ import { MeasureField } from '../form/MeasureField';
 import { Card } from '../ui/Card';
 import { Figure } from '../ui/Figure';
 import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
 import { Holders } from './Holders';
 import type { ItemFormProps } from './PackFields';
 
@@ -62,6 +63,11 @@ export function ShelfFields({
         />
         <MeasureField name="low" {...field(t('item.lowThreshold'))} />
       </View>
+      {uncounted !== undefined && shownStock(uncounted) < 0 && (
+        <Text variant="small" tone="muted">
+          {t('item.belowZero')}
+        </Text>
+      )}
       {item && counted && holders.length > 0 && (
         <Holders item={item} orders={holders} used={used.value} onChange={used.onChange} />
       )}

@@ -29,7 +29,11 @@ export function useChooseBaseUnit(
       const read = settled(typed[field], numberStyle);
       return baseUnitOf(read.unit) === unit
         ? read
-        : blankMeasure(unit, numberStyle, saved ? '' : read.text);
+        : blankMeasure(
+            unit,
+            numberStyle,
+            saved || read.unit !== baseUnitOf(read.unit) ? '' : read.text,
+          );
     }
     return {
       pack: carried('pack'),

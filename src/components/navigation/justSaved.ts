@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { RecipeDraft, TaskDraft } from '@/domain/drafts';
+import type { OrderDraft, RecipeDraft, TaskDraft } from '@/domain/drafts';
 import type { Item } from '@/domain/records';
 
 /** Lets a list hear what an editor has saved, so that its filter does not hide it. */
@@ -21,3 +21,4 @@ function justSaved<Saved>() {
 export const { announce: announceItem, useListener: useOnItemSaved } = justSaved<Item['id']>();
 export const { announce: announceRecipe, useListener: useOnRecipeSaved } = justSaved<RecipeDraft>();
 export const { announce: announceTask, useListener: useOnTaskSaved } = justSaved<TaskDraft>();
+export const { announce: announceNewOrder, useListener: useOnNewOrder } = justSaved<OrderDraft>();

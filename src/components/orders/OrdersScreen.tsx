@@ -3,8 +3,10 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { dayForNewOrder, shownDay } from '@/domain/agenda';
 import { dayOf } from '@/domain/days';
+import { isQuote } from '@/domain/statuses';
 import { useToday } from '@/hooks/useNow';
 import { usePickedDay } from '@/hooks/usePickedDay';
+import { useOnNewOrder } from '../navigation/justSaved';
 import { Chips } from '../ui/Chips';
 import { SearchField } from '../ui/SearchField';
 import { TabScreen } from '../ui/TabScreen';
@@ -24,8 +26,9 @@ export function OrdersScreen() {
     setView(chosen);
   }
 
+  useOnNewOrder((order) => show(isQuote(order) ? view : 'calendar'));
+
   function addOrder() {
-    show('calendar');
     router.push({
       pathname: '/order/new',
       params: { day: dayForNewOrder(picked, dayOf(new Date())) },

@@ -23,36 +23,43 @@ const panPartOf = <Values extends WithPan, Output>({ form }: FormProps<Values, O
 interface LengthProps {
   side: 'panA' | 'panB' | 'heightCm';
   label: string;
-  placeholder?: string;
 }
 
 export function LengthField<Values extends WithPan, Output>(
   props: FormProps<Values, Output> & LengthProps,
 ) {
-  const { side, label, placeholder } = props;
-  const { control, getValues, setValue, getFieldState } = panPartOf(props);
+  const { side, label } = props;
+  const { control, getValues, setValue } = panPartOf(props);
   const name = `pan.${side}` as const;
   const unitName = side === 'heightCm' ? 'pan.heightUnit' : 'pan.panUnit';
   const unit = useWatch({ control, name: unitName });
 
-  function setUnit(chosen: LengthUnit | null) {
-    if (!chosen || chosen === unit) return;
-    // A height that came with the recipe keeps its unit: 7.5 cm must not turn into 7.5 in.
-    const isHers = getValues('pan.heightCm') === '' || getFieldState('pan.heightCm').isDirty;
-    if (isHers) setValue('pan.heightUnit', chosen);
+  /** Only an empty height follows: 7.5 cm must not turn into 7.5 in. */
+  function setUnit(chosen: LengthUnit) {
+    if (getValues('pan.heightCm') === '') setValue('pan.heightUnit', chosen);
     setValue(unitName, chosen, { shouldDirty: true });
+  }
+
+  /** The sides share a unit, so a width in another one keeps it in its text. */
+  function onType(text: string) {
+    const typed = typedLengthUnit(text);
+    if (!typed || typed === unit || side === 'panB') return;
+    const width = getValues('pan.panB');
+    if (side === 'panA' && width !== '' && !typedLengthUnit(width))
+      setValue('pan.panB', `${width} ${unit}`);
+    setUnit(typed);
   }
 
   function dropTypedUnit() {
     const text = getValues(name);
-    if (typedLengthUnit(text)) setValue(name, splitUnit(text).number);
+    if (typedLengthUnit(text) === unit) setValue(name, splitUnit(text).number);
   }
 
   return (
     <NumberField
-      {...{ control, name, label, placeholder }}
+      {...{ control, name, label }}
       kind="withUnit"
-      onType={(text) => setUnit(typedLengthUnit(text))}
+      onType={onType}
       onFocusChange={(hasFocus) => hasFocus || dropTypedUnit()}
       style={layout.half}
     >
@@ -89,12 +96,7 @@ export function PanFields<Values extends WithPan, Output>(
         <View style={layout.pairs}>
           <LengthField form={form} side="panA" label={t(`pan.side.${shape}`)} />
           {shape === 'rect' && <LengthField form={form} side="panB" label={t('pan.width')} />}
-          <LengthField
-            form={form}
-            side="heightCm"
-            label={t('pan.height')}
-            placeholder={t('field.optional')}
-          />
+          <LengthField form={form} side="heightCm" label={t('pan.height')} />
         </View>
       )}
     </>

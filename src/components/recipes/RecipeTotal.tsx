@@ -17,7 +17,8 @@ export function RecipeTotal({ form }: RecipeFormProps) {
   const servings =
     recipeFields(format.numberStyle).shape.baseServings.safeParse(typedServings).data ?? null;
 
-  const unfinished = typed[lines.findIndex(({ problem }) => problem)];
+  const place = lines.findIndex((line) => line.problem);
+  const [unfinished, problem] = [typed[place], lines[place]?.problem];
   const costs = priceIngredients(
     lines.flatMap(({ ingredient }) => ingredient ?? []),
     items,
@@ -32,7 +33,9 @@ export function RecipeTotal({ form }: RecipeFormProps) {
       </View>
       {unfinished ? (
         <Text variant="caption" tone="low">
-          {t('cost.unfinished', { name: items.get(unfinished.itemId)?.name ?? '' })}
+          {problem?.field === 'cupGrams'
+            ? problem.message
+            : t('cost.unfinished', { name: items.get(unfinished.itemId)?.name ?? '' })}
         </Text>
       ) : (
         <RoundingNote parts={costs.map(lineCost)} />

@@ -13,13 +13,8 @@ import { layout } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { toast } from '../ui/Toast';
 
-interface Props {
-  recipe: FullRecipe;
-  onSaved?: (recipe: FullRecipe) => void;
-}
-
 /** Says that a height is ignored because the recipe has none, and takes the recipe's. */
-export function MissingHeight({ recipe, onSaved }: Props) {
+export function MissingHeight({ recipe }: { recipe: FullRecipe }) {
   const { numberStyle } = useFormat();
   const { store, isPending } = useStoreRecipe(recipe.id);
   const run = useAction();
@@ -32,9 +27,7 @@ export function MissingHeight({ recipe, onSaved }: Props) {
   const keep = form.handleSubmit(async ({ pan: { heightCm, heightUnit } }) => {
     const draft = { ...recipe, heightCm, heightUnit };
     const stored = await store({ draft });
-    if (!stored) return;
-    onSaved?.(draft);
-    toast.success(t('recipe.saved', { count: stored.ordersChanged }));
+    if (stored) toast.success(t('recipe.saved', { count: stored.ordersChanged }));
   });
 
   return (

@@ -26,9 +26,7 @@ const ALL = 'all';
 const daysWithShopping = (lines: ShoppingLine[]): Day[] =>
   [
     ...new Set(
-      lines.flatMap(({ shortfalls }) =>
-        shortfalls.flatMap(({ order, packs }) => (packs ? dayOf(order.dueAt) : [])),
-      ),
+      lines.flatMap(({ shortfalls }) => shortfalls.map(({ order }) => dayOf(order.dueAt))),
     ),
   ].sort();
 
@@ -37,17 +35,17 @@ const costOf = (lines: ShoppingLine[]) => sum(lines.map(({ cost }) => cost));
 export function ShoppingScreen() {
   const format = useFormat();
   const { close } = useClose('/inventory');
-  const [upTo, setUpTo] = useState(ALL);
-  const [changing, setChanging] = useState<string>();
-  const { query, lines } = useShoppingList(upTo === ALL ? undefined : upTo);
-  const everyLine = useShoppingList().lines ?? [];
+  const [chosenDay, setUpTo] = useState(ALL);
+  const [changing, setChanging] = useState<string[]>([]);
   const { bought, buy, undo } = useBasket();
+  const days = daysWithShopping([...(useShoppingList().lines ?? []), ...bought]).slice(0, -1);
+  const upTo = days.find((day) => day === chosenDay);
+  const { query, lines } = useShoppingList(upTo);
 
   // A bought line keeps its place, so that the next one does not move under her thumb.
   const rows: BasketLine[] = [...bought, ...(lines ?? [])].sort((a, b) =>
     compareNames(a.item.name, b.item.name),
   );
-  const days = daysWithShopping([...everyLine, ...bought]).slice(0, -1);
 
   return (
     <ModalScreen title={t('shopping.title')} closeLabel={t('action.close')} onClose={() => close()}>
@@ -65,7 +63,7 @@ export function ShoppingScreen() {
                   labelOf={(day) =>
                     day === ALL ? t('shopping.all') : t('shopping.upTo', { day: format.day(day) })
                   }
-                  value={upTo}
+                  value={upTo ?? ALL}
                   onChange={setUpTo}
                 />
               )}
@@ -82,11 +80,11 @@ export function ShoppingScreen() {
             )
           }
           renderItem={({ item: line, index }) =>
-            line.item.id === changing && !line.receipt ? (
+            changing.includes(line.item.id) && !line.receipt ? (
               <PurchaseRow
                 line={line}
                 onBuy={buy}
-                onClose={() => setChanging(undefined)}
+                onClose={() => setChanging(changing.filter((id) => id !== line.item.id))}
                 {...placeIn(rows, index)}
               />
             ) : (
@@ -94,7 +92,7 @@ export function ShoppingScreen() {
                 line={line}
                 onBuy={buy}
                 onUndo={undo}
-                onChange={() => setChanging(line.item.id)}
+                onChange={() => setChanging([...changing, line.item.id])}
                 {...placeIn(rows, index)}
               />
             )

@@ -37,7 +37,11 @@ export const StockEffectRow = memo(function StockEffectRow(effect: StockEffect) 
         </Text>
       )}
       {coveredBy && (
-        <Text variant="small">{t('stock.covered', { order: format.order(coveredBy) })}</Text>
+        <Text variant="small">
+          {coveredBy === 'shelf'
+            ? t('stock.onShelf')
+            : t('stock.covered', { order: format.order(coveredBy) })}
+        </Text>
       )}
     </View>
   );

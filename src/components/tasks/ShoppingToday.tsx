@@ -32,7 +32,9 @@ export function ShoppingSummary({ orderId }: Props) {
   const names = shortages.flatMap(({ item, purchase }) => (purchase ? item.name : []));
   const named =
     names.length > ITEMS_NAMED ? t('task.items', { count: names.length }) : names.join(', ');
-  const buyer = shortages.find(({ coveredBy }) => coveredBy)?.coveredBy;
+  const buyer = shortages.flatMap(({ coveredBy }) =>
+    coveredBy && coveredBy !== 'shelf' ? coveredBy : [],
+  )[0];
   const nothing = buyer
     ? t('stock.covered', { order: format.order(buyer) })
     : t('shopping.emptyTitle');

@@ -46,8 +46,14 @@ export const TaskRow = memo(function TaskRow({ task, overdue, ...place }: Props)
   const openTone = overdue ? 'bad' : 'ink';
 
   async function toggle() {
-    const started = await toggleTask.mutateAsync(task);
-    if (started) toast.success(t('task.startedOrder', { customer: customerName(started) }));
+    const changed = await toggleTask.mutateAsync(task);
+    if (!changed) return;
+    toast.success(
+      t('task.orderIsNow', {
+        customer: customerName(changed),
+        status: t(`status.${changed.status}`),
+      }),
+    );
   }
 
   return (

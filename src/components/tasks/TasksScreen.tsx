@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { t } from 'i18next';
 import groupBy from 'lodash/groupBy';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { dayOf } from '@/domain/days';
 import { TASK_CATEGORIES } from '@/domain/records';
 import { isTaskOverdue } from '@/domain/tasks';
@@ -32,6 +32,15 @@ export function TasksScreen() {
   });
   const query = useTasks(filter, limit);
   const tasks = query.data ?? [];
+
+  // What she has ticked leaves the list once she does.
+  const navigation = useNavigation();
+  const { refetch } = query;
+  const hasTicked = tasks.some(({ done }) => done !== filter.done);
+  useEffect(
+    () => (hasTicked ? navigation.addListener('blur', () => refetch()) : undefined),
+    [hasTicked, navigation, refetch],
+  );
 
   const days = groupBy(tasks, ({ dueAt }) => (dueAt ? dayOf(dueAt) : ''));
   const rows = Object.entries(days).flatMap(([day, group]) =>

@@ -23,14 +23,14 @@ export function useToggleTask() {
   const client = useQueryClient();
   return useWrite(
     async (repository, { id, done }: LinkedTask) => {
-      const started = await repository.setTaskDone(id, !done);
+      const changedOrder = await repository.setTaskDone(id, !done);
       client.setQueriesData<LinkedTask[]>({ queryKey: taskKeys.lists }, (tasks) =>
         tasks?.map((task) => (task.id === id ? { ...task, done: !done } : task)),
       );
-      return started;
+      return changedOrder;
     },
-    (_, started) => ({
-      invalidates: started ? [orderKeys.lists, catalogKeys.items, stockKeys.all] : [],
+    (_, changedOrder) => ({
+      invalidates: changedOrder ? [orderKeys.lists, catalogKeys.items, stockKeys.all] : [],
     }),
   );
 }

@@ -30,7 +30,6 @@ export const common = {
     unitOf: 'Unit of {{name}}',
     moreUnits: 'More units for {{name}}',
     otherUnits: 'Other units',
-    optional: 'optional',
     factor: 'Factor',
     dueDate: 'Due date',
   },

@@ -26,6 +26,7 @@ export const inventory = {
     stock: 'Current stock',
     lowThreshold: 'Low threshold',
     shelf: 'On the shelf',
+    belowZero: 'More has been used than was recorded as bought. Type what you have.',
     held: 'Held for orders',
     left: 'Stock left',
     holdersQuestion:

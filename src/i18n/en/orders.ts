@@ -149,6 +149,7 @@ export const orders = {
     now: 'Now {{now}}',
     nowAfter: 'Now {{now}}, after {{after}}',
     buy: 'Short {{short}}: buy {{packs}}, {{cost}}',
+    onShelf: 'The shelf covers this order. Later ones need more.',
     covered: 'Covered by the shopping for {{order}}',
     short_one: '1 item short, {{cost}} to buy',
     short_other: '{{count}} items short, {{cost}} to buy',
@@ -179,7 +180,7 @@ export const orders = {
     keep: 'Keep it',
     used: 'Ingredients were used',
     returns:
-      'This returns to stock. If you have baked it, tap “Ingredients were used”, and only the materials return.',
+      'The items below return to stock. If you have baked it, tap “Ingredients were used”, and only the materials return.',
     nothing: 'It holds no stock, so nothing returns.',
   },
   reactivate: {

@@ -18,7 +18,7 @@ export const recipes = {
     cupWeight: 'What does your {{unit}} of {{name}} weigh?',
     useWeight: 'Use {{weight}}',
     sizeLostTitle: 'Orders would lose their size',
-    dropSizes: 'Save, and keep their last factor',
+    dropSizes: 'Save anyway',
     ingredients: 'Ingredients',
     noIngredients: 'This recipe has no ingredients yet.',
     perServing: 'Per serving',

@@ -49,7 +49,7 @@ export const rules = {
     recipe: 'Recipe',
     order: 'Order',
     moreOrders: 'and more orders',
-    sizeLost: 'With this change, “{{name}}” cannot be made in the size that these have:',
+    sizeLost: 'With this change, “{{name}}” can no longer be scaled to the size of these:',
     noTasks: 'Tasks are only for an order that is still to be delivered.',
     gone: 'A record that this needs no longer exists.',
     failed: 'That did not work, and nothing was changed. ({{cause}})',

@@ -19,7 +19,7 @@ export const tasks = {
     forOrder: 'for {{order}}',
     forCancelled: 'for a cancelled order: {{order}}',
     openOrder: 'Open the order',
-    startedOrder: '{{customer}} is now In progress',
+    orderIsNow: '{{customer}} is now {{status}}',
     items: '{{count}} items',
     toBuy: 'To buy',
   },

@@ -15,7 +15,10 @@ interface Bought {
 
 export function quantityFormats({ number, money, unitPrice }: NumberFormats, mark: DecimalMark) {
   function measure({ amount, unit, fraction }: Amount & { fraction?: boolean }) {
-    const word = t(`unit.${unit}`, { context: amount > 1 || amount === 0 ? 'several' : undefined });
+    const word =
+      unit === 'pcs' && amount === 1
+        ? t('unit.piece')
+        : t(`unit.${unit}`, { context: amount > 1 || amount === 0 ? 'several' : undefined });
     return `${fraction ? writeFraction(amount, mark) : number(amount)} ${word}`;
   }
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { lookUp } from '@/domain/catalog';
 import type { CakeLine, CakeSize, Recipe } from '@/domain/records';
-import { scaleParts, tiersOf, timesCount } from '@/domain/tiers';
+import { AS_WRITTEN, costedSize } from '@/domain/scaling';
+import { mainPart, scalePart, tiersOf, timesCount } from '@/domain/tiers';
 import { writeAmount } from '@/domain/typedMeasures';
 import { Refusal } from '../refusal';
 import * as rule from '../rules';
@@ -53,14 +54,11 @@ export function sizedParts(
   size: CakeSize | null,
   recipes: ReadonlyMap<string, Recipe>,
 ): Part[] {
-  const scales = scaleParts(
-    parts.map(({ recipeId }) => lookUp(recipes, recipeId)),
-    size,
-  );
-  return parts.map(({ id, recipeId }, index) => {
-    const scale = scales[index];
-    if (scale) return { id, recipeId, ...scale };
+  const cake = lookUp(recipes, mainPart(parts, recipes).recipeId);
+  return parts.map(({ id, recipeId }) => {
     const recipe = lookUp(recipes, recipeId);
-    throw new Refusal(`${recipe.name}: ${sizeProblem(recipe, size)}`);
+    const scale = size ? scalePart(recipe, cake, costedSize(cake, size)) : AS_WRITTEN;
+    if (!scale) throw new Refusal(`${recipe.name}: ${sizeProblem(recipe, size)}`);
+    return { id, recipeId, ...scale };
   });
 }

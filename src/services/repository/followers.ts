@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import { byParent } from '@/domain/catalog';
 import { planOrder } from '@/domain/orderLife';
 import type { Order } from '@/domain/records';
 import { QUOTE_STATUSES, WAITING_STATUSES } from '@/domain/statuses';
@@ -19,14 +20,17 @@ const idsWhere = async (context: Context, where: Where<Order>) =>
 const waitingIds = (context: Context) =>
   idsWhere(context, { status: WAITING_STATUSES, dueAt: fromToday(context) });
 
-/** A recipe's lines on waiting orders and quotes. */
+/** The cake lines of each waiting order or quote that has the recipe. */
 export async function listFollowingCakes(context: Context, recipeId: string) {
-  const orderId = [
+  const ids = [
     ...(await waitingIds(context)),
     ...(await idsWhere(context, { status: QUOTE_STATUSES })),
   ];
-  const cakes = await context.tables.find('orderCakes', { where: { orderId } });
-  return cakes.filter((cake) => cake.recipeId === recipeId);
+  const cakes = await context.tables.find('orderCakes', { where: { orderId: ids } });
+  const cakesOf = byParent(cakes, ({ orderId }) => orderId);
+  return ids
+    .map((id) => ({ id, cakes: cakesOf(id) }))
+    .filter((order) => order.cakes.some((cake) => cake.recipeId === recipeId));
 }
 
 export interface Changed {

@@ -1,5 +1,6 @@
+import type { Catalog } from '@/domain/catalog';
 import type { OrderDraft } from '@/domain/drafts';
-import { planOrder, type OrderChoices, type SavedOrder } from '@/domain/orderLife';
+import { planOrder, type OrderChoices, type OrderPlan, type SavedOrder } from '@/domain/orderLife';
 import { planRelease } from '@/domain/orderStock';
 import type { OrderStatus } from '@/domain/records';
 import { searchKey } from '@/domain/search';
@@ -19,21 +20,17 @@ async function removeLines({ tables }: Context, orderId: string[]) {
   await tables.remove('orderMaterials', { orderId });
 }
 
-export interface PlannedSave {
+interface PlannedSave {
   id: string;
   isNew: boolean;
   draft: OrderDraft;
-  plan: ReturnType<typeof planOrder>;
+  plan: OrderPlan;
 }
 
 /** Writes orders, their lines and their movements as they were planned. */
-export async function storeOrders(
-  context: Context,
-  saves: PlannedSave[],
-  items: Parameters<typeof applyMoves>[2],
-) {
+export async function storeOrders(context: Context, saves: PlannedSave[], items: Catalog['items']) {
   const { tables } = context;
-  const ofEach = <Row>(rowsOf: (plan: PlannedSave['plan']) => Row[]) =>
+  const ofEach = <Row>(rowsOf: (plan: OrderPlan) => Row[]) =>
     saves.flatMap(({ id, plan }) => rowsOf(plan).map((row) => ({ ...row, orderId: id })));
 
   await tables.put(

@@ -1,12 +1,13 @@
 import { t } from 'i18next';
+import { byId } from '@/domain/catalog';
 import { ingredientOf } from '@/domain/costing';
 import type { RecipeDraft } from '@/domain/drafts';
-import type { OrderHeading, Recipe } from '@/domain/records';
+import type { OrderHeading } from '@/domain/records';
 import { losesSize } from '@/domain/tiers';
 import { recipeDraft } from '@/schemas/drafts';
 import { acceptMeasure } from '@/schemas/measures';
 import { accept, Refusal } from '@/schemas/refusal';
-import { findItems } from './catalog';
+import { findItems, listRecipes } from './catalog';
 import { existing, findOne, type Context } from './context';
 import { saveCupWeights, type CupWeights } from './cupWeights';
 import { listFollowingCakes, updateWaitingOrders } from './followers';
@@ -66,16 +67,18 @@ export async function createRecipe(
   return id;
 }
 
-async function refuseIfSizeLost(context: Context, saved: Recipe, draft: RecipeDraft) {
-  const cakes = await listFollowingCakes(context, saved.id);
-  const losing = cakes.filter((cake) => losesSize(cake, draft) && !losesSize(cake, saved));
+async function refuseIfSizeLost(context: Context, id: string, draft: RecipeDraft) {
+  const orders = await listFollowingCakes(context, id);
+  const recipeIds = orders.flatMap(({ cakes }) => cakes.map(({ recipeId }) => recipeId));
+  const before = byId(await listRecipes(context, recipeIds));
+  const after = new Map<string, RecipeDraft>(before).set(id, draft);
+  const losing = orders
+    .filter(({ cakes }) => losesSize(cakes, before, after))
+    .map((order) => order.id);
   if (losing.length === 0) return;
   throw new SizeLost(
     t('refusal.sizeLost', { name: draft.name }),
-    await findHeadings(
-      context,
-      losing.map(({ orderId }) => orderId),
-    ),
+    await findHeadings(context, losing),
   );
 }
 
@@ -87,8 +90,8 @@ export async function updateRecipe(
   answers: RecipeAnswers = {},
 ) {
   const draft = accept(recipeDraft, input);
-  const saved = existing(await findOne(context, 'recipes', id));
-  if (!answers.dropSizes) await refuseIfSizeLost(context, saved, draft);
+  existing(await findOne(context, 'recipes', id));
+  if (!answers.dropSizes) await refuseIfSizeLost(context, id, draft);
   return storeRecipe(context, id, draft, answers.cupWeights);
 }
 

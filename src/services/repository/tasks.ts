@@ -1,8 +1,7 @@
 import { byId } from '@/domain/catalog';
 import type { TaskDraft } from '@/domain/drafts';
 import type { OrderHeading, Task, TaskCategory } from '@/domain/records';
-import { canStart } from '@/domain/statuses';
-import { originAfterEdit, stepOf } from '@/domain/tasks';
+import { originAfterEdit, statusAfterTick } from '@/domain/tasks';
 import { taskDraft } from '@/schemas/drafts';
 import { accept } from '@/schemas/refusal';
 import type { Query } from '../storage/storage';
@@ -47,13 +46,15 @@ export async function saveTask(context: Context, id: string | null, input: TaskD
   return task.id;
 }
 
-/** Ticking an order's generated baking task starts the order. Returns the order that it started. */
+/** Returns the task's order, where the tick has changed its status. */
 export async function setTaskDone(context: Context, id: string, done: boolean) {
-  const { order, ...task } = existing(await getTask(context, id));
-  await context.tables.put('tasks', [{ ...task, done }]);
-  if (!done || stepOf(task) !== 'baking' || !order || !canStart(order)) return null;
-  await setStatus(context, order.id, 'in_progress');
-  return order;
+  const { order, ...saved } = existing(await getTask(context, id));
+  const task = { ...saved, done };
+  await context.tables.put('tasks', [task]);
+  const status = order && statusAfterTick(task, order);
+  if (!status) return null;
+  await setStatus(context, order.id, status);
+  return { ...order, status };
 }
 
 export const deleteTask = ({ tables }: Context, id: string) => tables.remove('tasks', { id });

@@ -24,7 +24,7 @@ import { Production } from './Production';
 import { QuoteProvider, type OrderFormProps } from './QuoteContext';
 import { SameAsLastTime } from './SameAsLastTime';
 import { ShareQuote } from './ShareQuote';
-import { StockPreview } from './StockPreview';
+import { ShoppingLink, StockPreview } from './StockPreview';
 import { TierLines } from './TierLines';
 import { useOrderActions } from './useOrderActions';
 
@@ -47,11 +47,18 @@ const CostsAndPrice = memo(function CostsAndPrice({ form, saved }: PartProps) {
   );
 });
 
-const Outcome = memo(function Outcome({ form, saved }: PartProps) {
+const Outcome = memo(function Outcome() {
   return (
     <>
       <CostBreakdown />
       <StockPreview />
+    </>
+  );
+});
+
+const Remarks = memo(function Remarks({ form, saved }: PartProps) {
+  return (
+    <>
       {/* A new order is nearly always planned, so its status keeps out of the way. */}
       {!saved && <StatusField form={form} saved={saved} />}
       <TextField multiline control={form.control} name="notes" label={t('field.notes')} />
@@ -109,7 +116,9 @@ export function OrderEditor({ start, saved, unsized = [] }: Props) {
             )}
           </View>
         )}
-        <Outcome form={form} saved={saved} />
+        <Outcome />
+        <ShoppingLink onPress={actions.openShopping} />
+        <Remarks form={form} saved={saved} />
         <View style={layout.wrap}>
           {rules.tasks === 'open' && (
             <Button

@@ -10,7 +10,7 @@ function gapName({ gaps: [gap], order, tiers, circumstances: { catalog } }: Type
   if (!gap) return undefined;
   switch (gap.field) {
     case 'tiers':
-      return catalog.recipes.get(tiers[gap.index]?.parts[0].recipeId ?? '')?.name;
+      return catalog.recipes.get(tiers[gap.index]?.recipeId ?? '')?.name;
     case 'materials':
       return catalog.items.get(order.materials[gap.index]?.itemId ?? '')?.name;
     case 'extras':

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -14,7 +15,6 @@ import { Text } from '../../ui/Text';
 import type { OrderFormProps } from './QuoteContext';
 
 const REPEATED = ['tiers', 'materials', 'labourHours', 'extras'] as const;
-const REPEATED_IF_BLANK = ['salePrice', 'servings'] as const;
 
 function Offer({
   form,
@@ -28,8 +28,8 @@ function Offer({
 
   function repeat(order: FullOrder) {
     const values = orderValues({ ...order, ...repeatOf(order, settings) }, format.numberStyle);
-    const blank = REPEATED_IF_BLANK.filter((field) => form.getValues(field) === '');
-    for (const field of [...REPEATED, ...blank])
+    const price = form.getValues('salePrice') === '' ? (['salePrice'] as const) : [];
+    for (const field of [...REPEATED, ...price])
       form.setValue(field, values[field], { shouldDirty: true });
     onTaken();
   }
@@ -50,14 +50,14 @@ function Offer({
 /** Offered on a new order's first cake, until she enters something that it would replace. */
 export function SameAsLastTime({ form }: OrderFormProps) {
   const [taken, setTaken] = useState(false);
-  const usualExtras = useSettings().usualExtras.length;
   const recipeId = useWatch({
     control: form.control,
-    compute({ tiers, materials, labourHours, extras }) {
-      const [only, another] = tiers.flatMap(({ parts }) => parts);
-      const isFresh =
-        !another && materials.length === 0 && labourHours === '' && extras.length <= usualExtras;
-      return isFresh ? (only?.recipeId ?? '') : '';
+    compute(values) {
+      const [only, another] = values.tiers.flatMap(({ parts }) => parts);
+      const isAsAdded = only && !another && !only.size && values.tiers[0]?.count === '1';
+      const isUntouched = (field: (typeof REPEATED)[number]) =>
+        field === 'tiers' || isEqual(values[field], form.formState.defaultValues?.[field]);
+      return isAsAdded && REPEATED.every(isUntouched) ? only.recipeId : '';
     },
   });
   return recipeId && !taken ? (

@@ -4,7 +4,6 @@ import { memo, useState } from 'react';
 import { isQuote } from '@/domain/statuses';
 import { costToBuy, isShort, type StockEffect } from '@/domain/stockEffect';
 import { useFormat } from '@/hooks/useFormat';
-import { openShopping } from '../../shopping/ShoppingButton';
 import { StockEffectRow } from '../../shopping/StockEffectRow';
 import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
@@ -43,9 +42,6 @@ const Effects = memo(function Effects({ stock, note }: { stock: StockEffect[]; n
           {note}
         </Text>
       )}
-      {short.length > 0 && (
-        <Button icon="cart-outline" label={t('shopping.title')} onPress={openShopping} />
-      )}
     </>
   );
 }, isEqual);
@@ -66,3 +62,10 @@ export const StockPreview = () => (
     <LiveEffects />
   </Section>
 );
+
+/** A quote is not on the list. */
+export function ShoppingLink({ onPress }: { onPress: () => void }) {
+  const { order, stock } = useQuote();
+  if (isQuote(order) || !stock.some(isShort)) return null;
+  return <Button icon="cart-outline" label={t('shopping.title')} onPress={onPress} />;
+}

@@ -34,6 +34,11 @@ export const TierCard = memo(function TierCard(props: Props) {
   const tier = useTier(form, index);
   const scaleLabel = t('scale.openFor', { name });
 
+  function openCalculator() {
+    setOpenIndex(index);
+    tier.openCalculator();
+  }
+
   return (
     <>
       <Touchable
@@ -64,10 +69,10 @@ export const TierCard = memo(function TierCard(props: Props) {
             label={scaleLabel}
             text={format.size(costed?.size ?? tier.size, tier.main)}
             icon="resize"
-            onPress={tier.openCalculator}
+            onPress={openCalculator}
           />
         ) : (
-          <Button label={t('scale.open')} spoken={scaleLabel} onPress={tier.openCalculator} />
+          <Button label={t('scale.open')} spoken={scaleLabel} onPress={openCalculator} />
         )}
         <RemoveLine
           name={name}

@@ -61,13 +61,7 @@ export function TierDetails({ tier, name, costed }: Props) {
   return (
     <View style={[layout.stack, styles.details]}>
       {size.by === 'pan' && <CommonSizes pan={size} onPick={(pan) => tier.resize(byPan(pan))} />}
-      {lacksHeight && (
-        <MissingHeight
-          key={lacksHeight.id}
-          recipe={lacksHeight}
-          onSaved={(recipe) => tier.resize(size, recipe)}
-        />
-      )}
+      {lacksHeight && <MissingHeight key={lacksHeight.id} recipe={lacksHeight} />}
       <View>
         {costed?.parts.map((part, place) => (
           <TierPart

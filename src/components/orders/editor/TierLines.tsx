@@ -28,7 +28,7 @@ export function TierLines({ form }: OrderFormProps) {
   const [openIndex, setOpenIndex] = useState<number | null>(null);
 
   const names = distinctLabels(
-    quote.tiers.map(({ parts }) => recipes.get(parts[0].recipeId)?.name ?? ''),
+    quote.tiers.map(({ recipeId }) => recipes.get(recipeId)?.name ?? ''),
   );
 
   function add(tiers: TierValues[]) {

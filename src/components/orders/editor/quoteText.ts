@@ -2,18 +2,16 @@ import { t } from 'i18next';
 import { lookUp, type Catalog } from '@/domain/catalog';
 import type { CostedTier, Quote } from '@/domain/quote';
 import { byPan } from '@/domain/scaling';
-import { mainPart } from '@/domain/tiers';
 import type { Format } from '@/i18n/format';
 
 function tierLine(
-  { parts, size, pan, count, servings }: CostedTier,
+  { parts, recipeId, size, pan, count, servings }: CostedTier,
   recipes: Catalog['recipes'],
   format: Format,
 ) {
-  const partRecipes = parts.map(({ recipeId }) => lookUp(recipes, recipeId));
   const times = count === 1 ? '' : `${format.number(count)} × `;
-  const shape = pan ? `${format.size(size ?? byPan(pan), mainPart(partRecipes))}: ` : '';
-  const flavours = partRecipes.map(({ name }) => name).join(', ');
+  const shape = pan ? `${format.size(size ?? byPan(pan), lookUp(recipes, recipeId))}: ` : '';
+  const flavours = parts.map((part) => lookUp(recipes, part.recipeId).name).join(', ');
   const serves = servings ? ` (${format.servings(servings)})` : '';
   return `• ${pan || !servings ? times : ''}${shape}${flavours}${serves}`;
 }

@@ -12,6 +12,8 @@ import type { OrderForm, OrderSubmission } from '@/schemas/forms/order';
 import type { FormOf } from '../../form/bound';
 import { confirmSave } from '../../form/confirmations';
 import { useEditor } from '../../form/useEditor';
+import { announceNewOrder } from '../../navigation/justSaved';
+import { openShopping } from '../../shopping/ShoppingButton';
 import { toast } from '../../ui/Toast';
 import { askAboutChange, confirmRelease } from './orderQuestions';
 
@@ -29,6 +31,7 @@ export function useOrderActions(form: FormOf<OrderForm>, saved: SavedOrder | nul
     const answers = await askAboutChange(saved, draft);
     if (!answers) return null;
     const id = await saveOrder.mutateAsync({ draft, choices: { ...answers, refresh } });
+    if (!saved) announceNewOrder(draft);
     if (draft.dueAt !== saved?.dueAt) showDay(dayOf(draft.dueAt));
     return id;
   }
@@ -75,6 +78,11 @@ export function useOrderActions(form: FormOf<OrderForm>, saved: SavedOrder | nul
         if (wasSaved) editor.leave();
         return addTasks(id);
       }),
+
+    openShopping: () =>
+      withStored(t('editor.saveAndGoOn'), (_, wasSaved) =>
+        wasSaved ? editor.leave('/shopping') : openShopping(),
+      ),
 
     duplicate: () => withStored(t('order.saveAndDuplicate'), openCopy),
 

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { lookUp } from '@/domain/catalog';
 import { NEW_LINE } from '@/domain/drafts';
 import type { CakeSize, Recipe } from '@/domain/records';
+import type { Scale } from '@/domain/scaling';
 import { cakeOf, mainPart, tierSize } from '@/domain/tiers';
 import { writeAmount } from '@/domain/typedMeasures';
 import { useRecipesById } from '@/hooks/queries/catalog';
@@ -21,10 +22,16 @@ export function useTier(form: OrderFormProps['form'], index: number) {
   const { field } = useController({ control: form.control, name: `tiers.${index}.parts` });
 
   const parts = field.value;
-  const partRecipes = parts.map(({ recipeId }) => lookUp(recipes, recipeId));
-  const main = mainPart(partRecipes);
+  const main = mainPart(parts, recipes);
   const size = tierSize(parts, recipes);
-  const isSized = parts.some((part) => part.size);
+
+  const count = () =>
+    tierForm(numberStyle).safeParse(form.getValues(`tiers.${index}`)).data?.[0]?.count ?? 1;
+  const setCount = (value: number) =>
+    form.setValue(`tiers.${index}.count`, writeAmount(value, numberStyle.mark), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
 
   /** `fresh` is a recipe that was saved since this was drawn. */
   function setParts(next: Pick<Part, 'id' | 'recipeId'>[], to: CakeSize | null, fresh?: Recipe) {
@@ -33,33 +40,39 @@ export function useTier(form: OrderFormProps['form'], index: number) {
     field.onChange(sizedParts(next, to, known));
   }
 
-  function openCalculator() {
-    const count = `tiers.${index}.count` as const;
-    const typed = tierForm(numberStyle).safeParse(form.getValues(`tiers.${index}`)).data?.[0];
-    const start = isSized ? { factor: 1, size } : { factor: typed?.factor ?? 1, size: null };
+  /** Only a count of whole pans outlasts a new size. Any other count was a way of sizing. */
+  function rescale(scale: Scale, next = parts, fresh?: Recipe) {
+    setParts(next, scale.size, fresh);
+    const countsPans = scale.size?.by === 'pan' && size.by === 'pan' && Number.isInteger(count());
+    if (!countsPans) setCount(scale.size ? 1 : scale.factor);
+  }
 
-    const ticket = sizedCakeHandoff.expect(({ recipe, scale }) =>
-      run(() => {
-        const swapped = parts.map((part) =>
-          part.recipeId === main.id ? { ...part, recipeId: recipe.id } : part,
-        );
-        setParts(swapped, scale.size, recipe);
-        // A multiplier lives in the count, and a size takes its place.
-        if (scale.size && isSized) return;
-        const text = writeAmount(scale.size ? 1 : scale.factor, numberStyle.mark);
-        form.setValue(count, text, { shouldDirty: true, shouldValidate: true });
-      }),
-    );
-    router.push(calculatorFor(cakeOf(main.id, start), { ticket }));
+  function scaleNow(): Scale {
+    if (main.size?.by === 'pan') return main;
+    const servings = main.size && {
+      ...main.size,
+      servings: Math.ceil(main.size.servings * count()),
+    };
+    return { factor: main.factor * count(), size: servings };
+  }
+
+  function openCalculator() {
+    const ticket = sizedCakeHandoff.expect(({ recipe, scale }) => {
+      const swapped = parts.map((part) =>
+        part === main ? { ...part, recipeId: recipe.id } : part,
+      );
+      run(() => rescale(scale, swapped, recipe));
+    });
+    router.push(calculatorFor(cakeOf(main.recipeId, scaleNow()), { ticket }));
   }
 
   return {
-    partRecipes,
-    main,
+    partRecipes: parts.map(({ recipeId }) => lookUp(recipes, recipeId)),
+    main: lookUp(recipes, main.recipeId),
     size,
-    isSized,
+    isSized: main.size !== null,
     openCalculator,
-    resize: (to: CakeSize, fresh?: Recipe) => run(() => setParts(parts, to, fresh)),
+    resize: (to: CakeSize) => run(() => rescale({ factor: 1, size: to })),
     addPart: (recipe: Recipe) =>
       run(() => setParts([...parts, { id: NEW_LINE, recipeId: recipe.id }], size, recipe)),
     removePart: (place: number) => field.onChange(parts.filter((_, other) => other !== place)),

@@ -67,13 +67,14 @@ interface Props extends RowProps {
   line: PastedLine;
   items: Catalog['items'];
   isUnsettled: boolean;
+  qtyProblem: string | null;
   /** False where an earlier row creates the same item. */
   createsItem: boolean;
   remove: (index: number) => void;
 }
 
 export const PastedRow = memo(function PastedRow(props: Props) {
-  const { form, index, name, line, items, isUnsettled, createsItem, remove } = props;
+  const { form, index, name, line, items, isUnsettled, qtyProblem, createsItem, remove } = props;
   const { control, setValue } = form;
   const { numberStyle } = useFormat();
   const { field, fieldState } = useController({ control, name: `rows.${index}.itemId` });
@@ -131,6 +132,7 @@ export const PastedRow = memo(function PastedRow(props: Props) {
         bare
         control={control}
         name={qty}
+        problem={qtyProblem}
         label={t('field.quantityOf', { name })}
         placeholder={t('paste.needsQuantity')}
         unitLabel={t('field.unitOf', { name })}

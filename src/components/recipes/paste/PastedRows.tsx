@@ -44,7 +44,8 @@ export function PastedRows({ lines, onAdd }: Props) {
   const { fields, remove } = useFieldArray({ control, name: 'rows' });
 
   const rows = useWatch({ control, name: 'rows' });
-  const unsettled = new Set(schema.safeParse({ rows }).error?.issues.map(({ path }) => path[1]));
+  const issues = schema.safeParse({ rows }).error?.issues ?? [];
+  const unsettled = new Set(issues.map(({ path }) => path[1]));
   const creating = creatingRows(rows);
   const names = distinctLabels(lines.map(({ match, name, text }) => match?.name ?? (name || text)));
 
@@ -89,6 +90,9 @@ export function PastedRows({ lines, onAdd }: Props) {
                 key={id}
                 name={names[place] ?? ''}
                 isUnsettled={unsettled.has(index)}
+                qtyProblem={
+                  issues.find(({ path }) => path[1] === index && path[2] === 'qty')?.message ?? null
+                }
                 createsItem={creating[index] === index}
                 {...{ form, items, line, index, remove }}
               />
