@@ -35,6 +35,9 @@ for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
   );
 }
 
+// No view has a native tag here, and the stock sheet warns without one.
+jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
+
 // React Native's own mock leaves this method out.
 TextInput.prototype.setSelection = () => {};
 

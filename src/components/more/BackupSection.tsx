@@ -49,6 +49,10 @@ export function BackupSection() {
 
   return (
     <Section title={t('backup.title')}>
+      {done && (
+        <Notice role="status" meaning="good" testID="import-done" text={t(`backup.${done}.done`)} />
+      )}
+      {replace.failure}
       <ExportReminder />
       <Card>
         <MenuRow
@@ -72,10 +76,6 @@ export function BackupSection() {
           />
         )}
       </Card>
-      {done && (
-        <Notice role="status" meaning="good" testID="import-done" text={t(`backup.${done}.done`)} />
-      )}
-      {replace.failure}
     </Section>
   );
 }
