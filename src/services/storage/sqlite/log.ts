@@ -13,7 +13,8 @@ export async function startLog(db: Connection) {
   async function checkpointIfDue() {
     if (--untilCheckpoint > 0) return;
     try {
-      await db.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+      // Without the schema's name, the first one after an ALTER TABLE is refused as locked.
+      await db.execAsync('PRAGMA main.wal_checkpoint(TRUNCATE)');
       untilCheckpoint = TRANSACTIONS_PER_CHECKPOINT;
     } catch {
       // The log still holds every commit, and the next transaction tries again.
