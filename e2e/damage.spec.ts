@@ -1,11 +1,8 @@
-import { readFileSync } from 'node:fs';
 import { badHeader, cutInHalf, zeroedPage } from '../__tests__/support/damage';
 import { flourAndSponge } from '../__tests__/support/drafts';
 import { expect, test } from './app';
+import { importFixture, recordsOf } from './backups';
 import { damage, databaseFiles } from './storage';
-
-const FIXTURE = readFileSync('__tests__/fixtures/version-1.json', 'utf8');
-const recordsOf = (text) => ({ ...JSON.parse(text), exportedAt: null });
 
 test.use({ viewport: { width: 360, height: 740 }, expectedError: 'disk image is malformed' });
 
@@ -30,8 +27,7 @@ for (const [name, how, url] of [
   ['a zeroed page of tasks', zeroedPage('tasks'), '/tasks'],
 ]) {
   test(`a database with ${name} is set aside, and a backup takes its place`, async ({ app }) => {
-    await app.importText(FIXTURE);
-    const backup = await app.exportText();
+    const backup = await importFixture(app);
     const damaged = await damage(app.page, how);
 
     await restore(app, backup, url);
@@ -42,8 +38,7 @@ for (const [name, how, url] of [
 }
 
 test('the database that took over can be replaced in its turn', async ({ app }) => {
-  await app.importText(FIXTURE);
-  const backup = await app.exportText();
+  const backup = await importFixture(app);
   for (const name of ['bakery.db', 'bakery-2.db']) {
     await damage(app.page, badHeader, name);
     await restore(app, backup);
@@ -52,8 +47,7 @@ test('the database that took over can be replaced in its turn', async ({ app }) 
 });
 
 test('the wrong backup is undone after a restart', async ({ app }) => {
-  await app.importText(FIXTURE);
-  const hers = await app.exportText();
+  const hers = await importFixture(app);
   await app.seed(flourAndSponge);
   await picture(app, 'imported');
 
