@@ -39,9 +39,13 @@ export type Span = ReturnType<typeof spanOf>;
 
 export const monthSpan = (day: Day) => spanOf(monthOf(day), monthOf(day, 1));
 
+type Due = { dueAt: string };
+
+export const byDueDate = (a: Due, b: Due) => Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt);
+
 export const dueWithin =
   ({ from, before }: Span) =>
-  ({ dueAt }: { dueAt: string }) =>
+  ({ dueAt }: Due) =>
     dueAt >= from && dueAt < before;
 
 /** The whole weeks that cover a month. `firstWeekday` is 0 for Sunday. */

@@ -1,4 +1,4 @@
-import { dayOf, type Day } from './days';
+import { byDueDate, dayOf, type Day } from './days';
 import type { Item, OrderHeading } from './records';
 import { sum } from './rounding';
 import { addStock, heldBy, shownStock, type HoldingOrder } from './stock';
@@ -34,9 +34,7 @@ function packsFor(short: number, { packQty }: Item) {
 /** Serves the orders by due date. What is left of a pack serves the next order. */
 export function shortfallsOf(item: Item, orders: HoldingOrder[]): Shortfall[] {
   if (shownStock(item.stock) >= 0) return [];
-  const queue = orders
-    .filter(({ holdings }) => holdings.has(item.id))
-    .sort((a, b) => Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt));
+  const queue = orders.filter(({ holdings }) => holdings.has(item.id)).sort(byDueDate);
 
   let shelf = Math.max(0, addStock(item.stock, heldBy(queue, item.id)));
   let bought = 0;

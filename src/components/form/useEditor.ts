@@ -2,6 +2,7 @@ import { usePreventRemove, type Href } from 'expo-router';
 import { t } from 'i18next';
 import { useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
 import { useClose } from '../navigation/useClose';
 import { toast } from '../ui/Toast';
 import { confirmDelete, confirmDiscard } from './confirmations';
@@ -10,6 +11,7 @@ import { useAction } from './useAction';
 /** What every editor does: save once, report a failure, and ask before typing is thrown away. */
 export function useEditor<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
+  schema: z.ZodType<Output, Values>,
   home: Href,
   { startsDirty = false } = {},
 ) {
@@ -43,7 +45,13 @@ export function useEditor<Values extends FieldValues, Output>(
     run,
     cancel: () => run(async () => (!isDirty || (await confirmDiscard())) && leave()),
     submit: (save: (values: Output) => unknown) =>
-      run(form.handleSubmit(save, () => toast.error(t('editor.checkFields')))),
+      run(() => {
+        const { success, data } = schema.safeParse(form.getValues());
+        // handleSubmit redraws every field, so it is kept for marking faults.
+        return success
+          ? save(data)
+          : form.handleSubmit(save, () => toast.error(t('editor.checkFields')))();
+      }),
     /** Deletes after a confirmation, unless `check` refuses first. */
     remove: (name: string, remove: () => Promise<unknown>, check?: () => Promise<void>) =>
       run(async () => {

@@ -56,7 +56,7 @@ export function ItemEditor({ start, saved, holders = [], onCreated }: Props) {
   const schema = useMemo(() => itemForm(fields, saved), [fields, saved]);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: start, mode: 'onChange' });
   const chooseBaseUnit = useChooseBaseUnit(form, saved, setBaseUnit);
-  const editor = useEditor(form, '/inventory');
+  const editor = useEditor(form, schema, '/inventory');
 
   const save = () =>
     editor.submit(async (draft) => {

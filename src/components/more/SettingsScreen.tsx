@@ -22,7 +22,7 @@ export function SettingsScreen() {
     defaultValues: values,
     mode: 'onChange',
   });
-  const editor = useEditor(form, '/more');
+  const editor = useEditor(form, settingsForm(numberStyle), '/more');
 
   const field = (name: keyof typeof values) => ({
     control: form.control,

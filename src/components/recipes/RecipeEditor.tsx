@@ -51,7 +51,7 @@ export function RecipeEditor({ start, saved, onCreated }: Props) {
     mode: 'onChange',
   });
   const { control } = form;
-  const editor = useEditor(form, '/recipes');
+  const editor = useEditor(form, schema, '/recipes');
 
   const saveThen = (next: (id: string) => void, confirm?: () => Promise<unknown>) =>
     editor.submit(async (save) => {

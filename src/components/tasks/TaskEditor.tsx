@@ -35,7 +35,7 @@ export function TaskEditor({ saved }: { saved?: LinkedTask }) {
     mode: 'onChange',
   });
   const { control } = form;
-  const editor = useEditor(form, '/tasks');
+  const editor = useEditor(form, taskForm, '/tasks');
 
   const saveThen = (next?: Href) =>
     editor.submit(async (task) => {

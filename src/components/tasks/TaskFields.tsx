@@ -14,6 +14,7 @@ import { DateInput } from '../ui/DateInput';
 import { FieldFrame } from '../ui/FieldFrame';
 import { layout } from '../ui/layout';
 import { Picker } from '../ui/Picker';
+import { ReadError } from '../ui/ReadError';
 import { SelectBox } from '../ui/Select';
 
 interface Props {
@@ -51,7 +52,9 @@ export function TaskDateField({ control }: Props) {
 
 function OrderPicker(props: { onPick: (order: OrderHeading) => void; onClose: () => void }) {
   const format = useFormat();
-  const orders = useOpenOrders().data ?? [];
+  const query = useOpenOrders();
+  const orders = query.data ?? [];
+  if (query.error) return <ReadError queries={[query]} />;
   return (
     <Picker
       title={t('picker.order')}

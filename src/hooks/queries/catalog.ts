@@ -15,20 +15,17 @@ export const catalogKeys = {
 const byName = <Row extends { name: string }>(rows: Row[]) =>
   rows.sort((a, b) => compareNames(a.name, b.name));
 
-export const readItems = async (repository: Repository) => byName(await repository.listItems());
-export const readRecipes = async (repository: Repository) => byName(await repository.listRecipes());
-
 export const itemsQuery = (repository: Repository) =>
   queryOptions({
     queryKey: catalogKeys.items,
-    queryFn: () => readItems(repository),
+    queryFn: async () => byName(await repository.listItems()),
     gcTime: Infinity,
   });
 
 export const recipesQuery = (repository: Repository) =>
   queryOptions({
     queryKey: catalogKeys.recipes,
-    queryFn: () => readRecipes(repository),
+    queryFn: async () => byName(await repository.listRecipes()),
     gcTime: Infinity,
   });
 

@@ -1,15 +1,19 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useId } from 'react';
-import type { Span } from '@/domain/days';
+import { byId } from '@/domain/catalog';
+import { byDueDate, dueWithin, type Span } from '@/domain/days';
+import type { FullOrder } from '@/domain/records';
 import { useRepository } from '../useRepository';
 
 export const orderKeys = {
   lists: ['orders'],
-  due: (span: Span) => ['orders', 'due', span],
-  overdue: (now: Date, limit: number) => ['orders', 'overdue', now, limit],
-  open: ['orders', 'open'],
-  quotes: (limit: number) => ['orders', 'quotes', limit],
-  found: (search: string, limit: number) => ['orders', 'found', search, limit],
+  spans: ['orders', 'due'],
+  due: (span: Span) => ['orders', 'due', span] as const,
+  others: ['orders', 'other'],
+  overdue: (now: Date, limit: number) => ['orders', 'other', 'overdue', now, limit],
+  open: ['orders', 'other', 'open'],
+  quotes: (limit: number) => ['orders', 'other', 'quotes', limit],
+  found: (search: string, limit: number) => ['orders', 'other', 'found', search, limit],
   lastOf: (recipeId: string) => ['lastOrder', recipeId],
   opened: (id: string, editor: string) => ['order', id, editor],
 } as const;
@@ -17,6 +21,15 @@ export const orderKeys = {
 export function useOrdersIn(span: Span) {
   const repository = useRepository();
   return useQuery({ queryKey: orderKeys.due(span), queryFn: () => repository.listOrders(span) });
+}
+
+/** Puts one order into the lists of its day, which is far quicker than reading a month again. */
+export function placeOrder(client: QueryClient, order: FullOrder) {
+  for (const [key, orders] of client.getQueriesData<FullOrder[]>({ queryKey: orderKeys.spans })) {
+    const [, , span] = key as ReturnType<typeof orderKeys.due>;
+    const placed = orders && [...byId([...orders, order]).values()].filter(dueWithin(span));
+    client.setQueryData(key, placed?.sort(byDueDate));
+  }
 }
 
 export function useOverdueOrders(now: Date, limit: number) {

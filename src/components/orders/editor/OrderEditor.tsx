@@ -82,7 +82,7 @@ export function OrderEditor({ start, saved, unsized = [] }: Props) {
     defaultValues: orderValues(start, numberStyle),
     mode: 'onChange',
   });
-  const actions = useOrderActions(form, saved);
+  const actions = useOrderActions(form, schema, saved);
   const rules = STATUS_RULES[useWatch({ control: form.control, name: 'status' })];
   const wasQuote = saved !== null && isQuote(saved);
   const savedTitle = t(wasQuote ? 'status.quote' : 'order.edit');

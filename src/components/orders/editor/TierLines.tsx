@@ -1,7 +1,9 @@
 import { t } from 'i18next';
-import { useState } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
+import type { Catalog } from '@/domain/catalog';
 import { NEW_LINE } from '@/domain/drafts';
 import type { Recipe } from '@/domain/records';
 import { cakeOf, nextTierSize, tierSize } from '@/domain/tiers';
@@ -14,34 +16,32 @@ import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
 import { distinctLabels } from '../../ui/distinctLabels';
 import { layout } from '../../ui/layout';
-import { hasGap, useQuote, type OrderFormProps } from './QuoteContext';
+import { hasGap, useQuote, type OrderFormProps, type TypedQuote } from './QuoteContext';
 import { TierCard } from './TierCard';
 import { TierStack } from './TierStack';
 
-export function TierLines({ form }: OrderFormProps) {
+type Props = OrderFormProps & Pick<TypedQuote, 'tiers' | 'gaps'> & Pick<Catalog, 'recipes'>;
+
+const Tiers = memo(function Tiers({ form, tiers, gaps, recipes }: Props) {
   const { numberStyle } = useFormat();
-  const quote = useQuote();
-  const { recipes } = quote.circumstances.catalog;
   const run = useAction();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'tiers' });
   const [picking, setPicking] = useState(false);
   const [openIndex, setOpenIndex] = useState<number | null>(null);
 
-  const names = distinctLabels(
-    quote.tiers.map(({ recipeId }) => recipes.get(recipeId)?.name ?? ''),
-  );
+  const names = distinctLabels(tiers.map(({ recipeId }) => recipes.get(recipeId)?.name ?? ''));
 
-  function add(tiers: TierValues[]) {
-    append(tiers, { shouldFocus: false });
+  function add(values: TierValues[]) {
+    append(values, { shouldFocus: false });
     setOpenIndex(form.getValues('tiers').length - 1);
   }
 
   const addCake = ({ id }: Recipe) => add(tierValues([cakeOf(id)], numberStyle));
 
   function addTier() {
-    const tiers = form.getValues('tiers');
-    const parts = (tiers.at(-1)?.parts ?? []).map((part) => ({ ...part, id: NEW_LINE }));
-    const previous = tiers.at(-2);
+    const typed = form.getValues('tiers');
+    const parts = (typed.at(-1)?.parts ?? []).map((part) => ({ ...part, id: NEW_LINE }));
+    const previous = typed.at(-2);
     const size = nextTierSize(
       tierSize(parts, recipes),
       previous && tierSize(previous.parts, recipes),
@@ -56,13 +56,13 @@ export function TierLines({ form }: OrderFormProps) {
           <TierCard
             key={id}
             name={names[index] ?? ''}
-            costed={hasGap(quote, 'tiers', index) ? undefined : quote.tiers[index]}
+            costed={hasGap({ gaps }, 'tiers', index) ? undefined : tiers[index]}
             isOpen={index === openIndex}
             {...{ form, index, setOpenIndex, remove }}
           />
         ))}
       </Card>
-      <RoundingNote parts={quote.tiers.map(({ cost }) => cost)} />
+      <RoundingNote parts={tiers.map(({ cost }) => cost)} />
       <View style={layout.wrap}>
         <Button
           variant="add"
@@ -70,7 +70,7 @@ export function TierLines({ form }: OrderFormProps) {
           onPress={() => setPicking(true)}
           style={layout.grow}
         />
-        {quote.tiers.at(-1)?.pan && (
+        {tiers.at(-1)?.pan && (
           <Button
             variant="add"
             label={t('tier.add')}
@@ -79,8 +79,13 @@ export function TierLines({ form }: OrderFormProps) {
           />
         )}
       </View>
-      <TierStack tiers={quote.tiers} />
+      <TierStack tiers={tiers} />
       {picking && <RecipePicker onPick={addCake} onClose={() => setPicking(false)} />}
     </Section>
   );
+}, isEqual);
+
+export function TierLines({ form }: OrderFormProps) {
+  const { tiers, gaps, circumstances } = useQuote();
+  return <Tiers {...{ form, tiers, gaps }} recipes={circumstances.catalog.recipes} />;
 }

@@ -17,8 +17,12 @@ import { openShopping } from '../../shopping/ShoppingButton';
 import { toast } from '../../ui/Toast';
 import { askAboutChange, confirmRelease } from './orderQuestions';
 
-export function useOrderActions(form: FormOf<OrderForm>, saved: SavedOrder | null) {
-  const editor = useEditor(form, '/orders');
+export function useOrderActions(
+  form: FormOf<OrderForm>,
+  schema: OrderForm,
+  saved: SavedOrder | null,
+) {
+  const editor = useEditor(form, schema, '/orders');
   const format = useFormat();
   const catalog = useCatalog();
   const saveOrder = useSaveOrder(saved?.id ?? null);

@@ -20,7 +20,7 @@ function PasteText({ onRead }: { onRead: (lines: PastedLine[]) => void }) {
     defaultValues: { text: '' },
     mode: 'onChange',
   });
-  const editor = useEditor(form, '/recipes');
+  const editor = useEditor(form, pasteForm, '/recipes');
   const read = () => editor.submit(({ text }) => onRead(readPastedList(text, items)));
 
   return (

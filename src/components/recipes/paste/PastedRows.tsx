@@ -40,7 +40,7 @@ export function PastedRows({ lines, onAdd }: Props) {
     mode: 'onChange',
   });
   const { control } = form;
-  const editor = useEditor(form, '/recipes', { startsDirty: true });
+  const editor = useEditor(form, schema, '/recipes', { startsDirty: true });
   const { fields, remove } = useFieldArray({ control, name: 'rows' });
 
   const rows = useWatch({ control, name: 'rows' });
