@@ -46,7 +46,7 @@ export function RecipeEditor({ start, saved, onCreated }: Props) {
 
   const schema = useMemo(() => recipeForm(numberStyle, items), [numberStyle, items]);
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(schema, undefined, { mode: 'sync' }),
     defaultValues: recipeValues(start, numberStyle),
     mode: 'onChange',
   });

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import type { Quote } from '@/domain/quote';
 import { useFormat } from '@/hooks/useFormat';
@@ -32,7 +32,8 @@ function ShareBar({ breakdown, margin }: Quote) {
   );
 }
 
-function Costs(quote: Quote) {
+function Costs() {
+  const quote = useQuote();
   const format = useFormat();
   const { breakdown, order } = quote;
   const { cakes, materials, labour, extraRows } = breakdown;
@@ -62,7 +63,8 @@ function Costs(quote: Quote) {
   );
 }
 
-function Earnings(quote: Quote) {
+function Earnings() {
+  const quote = useQuote();
   const format = useFormat();
   const rates = [
     ['marginPercent', format.percent(quote.marginPercent)],
@@ -82,30 +84,39 @@ function Earnings(quote: Quote) {
   ));
 }
 
-export function CostBreakdown() {
-  const format = useFormat();
-  const quote = useQuote();
+function Margin() {
+  const { margin, isLoss } = useQuote();
+  return (
+    <Figure
+      size="strong"
+      label={t(isLoss ? 'cost.loss' : 'cost.margin')}
+      swatch={isLoss ? undefined : shareColors.margin}
+      tone={isLoss ? 'bad' : undefined}
+      value={useFormat().money(margin)}
+    />
+  );
+}
+
+const Breakdown = memo(function Breakdown({ hasGaps }: { hasGaps: boolean }) {
   const [open, setOpen] = useState(false);
-  if (quote.breakdown.total === 0) return null;
   return (
     <Section title={t('cost.breakdown')}>
-      {quote.gaps.length > 0 ? (
+      {hasGaps ? (
         <Text tone="muted">{t('cost.waiting')}</Text>
       ) : (
         <Card testID="order-breakdown">
-          <Costs {...quote} />
-          <Figure
-            size="strong"
-            label={t(quote.isLoss ? 'cost.loss' : 'cost.margin')}
-            swatch={quote.isLoss ? undefined : shareColors.margin}
-            tone={quote.isLoss ? 'bad' : undefined}
-            value={format.money(quote.margin)}
-          />
+          <Costs />
+          <Margin />
           <Disclosure label={t('earnings.title')} open={open} onToggle={setOpen}>
-            <Earnings {...quote} />
+            <Earnings />
           </Disclosure>
         </Card>
       )}
     </Section>
   );
+});
+
+export function CostBreakdown() {
+  const { breakdown, gaps } = useQuote();
+  return breakdown.total > 0 && <Breakdown hasGaps={gaps.length > 0} />;
 }

@@ -78,7 +78,7 @@ export function OrderEditor({ start, saved, unsized = [] }: Props) {
   const items = useItemsById();
   const schema = useMemo(() => orderForm(numberStyle, items), [numberStyle, items]);
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(schema, undefined, { mode: 'sync' }),
     defaultValues: orderValues(start, numberStyle),
     mode: 'onChange',
   });

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { suggestPrice } from '@/domain/pricing';
 import { rulesOf } from '@/domain/statuses';
 import { writeMoney } from '@/domain/typedNumbers';
-import { useSettings } from '@/hooks/queries/settings';
 import { useFormat } from '@/hooks/useFormat';
 import { NumberField } from '../../form/NumberField';
 import { Button } from '../../ui/Button';
@@ -15,8 +14,8 @@ import { PanForGuests, ServingsField } from './Servings';
 
 function SuggestedPrice({ form }: OrderFormProps) {
   const format = useFormat();
-  const { targetMarginPercent, priceStep } = useSettings();
-  const { order, breakdown, gaps, lacksRate } = useQuote();
+  const { order, breakdown, gaps, lacksRate, settings } = useQuote();
+  const { targetMarginPercent, priceStep } = settings;
   if (gaps.length > 0 || !rulesOf(order).showsEarnings) return null;
   if (lacksRate)
     return (

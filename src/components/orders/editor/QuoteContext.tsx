@@ -2,7 +2,9 @@ import { createContext, useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Circumstances, SavedOrder } from '@/domain/orderLife';
 import { quoteOrder, type Quote } from '@/domain/quote';
+import type { Settings } from '@/domain/records';
 import { useCatalog } from '@/hooks/queries/catalog';
+import { useSettings } from '@/hooks/queries/settings';
 import { useToBeMade } from '@/hooks/queries/stock';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
@@ -18,6 +20,7 @@ export interface TypedQuote extends Quote {
   /** While there are any, the totals are not to be shown. */
   gaps: Gap[];
   circumstances: Circumstances;
+  settings: Settings;
   /** The other orders, without which the stock effect is not known yet. */
   otherOrders: Pick<ReturnType<typeof useToBeMade>, 'data' | 'error' | 'refetch'>;
 }
@@ -32,25 +35,29 @@ interface Props extends OrderFormProps {
   children: ReactNode;
 }
 
-export function QuoteProvider({ form, saved, children }: Props) {
+type Given = Pick<TypedQuote, 'otherOrders' | 'settings'> & Pick<Circumstances, 'catalog' | 'now'>;
+
+/** Apart from the queries, so that a keystroke does not ask for them again. */
+function TypedQuoteProvider(props: Props & Given) {
+  const { form, saved, children, catalog, now, settings, otherOrders } = props;
   const { numberStyle } = useFormat();
-  const catalog = useCatalog();
-  const now = useToday();
   const values = useWatch({ control: form.control }) as OrderValues;
-  const { data: toBeMade, error, refetch } = useToBeMade();
 
   const quote = useMemo((): TypedQuote => {
     const { order, gaps } = readUnfinished(values, numberStyle, catalog.items);
     const circumstances = { saved, catalog, now, choices: { refresh: values.refresh } };
-    return {
-      ...quoteOrder(order, { ...circumstances, toBeMade: toBeMade ?? [] }),
-      gaps,
-      circumstances,
-      otherOrders: { data: toBeMade, error, refetch },
-    };
-  }, [values, numberStyle, saved, catalog, now, toBeMade, error, refetch]);
+    const figures = quoteOrder(order, { ...circumstances, toBeMade: otherOrders.data ?? [] });
+    return { ...figures, gaps, circumstances, settings, otherOrders };
+  }, [values, numberStyle, saved, catalog, now, settings, otherOrders]);
 
   return <QuoteContext value={quote}>{children}</QuoteContext>;
+}
+
+export function QuoteProvider(props: Props) {
+  const { data, error, refetch } = useToBeMade();
+  const otherOrders = useMemo(() => ({ data, error, refetch }), [data, error, refetch]);
+  const given = { catalog: useCatalog(), settings: useSettings(), now: useToday(), otherOrders };
+  return <TypedQuoteProvider {...props} {...given} />;
 }
 
 export const hasGap = ({ gaps }: Pick<TypedQuote, 'gaps'>, field: Gap['field'], index?: number) =>
