@@ -13,6 +13,14 @@ import {
 const fixture = (name) => readFileSync(`__tests__/fixtures/${name}`);
 const open = (database) => openSqliteStorage(connectionTo(database));
 
+test('what version 2 stored opens whole, as a database and as a backup', async () => {
+  const text = fixture('version-2.json').toString();
+  const imported = await newBakery();
+  await importText(imported, text);
+  const opened = repositoryOn(await open(await newDatabase(fixture('version-2.db'))));
+  for (const bakery of [opened, imported]) expect(await dump(bakery)).toEqual(JSON.parse(text));
+});
+
 test('a database from a newer release is refused untouched', async () => {
   const database = await newDatabase();
   database.exec(`CREATE TABLE future (x); PRAGMA user_version = ${MIGRATIONS.length + 1}`);

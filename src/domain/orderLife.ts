@@ -24,7 +24,7 @@ export interface OrderChoices {
   refresh?: 'all' | 'quantities' | null;
 }
 
-export type Costable = OrderState & Production & Pick<OrderDraft, 'cakes' | 'materials'>;
+type Costable = OrderState & Production & Pick<OrderDraft, 'cakes' | 'materials'>;
 
 export interface Circumstances {
   /** The same order as last stored. */

@@ -8,7 +8,7 @@ import { baseUnitOf, fits, type BaseUnit } from './units';
 export { MAX_LINE_LENGTH };
 export const MAX_PASTED_LINES = 200;
 
-export type PasteProblem = { kind: 'tooManyLines' } | { kind: 'lineTooLong'; line: number };
+type PasteProblem = { kind: 'tooManyLines' } | { kind: 'lineTooLong'; line: number };
 
 export interface PastedRow<Item> {
   text: string;

@@ -6,7 +6,7 @@ import { addStock, heldBy, shownStock, type HoldingOrder } from './stock';
 // `orders` below are always those still to be made, whose holdings the stock has already lost.
 
 /** What the shelf cannot give one order of one item. */
-export interface Shortfall {
+interface Shortfall {
   order: OrderHeading;
   /** What it lacks once the packs of earlier orders are used up. 0 where they cover it. */
   short: number;

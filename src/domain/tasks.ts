@@ -10,10 +10,10 @@ const STEPS = {
   decorating: { daysAhead: 1, clock: '13:00' },
 } as const;
 
-export type Step = keyof typeof STEPS;
+type Step = keyof typeof STEPS;
 export type StepTitle = (step: Step, order: Pick<OrderHeading, 'customerLabel'>) => string;
 
-export const isStep = (category: TaskCategory): category is Step => category in STEPS;
+const isStep = (category: TaskCategory): category is Step => category in STEPS;
 
 /** The step of its order that a generated task stands for. Null for her own tasks. */
 export const stepOf = ({ origin, category }: Pick<Task, 'origin' | 'category'>) =>

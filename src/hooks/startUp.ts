@@ -1,5 +1,5 @@
 import { createContext, useEffect, useState } from 'react';
-import { openBakery, type OpenBakery } from '@/services/openBakery';
+import { openRepository, type OpenRepository } from '@/services/openRepository';
 import { NewerDatabaseError } from '@/services/storage/sqlite/migrations';
 import { noteWork } from './exportHistory';
 import { itemsQuery } from './queries/catalog';
@@ -8,8 +8,8 @@ import { settingsQuery } from './queries/settings';
 import { createQueryClient } from './queryClient';
 import { useRequiredContext } from './useRequiredContext';
 
-async function start(open?: OpenBakery) {
-  const repository = await openBakery(open);
+async function start(open?: OpenRepository) {
+  const repository = await openRepository(open);
   const client = createQueryClient();
   client.getMutationCache().subscribe((event) => {
     if (event.type === 'updated' && event.action.type === 'success') noteWork(client);
@@ -29,7 +29,7 @@ type Started = Awaited<ReturnType<typeof start>>;
 
 /** Opens the database and loads what the first screen needs. */
 export function useStartUp() {
-  const [attempt, setAttempt] = useState<{ open?: OpenBakery }>({});
+  const [attempt, setAttempt] = useState<{ open?: OpenRepository }>({});
   const [state, setState] = useState<{ started?: Started; error?: unknown }>({});
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
-import type { OpenBakery } from '@/services/openBakery';
+import type { OpenRepository } from '@/services/openRepository';
 import { useRequiredContext } from './useRequiredContext';
 
-export const RepositoryContext = createContext<OpenBakery | null>(null);
+export const RepositoryContext = createContext<OpenRepository | null>(null);
 
 export const useRepository = () => useRequiredContext(RepositoryContext);

@@ -31,7 +31,7 @@ export const cupWeight = z.object({
   grams: rule.quantity,
 } satisfies ShapeOf<CupWeight>);
 
-export type NamedMeasurable = Measurable & Pick<Item, 'name'>;
+type NamedMeasurable = Measurable & Pick<Item, 'name'>;
 
 export function unitProblem(unit: Unit, item: Pick<Item, 'name' | 'baseUnit'>): string | null {
   const { name, baseUnit: base } = item;

@@ -1,7 +1,7 @@
 import type { Backup } from '@/schemas/backup/complete';
 import { checkBackup, exportDateOf, type OpenedBackup } from '@/schemas/backup/read';
 import { findUndoCopy, withUndoCopy } from './device/undoCopy';
-import { openBakery, replaceDatabase, type OpenBakery } from './openBakery';
+import { openRepository, replaceDatabase, type OpenRepository } from './openRepository';
 import { NewerDatabaseError } from './storage/sqlite/migrations';
 
 interface BackupSource {
@@ -15,7 +15,7 @@ export interface Proposal {
   exportedAt: Date | null;
   backup: Backup;
   /** Null where her data cannot be read, and its database would be set aside. */
-  current: Awaited<ReturnType<OpenBakery['countRecords']>> | null;
+  current: Awaited<ReturnType<OpenRepository['countRecords']>> | null;
   endsEarlierUndo: boolean;
 }
 
@@ -27,7 +27,7 @@ export interface ImportSteps {
 /** False where the baker backed out. After a failure nothing has changed. */
 export async function importBackup(
   source: BackupSource,
-  bakery: OpenBakery | null,
+  bakery: OpenRepository | null,
   { onProgress, confirm, undoable = true }: ImportSteps & { undoable?: boolean },
 ) {
   onProgress('checking', 0);
@@ -56,7 +56,7 @@ export async function importBackup(
 
 /** An import while the app has no database open. One from a newer release stays as it is. */
 export async function importUnopened(source: BackupSource, steps: ImportSteps) {
-  const bakery = await openBakery().catch((error: unknown) => {
+  const bakery = await openRepository().catch((error: unknown) => {
     if (error instanceof NewerDatabaseError) throw error;
     return null;
   });

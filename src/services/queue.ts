@@ -7,5 +7,3 @@ export function createQueue() {
     return result;
   };
 }
-
-export type Queue = ReturnType<typeof createQueue>;

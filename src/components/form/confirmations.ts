@@ -25,19 +25,20 @@ export const confirmDelete = (name: string) =>
     choices: [{ answer: true, label: t('action.delete'), variant: 'danger' }],
   });
 
-/** Where a new name is like an existing one: that record if she wants it, or null to go on. */
-export async function askAboutTwin<Row extends { id: string; name: string }>(
-  rows: Row[],
-  name: string,
-  saved?: Pick<Row, 'id' | 'name'>,
-) {
-  const twin =
-    name !== saved?.name &&
-    findTwin(
-      rows.filter(({ id }) => id !== saved?.id),
-      name,
-    );
-  if (!twin) return null;
+interface NameCheck<Row> {
+  name: string;
+  among: Row[];
+  saved?: { id: string; name: string };
+  onUseExisting: (twin: Row) => void;
+}
+
+/** Asks where a new name is like an existing one. True where the save is to go on. */
+export async function confirmName<Row extends { id: string; name: string }>(check: NameCheck<Row>) {
+  const { name, among, saved, onUseExisting } = check;
+  const others = among.filter(({ id }) => id !== saved?.id);
+  const twin = name !== saved?.name && findTwin(others, name);
+  if (!twin) return true;
+
   const answer = await ask({
     title: t('twin.title', { name: twin.name }),
     message: t('twin.message'),
@@ -47,6 +48,6 @@ export async function askAboutTwin<Row extends { id: string; name: string }>(
     ],
     dismiss: t('editor.keepEditing'),
   });
-  if (!answer) return 'back';
-  return answer === 'existing' ? twin : null;
+  if (answer === 'existing') onUseExisting(twin);
+  return answer === 'both';
 }

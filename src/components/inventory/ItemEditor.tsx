@@ -16,7 +16,7 @@ import { useItems } from '@/hooks/queries/catalog';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
 import { countText, itemForm, itemFormFields, type ItemValues } from '@/schemas/forms/item';
-import { askAboutTwin } from '../form/confirmations';
+import { confirmName } from '../form/confirmations';
 import { EditorScreen } from '../form/EditorScreen';
 import { TextField } from '../form/TextField';
 import { useEditor } from '../form/useEditor';
@@ -58,14 +58,14 @@ export function ItemEditor({ start, saved, holders = [], onCreated }: Props) {
   const chooseBaseUnit = useChooseBaseUnit(form, saved, setBaseUnit);
   const editor = useEditor(form, schema, '/inventory');
 
+  function onUseExisting(twin: Item) {
+    onCreated?.(twin);
+    editor.leave(onCreated ? undefined : `/item/${twin.id}`);
+  }
+
   const save = () =>
     editor.submit(async (draft) => {
-      const twin = await askAboutTwin(items, draft.name, saved);
-      if (twin === 'back') return;
-      if (twin) {
-        onCreated?.(twin);
-        return editor.leave(onCreated ? undefined : `/item/${twin.id}`);
-      }
+      if (!(await confirmName({ name: draft.name, among: items, saved, onUseExisting }))) return;
       const ordersChanged = saved ? await updateItem.mutateAsync({ id: saved.id, draft }) : 0;
       const id = saved?.id ?? (await createItem.mutateAsync(draft));
       onCreated?.({ id, baseUnit });

@@ -10,7 +10,7 @@ import { useCheckRecipeUnused, useDeleteRecipe } from '@/hooks/mutations/recipes
 import { useItemsById, useRecipes } from '@/hooks/queries/catalog';
 import { useFormat } from '@/hooks/useFormat';
 import { recipeForm, recipeValues } from '@/schemas/forms/recipe';
-import { askAboutTwin, confirmSave } from '../form/confirmations';
+import { confirmName, confirmSave } from '../form/confirmations';
 import { EditorScreen } from '../form/EditorScreen';
 import { NumberField } from '../form/NumberField';
 import { TextField } from '../form/TextField';
@@ -53,15 +53,16 @@ export function RecipeEditor({ start, saved, onCreated }: Props) {
   const { control } = form;
   const editor = useEditor(form, schema, '/recipes');
 
+  function onUseExisting(twin: Recipe) {
+    onCreated?.(twin);
+    editor.leave(onCreated ? undefined : `/recipe/${twin.id}`);
+  }
+
   const saveThen = (next: (id: string) => void, confirm?: () => Promise<unknown>) =>
     editor.submit(async (save) => {
       if (confirm && !(await confirm())) return;
-      const twin = await askAboutTwin(recipes, save.draft.name, saved);
-      if (twin === 'back') return;
-      if (twin) {
-        onCreated?.(twin);
-        return editor.leave(onCreated ? undefined : `/recipe/${twin.id}`);
-      }
+      if (!(await confirmName({ name: save.draft.name, among: recipes, saved, onUseExisting })))
+        return;
       const stored = await store(save);
       if (!stored) return;
       onCreated?.({ id: stored.id, ...save.draft });

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
 import { t } from 'i18next';
 import pick from 'lodash/pick';
 import { useMemo } from 'react';
@@ -82,10 +81,7 @@ export function Calculator({ recipe, start, onPickRecipe, onUse, onCancel }: Pro
           prefix="×"
         />
       )}
-      <ScaleResult
-        {...{ recipe, form, schema, submit }}
-        onOpenRecipe={(id) => router.push(`/recipe/${id}`)}
-      />
+      <ScaleResult {...{ recipe, form, schema, submit }} />
     </EditorScreen>
   );
 }

@@ -1,12 +1,13 @@
+import { router } from 'expo-router';
 import { t } from 'i18next';
 import { missingHeight, panOf } from '@/domain/pans';
-import type { Pan } from '@/domain/records';
+import type { Pan, Recipe } from '@/domain/records';
 import { byPan, panServing, scaleRecipe, type Scale } from '@/domain/scaling';
 import { useSaveRecipe } from '@/hooks/mutations/recipes';
 import { useRecipes } from '@/hooks/queries/catalog';
 import { useFormat } from '@/hooks/useFormat';
 import { panValues } from '@/schemas/forms/pan';
-import { askAboutTwin } from '../form/confirmations';
+import { confirmName } from '../form/confirmations';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { toast } from '../ui/Toast';
@@ -17,12 +18,11 @@ import { useScale, type ScaleProps } from './useScale';
 
 interface Props extends ScaleProps {
   submit: (action: (scale: Scale) => unknown) => void;
-  onOpenRecipe: (id: string) => void;
 }
 
 /** What the typed size gives: the pans, the ingredients, and a way to keep them as a recipe. */
 export function ScaleResult(props: Props) {
-  const { recipe, form, submit, onOpenRecipe } = props;
+  const { recipe, form, submit } = props;
   const format = useFormat();
   const recipes = useRecipes();
   const saveRecipe = useSaveRecipe(null);
@@ -41,8 +41,8 @@ export function ScaleResult(props: Props) {
 
   async function saveAsRecipe(chosen: Scale) {
     const name = `${recipe.name} (${chosen.size ? format.size(chosen.size, recipe) : format.factor(chosen.factor)})`;
-    const twin = await askAboutTwin(recipes, name);
-    if (twin) return twin !== 'back' && onOpenRecipe(twin.id);
+    const onUseExisting = ({ id }: Recipe) => router.push(`/recipe/${id}`);
+    if (!(await confirmName({ name, among: recipes, onUseExisting }))) return;
     await saveRecipe.mutateAsync({ draft: scaleRecipe(recipe, chosen, name) });
     toast.success(t('scale.savedAs', { name }));
   }

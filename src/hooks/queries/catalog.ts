@@ -22,7 +22,7 @@ export const itemsQuery = (repository: Repository) =>
     gcTime: Infinity,
   });
 
-export const recipesQuery = (repository: Repository) =>
+const recipesQuery = (repository: Repository) =>
   queryOptions({
     queryKey: catalogKeys.recipes,
     queryFn: async () => byName(await repository.listRecipes()),

@@ -44,7 +44,7 @@ const rowValues = z.object({
   packPrice: z.string(),
 });
 
-export type RowValues = z.input<typeof rowValues>;
+type RowValues = z.input<typeof rowValues>;
 
 export function pastedQuantity({ measures }: PastedLine, baseUnit: BaseUnit, style: NumberStyle) {
   const read = measureFor(measures, baseUnit);

@@ -15,7 +15,7 @@ import { panForm, panValues } from './pan';
 
 const lineValues = z.object({ itemId: z.string(), qty: measureValues, cupGrams: z.string() });
 
-export type LineValues = z.input<typeof lineValues>;
+type LineValues = z.input<typeof lineValues>;
 
 const gramsField = perStyle((style) => numberFields(style).orNull(rule.quantity, 'grams'));
 

@@ -99,5 +99,3 @@ export function useOrderActions(
       }),
   };
 }
-
-export type OrderActions = ReturnType<typeof useOrderActions>;

@@ -36,17 +36,17 @@ async function openFile(name: string) {
   }
 }
 
-export type OpenBakery = Awaited<ReturnType<typeof openFile>>;
+export type OpenRepository = Awaited<ReturnType<typeof openFile>>;
 
 /** Keeps the one that is `open` already, unless it has been set aside. */
-export async function openBakery(open?: OpenBakery) {
+export async function openRepository(open?: OpenRepository) {
   const { current } = await databaseNames();
   if (open?.fileName === current) return open;
   await open?.close();
   return openFile(current);
 }
 
-/** Fills a new database, and only then sets the current one aside. `openBakery` opens the new one. */
+/** Fills a new database, and only then sets the current one aside. `openRepository` opens the new one. */
 export const replaceDatabase: Repository['replaceData'] = async (...data) => {
   const { current, next } = await databaseNames();
   try {
