@@ -140,6 +140,7 @@ test('a tall tier says that one of its parts has no height, and offers to enter 
   await tap('Add to recipe');
   shows('Round 20 cm, 15 cm high');
   expect(total()).toHaveTextContent('$5.00');
+  expect(byId(`stock-row-${flour}`)).toHaveTextContent(/^FlourNow −1500 gNegative/);
 });
 
 test('hours with no rate get no suggested price and no green margin, until she gives one', async () => {

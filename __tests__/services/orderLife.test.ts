@@ -181,6 +181,23 @@ describe('what a started order keeps', () => {
     expect([await k.cost(id), await k.stock()]).toEqual([0.2, 900]);
   });
 
+  kitchenTest(
+    'icing a plain cake, which gives it its own pan as a size, costs only the icing',
+    async (k) => {
+      const icing = await k.bakery.createRecipe(aRecipe([line(k.flour, 100)], { baseServings: 1 }));
+      const id = await k.order({ status: 'delivered' });
+      await k.setSponge(1000, { baseServings: 24 });
+      const size = round(20, 7.5);
+      await k.edit(id, ({ cakes }) => ({
+        cakes: [{ ...cakes[0], size }, cake(icing, 1, size, { tier: 0 })],
+      }));
+      await k.setSponge(1000, NO_PAN);
+      expect([await k.cost(id), await k.stock(), (await opened(k.bakery, id)).servings]).toEqual([
+        1.2, 400, 12,
+      ]);
+    },
+  );
+
   kitchenTest('twice the cake serves twice as many', async (k) => {
     const id = await k.order({ status: 'ready' });
     await k.edit(id, ({ cakes }) => ({ cakes: [{ ...cakes[0], factor: 2 }] }));
@@ -251,6 +268,18 @@ describe('sizes', () => {
     await k.setSponge(500, { baseServings: 8 });
     expect((await k.bakery.getOrder(id)).cakes.map(({ factor }) => factor)).toEqual([1.5, 2.25]);
   });
+
+  kitchenTest(
+    'a quote that loses its size keeps today’s factor, not the one it was saved with',
+    async (k) => {
+      const id = await k.bakery.createOrder(
+        anOrder([cake(k.sponge, 1.44, round(24))], { status: 'quote' }),
+      );
+      await k.setSponge(125, { panA: 10 });
+      await k.setSponge(125, NO_PAN, { dropSizes: true });
+      expect(await k.cost(id)).toBe(1.44);
+    },
+  );
 
   kitchenTest('a count that takes the factor out of range is asked about too', async (k) => {
     const id = await sized(k, { count: 30 });

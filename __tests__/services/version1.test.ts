@@ -162,3 +162,10 @@ test('a migration that fails at any statement leaves version 1 untouched, and ca
   }
   expect(failures).toBeGreaterThan(15);
 });
+
+test('two flavours of 24 cupcakes stay two cakes', async () => {
+  const file = JSON.parse(fixture('version-1.json'));
+  for (const cake of file.orderCakes.slice(0, 2)) cake.size = { by: 'servings', servings: 24 };
+  const { bakery } = await importText(await newBakery(), JSON.stringify(file));
+  expect(bakery.orderCakes.slice(0, 4).map(({ tier }) => tier)).toEqual([0, 1, 2, 2]);
+});

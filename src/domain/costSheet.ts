@@ -2,10 +2,10 @@ import isEqual from 'lodash/isEqual';
 import { lookUp, type Catalog } from './catalog';
 import { priceIngredients, priceItem, unitCostOf } from './costing';
 import type { MaterialDraft, OrderDraft } from './drafts';
-import type { CakeLine, CostLine, CostSheet, FullOrder, OrderLines, Recipe } from './records';
+import type { CakeLine, CostLine, CostSheet, FullOrder, OrderLines } from './records';
 import { roundTo } from './rounding';
 import { servingsAt } from './scaling';
-import { followRecipe, timesCount } from './tiers';
+import { followRecipe, isSameCake, mainPart, timesCount } from './tiers';
 import { quantityOf } from './units';
 
 /** What an order keeps of its stored sheet. The rest is today's. */
@@ -28,21 +28,26 @@ export function itemOf(line: CostLine, items: Catalog['items']) {
   return item?.baseUnit === line.unit ? item : undefined;
 }
 
-/** A covering feeds nobody by itself. */
-export function lineServings(cake: CakeLine, recipe: Recipe): number {
-  if (recipe.isCovering) return 0;
+/** A tier's servings are counted once, on its cake. A covering feeds nobody by itself. */
+export function lineServings(cake: CakeLine, cakes: CakeLine[], recipes: Catalog['recipes']) {
+  const recipe = lookUp(recipes, cake.recipeId);
+  const main = mainPart(
+    cakes.filter(({ tier }) => tier === cake.tier),
+    recipes,
+  );
+  if (recipe.isCovering || main.recipeId !== recipe.id) return 0;
   return roundTo(servingsAt(recipe, cake) * (cake.size ? cake.count : 1), 0);
 }
 
-const cakeToday = (cake: CakeLine, catalog: Catalog) => {
+const cakeToday = (cake: CakeLine, cakes: CakeLine[], catalog: Catalog) => {
   const recipe = lookUp(catalog.recipes, cake.recipeId);
   const lines = priceIngredients(recipe.lines, catalog.items, cake.factor);
-  return { id: cake.id, servings: lineServings(cake, recipe), lines };
+  return { id: cake.id, servings: lineServings(cake, cakes, catalog.recipes), lines };
 };
 
 /** The lines' own factors and quantities, at today's recipes and prices. */
 export const sheetToday = ({ cakes, materials }: OrderLines, catalog: Catalog): CostSheet => ({
-  cakes: cakes.map((cake) => cakeToday(cake, catalog)),
+  cakes: cakes.map((cake) => cakeToday(cake, cakes, catalog)),
   materials: materials.map(({ id, itemId, qty }) => ({
     id,
     ...priceItem(lookUp(catalog.items, itemId), qty),
@@ -67,7 +72,7 @@ function costCake(draft: CakeLine, cakes: CakeLine[], basis: Basis) {
     lines: stored ? lines.map((line) => priced(line, stored.lines, basis)) : lines,
   });
 
-  if (kept.quantities && before && stored && isEqual(before.size, draft.size)) {
+  if (kept.quantities && before && stored && isSameCake(before, draft, catalog.recipes)) {
     const count = draft.size ? draft.count : draft.factor;
     const times = count / before.count;
     const lines = stored.lines.map((line) => ({ ...line, qty: line.qty * times }));
@@ -79,7 +84,7 @@ function costCake(draft: CakeLine, cakes: CakeLine[], basis: Basis) {
   }
 
   const line = followRecipe(draft, cakes, catalog.recipes);
-  const { servings, lines } = cakeToday(line, catalog);
+  const { servings, lines } = cakeToday(line, cakes, catalog);
   return { line, entry: entryOf(servings, lines) };
 }
 

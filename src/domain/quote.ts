@@ -14,7 +14,6 @@ import { mainPart, tierSize, tiersOf } from './tiers';
 
 export type Quotable = Omit<OrderDraft, 'customerLabel' | 'notes'>;
 
-/** A tier's servings are counted once, from the part that it is sized by. */
 function costTiers(drafts: CakeLine[], plan: OrderPlan, recipes: Catalog['recipes']) {
   const costedPart = (draft: CakeLine) => {
     const index = drafts.indexOf(draft);
@@ -23,7 +22,7 @@ function costTiers(drafts: CakeLine[], plan: OrderPlan, recipes: Catalog['recipe
   };
   return tiersOf(drafts).map((tier) => {
     const parts = tier.map(costedPart);
-    const { size, count, servings, recipeId } = mainPart(parts, recipes);
+    const { size, count, recipeId } = mainPart(parts, recipes);
     // Half of a recipe as it is written is in no pan that we know.
     const shape = size ?? (Number.isInteger(count) ? tierSize(parts, recipes) : null);
     return {
@@ -33,7 +32,7 @@ function costTiers(drafts: CakeLine[], plan: OrderPlan, recipes: Catalog['recipe
       pan: shape?.by === 'pan' ? panOf(shape) : null,
       count,
       cost: sum(parts.map(({ cost }) => cost)),
-      servings,
+      servings: parts.find((part) => part.servings > 0)?.servings ?? 0,
     };
   });
 }

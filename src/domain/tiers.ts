@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { lookUp } from './catalog';
 import { NEW_LINE } from './drafts';
 import { nextTierPan, panOf, withArea } from './pans';
@@ -43,6 +44,10 @@ export function tierSize(parts: Pick<CakeLine, 'size' | 'recipeId'>[], recipes: 
   const pan = panOf(recipe);
   return size ?? (pan ? byPan(pan) : { by: 'servings', servings: recipe.baseServings });
 }
+
+/** A recipe as it is written and the same in its own size are one cake. */
+export const isSameCake = (a: CakeLine, b: CakeLine, recipes: Recipes) =>
+  isEqual(tierSize([a], recipes), tierSize([b], recipes));
 
 /** A filling with no pan goes by its cake's servings, and a covering always by its cake's pan. */
 function sizeForPart(part: Yield, cake: Yield, size: CakeSize): CakeSize {

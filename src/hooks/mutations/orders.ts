@@ -1,18 +1,22 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import type { OrderDraft } from '@/domain/drafts';
 import type { OrderChoices } from '@/domain/orderLife';
 import { catalogKeys } from '../queries/catalog';
 import { orderKeys, placeOrder } from '../queries/orders';
-import { settingsKey } from '../queries/settings';
+import { settingsKey, useSettings } from '../queries/settings';
 import { stockKeys } from '../queries/stock';
 import { taskKeys } from '../queries/tasks';
 import { useWrite } from './useWrite';
 
-const STOCK_AND_TASKS = [catalogKeys.items, stockKeys.all, taskKeys.lists];
+const STOCK = [catalogKeys.items, stockKeys.all];
 
 /** Creates the order where `id` is null. */
 export function useSaveOrder(id: string | null) {
   const client = useQueryClient();
+  const invalidates: QueryKey[] = [orderKeys.others, ...STOCK];
+  if (id !== null) invalidates.push(taskKeys.lists);
+  if (!useSettings().rateGiven) invalidates.push(settingsKey);
+
   return useWrite(
     async (repository, { draft, choices }: { draft: OrderDraft; choices: OrderChoices }) => {
       const savedId = await (id === null
@@ -24,7 +28,7 @@ export function useSaveOrder(id: string | null) {
       else void client.invalidateQueries({ queryKey: orderKeys.spans });
       return savedId;
     },
-    () => ({ invalidates: [orderKeys.others, settingsKey, ...STOCK_AND_TASKS] }),
+    () => ({ invalidates }),
   );
 }
 
@@ -32,5 +36,5 @@ export const useDeleteOrder = () =>
   useWrite(
     (repository, { id, choices }: { id: string; choices: OrderChoices }) =>
       repository.deleteOrder(id, choices),
-    () => ({ invalidates: [orderKeys.lists, ...STOCK_AND_TASKS] }),
+    () => ({ invalidates: [orderKeys.lists, ...STOCK, taskKeys.lists] }),
   );

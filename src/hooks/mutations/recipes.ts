@@ -23,7 +23,10 @@ export const useSaveRecipe = (id: string | null) =>
         : { id, ordersChanged: await repository.updateRecipe(id, draft, answers) },
     ({ cupWeights }, { ordersChanged }) =>
       ordersChanged > 0 || cupWeights?.size
-        ? { awaits: [catalogKeys.all], invalidates: [orderKeys.lists, stockKeys.all] }
+        ? {
+            awaits: [catalogKeys.all],
+            invalidates: [orderKeys.inEditors, orderKeys.lists, stockKeys.all],
+          }
         : RECIPES,
   );
 

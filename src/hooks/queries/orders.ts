@@ -15,6 +15,7 @@ export const orderKeys = {
   quotes: (limit: number) => ['orders', 'other', 'quotes', limit],
   found: (search: string, limit: number) => ['orders', 'other', 'found', search, limit],
   lastOf: (recipeId: string) => ['lastOrder', recipeId],
+  inEditors: ['order'],
   opened: (id: string, editor: string) => ['order', id, editor],
 } as const;
 

@@ -168,7 +168,7 @@ export const orders = {
     pastDay: 'Its day has passed, so it keeps the quantities that it took.',
     refresh: 'Use today’s recipes and prices',
     refreshed: 'Saving costs it at today’s recipes and prices.',
-    unsized: 'These can no longer be made in their size, so each shows its last factor: {{names}}.',
+    unsized: '{{names}} cannot be scaled to the size, so the last factor stands.',
   },
   release: {
     deleteTitle: 'Delete this order?',

@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual';
 import { byId, byParent, lookUp, type Catalog } from '@/domain/catalog';
 import { breakdownOf } from '@/domain/costing';
 import { lineServings, sheetToday } from '@/domain/costSheet';
+import { panOf } from '@/domain/pans';
 import type {
   CostSheet,
   Order,
@@ -25,7 +26,7 @@ export class SheetMismatch extends Error {
   }
 }
 
-/** Without tier numbers, neighbouring lines of one size and different recipes are one tier. */
+/** Without tier numbers, neighbouring lines of one pan and different recipes are one tier. */
 function completeCakes(cakes: BackupFile['orderCakes'], catalog: Catalog): OrderCake[] {
   const lastTiers = new Map<string, OrderCake[]>();
   return cakes.map((cake) => {
@@ -33,7 +34,8 @@ function completeCakes(cakes: BackupFile['orderCakes'], catalog: Catalog): Order
     const isOld = cake.tier === undefined;
     const size = isOld ? costedSizeOf(cake, lookUp(catalog.recipes, cake.recipeId)) : cake.size;
     const joins =
-      size !== null &&
+      size?.by === 'pan' &&
+      [cake, ...parts].every(({ recipeId }) => panOf(lookUp(catalog.recipes, recipeId))) &&
       isEqual({ ...size, heightCm: null }, { ...parts[0]?.size, heightCm: null }) &&
       parts.every(({ recipeId }) => recipeId !== cake.recipeId);
     const tier = cake.tier ?? (parts[0]?.tier ?? -1) + (joins ? 0 : 1);
@@ -64,7 +66,7 @@ function completeSheet(
     if (!Array.isArray(entry)) return entry ?? [];
     return {
       id,
-      servings: lineServings(cake, lookUp(catalog.recipes, cake.recipeId)),
+      servings: lineServings(cake, lines.cakes, catalog.recipes),
       lines: entry,
     };
   });

@@ -13,13 +13,14 @@ import { blankMeasure, shelfField } from './measure';
 /** The schema of each field that is read as the baker types. */
 export function itemFormFields(style: NumberStyle, baseUnit: BaseUnit, saved?: Item) {
   const number = numberFields(style);
+  const hasCup = !!saved?.cupWeight && saved.baseUnit === baseUnit;
   const needsCount = !!saved?.stock && saved.baseUnit !== baseUnit;
   return {
     pack: shelfField(style, baseUnit, rule.quantity),
     packPrice: number.required(rule.amount, 'money'),
     count: shelfField(style, baseUnit, rule.signed, needsCount ? 'required' : 'orZero'),
     low: shelfField(style, baseUnit, rule.amount, 'orZero'),
-    cupGrams: number.orNull(rule.quantity, 'grams'),
+    cupGrams: number[hasCup ? 'required' : 'orNull'](rule.quantity, 'grams'),
   };
 }
 

@@ -3,7 +3,7 @@ import { byId } from '@/domain/catalog';
 import { ingredientOf } from '@/domain/costing';
 import type { RecipeDraft } from '@/domain/drafts';
 import type { OrderHeading } from '@/domain/records';
-import { losesSize } from '@/domain/tiers';
+import { followRecipe, losesSize } from '@/domain/tiers';
 import { recipeDraft } from '@/schemas/drafts';
 import { acceptMeasure } from '@/schemas/measures';
 import { accept, Refusal } from '@/schemas/refusal';
@@ -67,19 +67,24 @@ export async function createRecipe(
   return id;
 }
 
-async function refuseIfSizeLost(context: Context, id: string, draft: RecipeDraft) {
+async function guardSizes(context: Context, id: string, draft: RecipeDraft, dropSizes = false) {
   const orders = await listFollowingCakes(context, id);
   const recipeIds = orders.flatMap(({ cakes }) => cakes.map(({ recipeId }) => recipeId));
   const before = byId(await listRecipes(context, recipeIds));
   const after = new Map<string, RecipeDraft>(before).set(id, draft);
-  const losing = orders
-    .filter(({ cakes }) => losesSize(cakes, before, after))
-    .map((order) => order.id);
-  if (losing.length === 0) return;
-  throw new SizeLost(
-    t('refusal.sizeLost', { name: draft.name }),
-    await findHeadings(context, losing),
+  const losing = orders.filter(({ cakes }) => losesSize(cakes, before, after));
+  if (losing.length > 0 && !dropSizes) {
+    const named = await findHeadings(
+      context,
+      losing.map((order) => order.id),
+    );
+    throw new SizeLost(t('refusal.sizeLost', { name: draft.name }), named);
+  }
+  // A quote's stored factors are from when it was saved, and it is to keep those of today.
+  const lines = losing.flatMap(({ cakes }) =>
+    cakes.map((cake) => ({ ...cake, ...followRecipe(cake, cakes, before) })),
   );
+  await context.tables.put('orderCakes', lines);
 }
 
 /** Returns how many waiting orders changed with it. */
@@ -91,7 +96,7 @@ export async function updateRecipe(
 ) {
   const draft = accept(recipeDraft, input);
   existing(await findOne(context, 'recipes', id));
-  if (!answers.dropSizes) await refuseIfSizeLost(context, id, draft);
+  await guardSizes(context, id, draft, answers.dropSizes);
   return storeRecipe(context, id, draft, answers.cupWeights);
 }
 

@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { Figure } from '../../ui/Figure';
 import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { SelectBox } from '../../ui/Select';
 import { Touchable } from '../../ui/Touchable';
 import type { OrderFormProps } from './QuoteContext';
@@ -64,7 +65,7 @@ export const TierCard = memo(function TierCard(props: Props) {
         label={t(tier.isSized ? 'tier.countOf' : 'order.factorOf', { name })}
         prefix="×"
       >
-        {tier.isSized ? (
+        {tier.isSized && costed?.size !== null ? (
           <SelectBox
             label={scaleLabel}
             text={format.size(costed?.size ?? tier.size, tier.main)}
@@ -82,6 +83,9 @@ export const TierCard = memo(function TierCard(props: Props) {
           }}
         />
       </NumberField>
+      {tier.isSized && costed?.size === null && (
+        <Notice meaning="low" text={t('history.unsized', { names: tier.main.name })} />
+      )}
       {isOpen && <TierDetails {...{ tier, name, costed }} />}
     </>
   );
