@@ -27,13 +27,13 @@ export interface ImportSteps {
 /** False where the baker backed out. After a failure nothing has changed. */
 export async function importBackup(
   source: BackupSource,
-  bakery: OpenRepository | null,
+  repository: OpenRepository | null,
   { onProgress, confirm, undoable = true }: ImportSteps & { undoable?: boolean },
 ) {
   onProgress('checking', 0);
   const opened = await source.open();
   const backup = await checkBackup(opened, (done) => onProgress('checking', done));
-  const whole = bakery && (await bakery.isWhole()) ? bakery : null;
+  const whole = repository && (await repository.isWhole()) ? repository : null;
   const agreed = await confirm({
     name: source.name,
     exportedAt: exportDateOf(opened),
@@ -56,9 +56,9 @@ export async function importBackup(
 
 /** An import while the app has no database open. One from a newer release stays as it is. */
 export async function importUnopened(source: BackupSource, steps: ImportSteps) {
-  const bakery = await openRepository().catch((error: unknown) => {
+  const repository = await openRepository().catch((error: unknown) => {
     if (error instanceof NewerDatabaseError) throw error;
     return null;
   });
-  return importBackup(source, bakery, steps).finally(() => bakery?.close());
+  return importBackup(source, repository, steps).finally(() => repository?.close());
 }
