@@ -42,6 +42,8 @@ export function withArea(pan: Pan, times: number): Pan {
   return { ...pan, panA: pan.panA * stretch, panB: pan.panB && pan.panB * stretch };
 }
 
+export const withoutHeight = <Sized extends Pan>(pan: Sized) => ({ ...pan, heightCm: null });
+
 export const COMMON_SIDES: Record<LengthUnit, number[]> = {
   cm: [15, 18, 20, 23, 25, 30],
   in: [4, 6, 8, 9, 10, 12],

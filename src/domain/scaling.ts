@@ -1,6 +1,6 @@
 import type { RecipeDraft } from './drafts';
 import { scaleMeasure } from './kitchenMeasures';
-import { areaOf, noPan, panOf, sideOf, surfaceOf, withSide } from './pans';
+import { areaOf, noPan, panOf, sideOf, surfaceOf, withoutHeight, withSide } from './pans';
 import type { CakeSize, Pan, Recipe } from './records';
 import { roundTo, tidy } from './rounding';
 
@@ -38,7 +38,7 @@ export function factorFor(recipe: Yield, size: CakeSize): number | null {
 
 /** The size without a height that the recipe cannot cost. */
 export const costedSize = (recipe: Pick<Yield, 'heightCm'>, size: CakeSize): CakeSize =>
-  size.by === 'pan' && recipe.heightCm === null ? { ...size, heightCm: null } : size;
+  size.by === 'pan' && recipe.heightCm === null ? withoutHeight(size) : size;
 
 /** Null where the recipe cannot be made in that size. */
 export function scaleTo(recipe: Yield, size: CakeSize): Scale | null {

@@ -1,7 +1,7 @@
 import { byDueDate, dayOf, type Day } from './days';
 import type { Item, OrderHeading } from './records';
 import { sum } from './rounding';
-import { addStock, heldBy, shownStock, type HoldingOrder } from './stock';
+import { addStock, heldBy, isBelowZero, shownStock, type HoldingOrder } from './stock';
 
 // `orders` below are always those still to be made, whose holdings the stock has already lost.
 
@@ -23,7 +23,7 @@ export interface ShoppingLine {
 /** How far below nothing past orders have left the shelf, because purchases went unrecorded. */
 export function unrecordedOf(item: Item, orders: HoldingOrder[]): number {
   const shelf = addStock(item.stock, heldBy(orders, item.id));
-  return shownStock(shelf) < 0 ? -shelf : 0;
+  return isBelowZero(shelf) ? -shelf : 0;
 }
 
 function packsFor(short: number, { packQty }: Item) {
@@ -33,14 +33,14 @@ function packsFor(short: number, { packQty }: Item) {
 
 /** Serves the orders by due date. What is left of a pack serves the next order. */
 export function shortfallsOf(item: Item, orders: HoldingOrder[]): Shortfall[] {
-  if (shownStock(item.stock) >= 0) return [];
+  if (!isBelowZero(item.stock)) return [];
   const queue = orders.filter(({ holdings }) => holdings.has(item.id)).sort(byDueDate);
 
   let shelf = Math.max(0, addStock(item.stock, heldBy(queue, item.id)));
   let bought = 0;
   return queue.flatMap(({ holdings, ...order }) => {
     shelf = addStock(shelf, -(holdings.get(item.id) ?? 0));
-    if (shownStock(shelf) >= 0) return [];
+    if (!isBelowZero(shelf)) return [];
     const packs = packsFor(-shelf, item) - bought;
     const short = packs > 0 ? -addStock(shelf, bought * item.packQty) : 0;
     bought += packs;

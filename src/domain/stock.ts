@@ -18,12 +18,13 @@ export const keptStock = (qty: number) => roundTo(qty, 6);
 
 export const addStock = (stock: number, delta: number) => keptStock(stock + keptStock(delta));
 
+export const isBelowZero = (stock: number) => shownStock(stock) < 0;
+
 export type StockLevel = 'negative' | 'low' | 'fine';
 
 export function levelOf(stock: number, lowThreshold: number): StockLevel {
-  const shown = shownStock(stock);
-  if (shown < 0) return 'negative';
-  return shown <= shownStock(lowThreshold) ? 'low' : 'fine';
+  if (isBelowZero(stock)) return 'negative';
+  return shownStock(stock) <= shownStock(lowThreshold) ? 'low' : 'fine';
 }
 
 export function netByItem(moves: Move[]): Map<string, number> {

@@ -1,4 +1,4 @@
-import { lookUp, type Catalog } from './catalog';
+import { byId, lookUp, type Catalog } from './catalog';
 import { holdingsAfter } from './orderStock';
 import type { Item } from './records';
 import { sum } from './rounding';
@@ -52,7 +52,7 @@ export function stockEffects(order: HoldingOrder, moves: Move[], shelves: Shelve
   const net = netByItem(moves);
   const changed = { ...order, holdings: holdingsAfter(order.holdings, moves) };
   const shops = isQuote(order) || isToBeMade(order, now);
-  const queue = [...new Map([...toBeMade, changed].map((one) => [one.id, one])).values()];
+  const queue = [...byId([...toBeMade, changed]).values()];
 
   return [...new Set([...net.keys(), ...(shops ? changed.holdings.keys() : [])])]
     .map((itemId): StockEffect => {

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { shelfOf } from '@/domain/shelf';
-import { addStock, shownStock, type HoldingOrder } from '@/domain/stock';
+import { addStock, isBelowZero, type HoldingOrder } from '@/domain/stock';
 import { shelfUnits } from '@/domain/unitChoices';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
@@ -63,7 +63,7 @@ export function ShelfFields({
         />
         <MeasureField name="low" {...field(t('item.lowThreshold'))} />
       </View>
-      {uncounted !== undefined && shownStock(uncounted) < 0 && (
+      {uncounted !== undefined && isBelowZero(uncounted) && (
         <Text variant="small" tone="muted">
           {t('item.belowZero')}
         </Text>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { t } from 'i18next';
-import { missingHeight, panOf } from '@/domain/pans';
+import { missingHeight, panOf, withoutHeight } from '@/domain/pans';
 import type { Pan, Recipe } from '@/domain/records';
 import { byPan, panServing, scaleRecipe, type Scale } from '@/domain/scaling';
 import { useSaveRecipe } from '@/hooks/mutations/recipes';
@@ -68,10 +68,7 @@ export function ScaleResult(props: Props) {
         </>
       )}
       {basePan && targetPan && (
-        <PanPreview
-          base={basePan}
-          target={missing ? { ...targetPan, heightCm: null } : targetPan}
-        />
+        <PanPreview base={basePan} target={missing ? withoutHeight(targetPan) : targetPan} />
       )}
       {scale && <ScaledIngredients recipe={recipe} scale={scale} />}
       <Button

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { panOf } from '@/domain/pans';
+import { panOf, withoutHeight } from '@/domain/pans';
 import type { CakeSize, Pan, Recipe } from '@/domain/records';
 import { fromCm, type LengthUnit } from '@/domain/units';
 import type { NumberFormats } from './numbers';
@@ -25,9 +25,7 @@ export function sizeFormats({ number }: NumberFormats) {
     /** A pan goes without a height that is the recipe's own, or that the recipe cannot cost. */
     size(size: CakeSize, { heightCm }: Pick<Recipe, 'heightCm'>) {
       if (size.by === 'servings') return servings(size.servings);
-      return pan(
-        heightCm === null || heightCm === size.heightCm ? { ...size, heightCm: null } : size,
-      );
+      return pan(heightCm === null || heightCm === size.heightCm ? withoutHeight(size) : size);
     },
     yieldOf(recipe: Recipe) {
       const base = panOf(recipe);

@@ -1,4 +1,5 @@
 import type { Catalog } from '@/domain/catalog';
+import { withoutHeight } from '@/domain/pans';
 import type { CostLine, CostSheet, Order, Recipe, Task } from '@/domain/records';
 import { factorFor, type Scale } from '@/domain/scaling';
 import { keptStock, type Move } from '@/domain/stock';
@@ -21,7 +22,7 @@ export function originOf(task: Omit<Task, 'origin'>, order?: Order): Task['origi
 /** A size kept its height even where the recipe had none, so that the factor ignored it. */
 export function costedSizeOf({ size, factor }: Scale, recipe: Recipe) {
   if (size?.by !== 'pan') return size;
-  const flat = { ...size, heightCm: null };
+  const flat = withoutHeight(size);
   const wasIgnored =
     recipe.heightCm === null ||
     (factorFor(recipe, flat) === factor && factorFor(recipe, size) !== factor);

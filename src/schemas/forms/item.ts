@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { ItemDraft } from '@/domain/drafts';
 import { ITEM_KINDS, type Item } from '@/domain/records';
 import { roundTo } from '@/domain/rounding';
+import { shownStock } from '@/domain/stock';
 import { measureText, type MeasureText } from '@/domain/typedMeasures';
 import { writeMoney, writeNumber } from '@/domain/typedNumbers';
 import { stockUnitOf } from '@/domain/unitChoices';
@@ -57,7 +58,7 @@ export function countText(
   { unit, system }: Pick<Measure, 'unit' | 'system'>,
   style: NumberStyle,
 ): MeasureText {
-  const amount = roundTo(roundTo(qty, 3) / sizeOf({ unit, system }), isMetric(unit) ? 6 : 3);
+  const amount = roundTo(shownStock(qty) / sizeOf({ unit, system }), isMetric(unit) ? 6 : 3);
   return { text: writeNumber(amount, style.mark), unit, system };
 }
 

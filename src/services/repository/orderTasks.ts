@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import isEqual from 'lodash/isEqual';
 import type { OrderHeading, Task } from '@/domain/records';
 import { rulesOf } from '@/domain/statuses';
-import { shownStock } from '@/domain/stock';
+import { isBelowZero } from '@/domain/stock';
 import { followOrder, missingSteps, type StepTitle } from '@/domain/tasks';
 import { customerName } from '@/i18n/names';
 import { accept, Refusal } from '@/schemas/refusal';
@@ -22,7 +22,7 @@ export async function generateTasks(context: Context, orderId: string) {
   const order = existing(await getOrder(context, orderId));
   if (rulesOf(order).tasks !== 'open') throw new Refusal(t('refusal.noTasks'));
   const items = await listItems(context, [...order.holdings.keys()]);
-  const isShort = items.some(({ stock }) => shownStock(stock) < 0);
+  const isShort = items.some(({ stock }) => isBelowZero(stock));
 
   const steps = missingSteps(order, await tasksOf(context, orderId), isShort, context.now);
   const tasks = steps.map(({ step, dueAt }): Task => ({

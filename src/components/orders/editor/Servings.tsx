@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { memo } from 'react';
+import { withoutHeight } from '@/domain/pans';
 import { largerTierFor } from '@/domain/quote';
 import { byPan } from '@/domain/scaling';
 import { useFormat } from '@/hooks/useFormat';
@@ -58,7 +59,7 @@ export function PanForGuests({ form }: OrderFormProps) {
       icon="resize"
       label={t('tier.enlarge', {
         count: quote.tiers.length,
-        pan: format.pan({ ...pan, heightCm: null }),
+        pan: format.pan(withoutHeight(pan)),
         servings,
       })}
       onPress={() => run(enlarge)}

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { withoutHeight } from '@/domain/pans';
 import type { CostedTier } from '@/domain/quote';
 import { sum } from '@/domain/rounding';
 import { useFormat } from '@/hooks/useFormat';
@@ -40,7 +41,7 @@ export const TierStack = memo(function TierStack({ tiers }: { tiers: CostedTier[
           <Figure
             key={index}
             size="small"
-            label={format.pan({ ...pan, heightCm: null })}
+            label={format.pan(withoutHeight(pan))}
             value={format.number(servings)}
           />
         ))}
