@@ -12,8 +12,11 @@ import {
 } from '../support/screens';
 
 let bakery;
-async function paste(...lines) {
+beforeEach(async () => {
   bakery = await phoneBakery();
+});
+
+async function paste(...lines) {
   await bakery.createItem(anItem({ name: 'Plain flour' }));
   await bakery.createItem(anItem({ name: 'Sugar', packPrice: 1 }));
   await bakery.createItem(anItem({ name: 'Milk', baseUnit: 'ml' }));
@@ -52,6 +55,15 @@ test('unsure rows are marked and settled in place, and nothing is stored before 
   expect((await bakery.listRecipes())[0].lines.map(({ qty }) => qty)).toEqual([
     250, 45, 100, 100, 50,
   ]);
+});
+
+test('a measure in two parts is added up in her own spoons', async () => {
+  await bakery.saveSettings({ ...(await bakery.getSettings()), measures: 'au' });
+  await paste('1 tbsp + 2 tsp milk');
+  await tap('Read the list');
+  await tap('Add to recipe');
+  await tap('Save');
+  expect((await bakery.listRecipes())[0].lines.map(({ qty }) => qty)).toEqual([30]);
 });
 
 test('a line in a unit that does not fit its item is marked', async () => {

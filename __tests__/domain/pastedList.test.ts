@@ -9,7 +9,7 @@ import {
 const itemsNamed = (names) => names.map((name, id) => ({ id: `${id}`, name, baseUnit: 'g' }));
 
 function matched(line, ...names) {
-  const [{ match, near }] = readPastedList(line, itemsNamed(names));
+  const [{ match, near }] = readPastedList(line, itemsNamed(names), 'metric');
   return { match: match && match.name, near: near.map((item) => item.name) };
 }
 
@@ -25,11 +25,23 @@ describe('the limits', () => {
   });
 });
 
+test.each([
+  ['1 tbsp + 2 tsp vanilla', 'au', 1.5, 'tbsp'],
+  ['1 tbsp + 2 tsp vanilla', 'us', 1.66667, 'tbsp'],
+  ['1 tbsp vanilla, plus 2 tsp', 'au', 1.5, 'tbsp'],
+  ['Milk: 1 cup plus 2 tbsp', 'au', 1.16, 'cup'],
+  ['1 cup plus 2 tbsp milk', 'metric', 1.12, 'cup'],
+  ['1 pint 4 fl oz milk', 'uk', 24, 'floz'],
+  ['1 pint 4 fl oz milk', 'us', 20, 'floz'],
+])('"%s" adds up in %s measures to %s %s', (line, system, amount, unit) =>
+  expect(readPastedList(line, [], system)[0].measures).toEqual([{ amount, unit }]),
+);
+
 test('a list gives a row for each ingredient, understood or not', () => {
   const items = itemsNamed(['Butter', 'Sugar']);
   const [butter, sugar] = items;
   const text = 'For the icing:\r\n\r\n 90 g brown sugar \ra knob of butter\nSprinkles, to decorate';
-  expect(readPastedList(text, items)).toEqual([
+  expect(readPastedList(text, items, 'metric')).toEqual([
     {
       text: '90 g brown sugar',
       name: 'brown sugar',
@@ -43,7 +55,8 @@ test('a list gives a row for each ingredient, understood or not', () => {
 });
 
 describe('headings', () => {
-  const rowsOf = (line) => readPastedList(line, itemsNamed(['Eggs'])).map((row) => row.text);
+  const rowsOf = (line) =>
+    readPastedList(line, itemsNamed(['Eggs']), 'metric').map((row) => row.text);
 
   test.each([
     'INGREDIENTS',

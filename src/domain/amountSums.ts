@@ -1,11 +1,10 @@
 import type { Amount } from './kitchenMeasures';
 import { roundTo, tidy } from './rounding';
-import { baseUnitOf, familyOf, sizeOf, type Unit } from './units';
+import { baseUnitOf, familyOf, sizeOf, type MeasureSystem } from './units';
 
-// A line does not say whose cups it means, but "1 cup plus 2 tbsp" is an American way to write.
-const size = (unit: Unit) => sizeOf({ unit, system: 'us' });
-
-export const bulkOf = ({ amount, unit }: Amount) => amount * size(unit);
+/** For telling the larger of two measures, anyone's cups will do. */
+export const bulkOf = ({ amount, unit }: Amount, system: MeasureSystem = 'us') =>
+  amount * sizeOf({ unit, system });
 
 export const areAlike = (a: Amount, b: Amount) =>
   baseUnitOf(a.unit) === baseUnitOf(b.unit) && familyOf(a.unit) === familyOf(b.unit);
@@ -13,18 +12,20 @@ export const areAlike = (a: Amount, b: Amount) =>
 export const times = (measures: Amount[], count: number) =>
   measures.map(({ amount, unit }) => ({ amount: tidy(amount * count), unit }));
 
-/** Cups and spoons add up in the larger unit, where whose they are matters least. */
-export function add(a: Amount, b: Amount): Amount {
-  const [larger, smaller] = size(a.unit) >= size(b.unit) ? [a, b] : [b, a];
-  const { unit } = familyOf(a.unit) === 'spoon' ? larger : smaller;
-  return { amount: roundTo((bulkOf(a) + bulkOf(b)) / size(unit), 5), unit };
+/** Cups and spoons add up in the larger unit, and everything else in the smaller. */
+export function add(a: Amount, b: Amount, system: MeasureSystem): Amount {
+  const size = ({ unit }: Amount) => sizeOf({ unit, system });
+  const [larger, smaller] = size(a) >= size(b) ? [a, b] : [b, a];
+  const kept = familyOf(a.unit) === 'spoon' ? larger : smaller;
+  const bulk = bulkOf(a, system) + bulkOf(b, system);
+  return { amount: roundTo(bulk / size(kept), 5), unit: kept.unit };
 }
 
 /** Adds two quantities, each given in several measures. Only those that both have are left. */
-export const addAlike = (measures: Amount[], more: Amount[]) =>
+export const addAlike = (measures: Amount[], more: Amount[], system: MeasureSystem) =>
   measures.flatMap((measure) => {
     const extra = more.find((other) => areAlike(measure, other));
-    return extra ? [add(measure, extra)] : [];
+    return extra ? [add(measure, extra, system)] : [];
   });
 
 /** Recipes round 10 g to ½ oz, and a cup of cornflakes weighs an eighth of a cup of water. */

@@ -7,6 +7,7 @@ import { takeQuantity, type Quantity } from './lineQuantity';
 import { plainLine, withFigures } from './lineText';
 import { CONTAINER, COUNTED, NOT_LEVEL, pattern, PREPARED, SIZE, VAGUE } from './recipeWords';
 import { MAX_TYPED } from './typedNumbers';
+import type { MeasureSystem } from './units';
 import { isLengthUnit, unitNamed } from './unitWords';
 
 export const MAX_LINE_LENGTH = 500;
@@ -26,9 +27,9 @@ const OF_FRUIT =
 const FRUIT_PART = / (?:zest|rind|juice)(?: (?:and|&) (?:zest|rind|juice))?(?: only)?$/i;
 
 /** "240 g flour", or "zest of 1 lemon", which takes a lemon. */
-function quantityFirst(line: string): Parts | null {
+function quantityFirst(line: string, system: MeasureSystem): Parts | null {
   const fruit = take(OF_FRUIT, line.replace(/ [&+] /, ' and '))?.rest.replace(/^an? /i, '1 ');
-  const quantity = takeQuantity(withFigures(fruit ?? line));
+  const quantity = takeQuantity(withFigures(fruit ?? line), system);
   if (!quantity || (fruit && quantity.value.kind !== 'pieces')) return null;
   const named = readName(quantity.rest);
   const name = quantity.value.kind === 'pieces' ? named.name.replace(FRUIT_PART, '') : named.name;
@@ -41,10 +42,10 @@ const AFTER_QUANTITY = pattern`^(?:$|[,;()]|${PREPARED}|${SIZE}(?:,|$))`;
 const NO_BARE_NAME = /\+|\b(?:to|at|for|in|into|with|plus|per|from|oven)\b|\bor$/i;
 
 /** "Flour: 240 g", "Eggs x3", or the cells of a spreadsheet. */
-function nameFirst(line: string): Parts | null {
+function nameFirst(line: string, system: MeasureSystem): Parts | null {
   const tail = fromEachFigure(line).find((text) => !/^(?:\d+ ?%|00\b)/.test(text)) ?? '';
   const head = line.slice(0, line.length - tail.length);
-  const quantity = takeQuantity(tail);
+  const quantity = takeQuantity(tail, system);
   if (!quantity || !NAME_END.test(head) || NO_BARE_NAME.test(head.trim())) return null;
   if (!AFTER_QUANTITY.test(quantity.rest)) return null;
 
@@ -72,12 +73,12 @@ const STRAY_FIGURE = /(?:^| )(?:[1-9][\d.,/]* (?!in\b|inch|cm|%|per)|x ?\d+$|per
 const MOST_CUPS = 99;
 const IN_STICKS = /butter|margarine|shortening|crisco|oleo/i;
 
-function sureMeasures({ quantity, ...named }: Parts): Amount[] {
+function sureMeasures({ quantity, ...named }: Parts, system: MeasureSystem): Amount[] {
   const { name } = named;
   if (NO_NAME.test(name) || STRAY_FIGURE.test(name) || holdsMeasure(name)) return [];
   if (quantity.kind === 'pieces' && !countsPieces(name, quantity.count)) return [];
 
-  const measures = measuresWithNotes(quantity, named) ?? [];
+  const measures = measuresWithNotes(quantity, named, system) ?? [];
   const isSound = ({ amount, unit }: Amount) =>
     amount > 0 &&
     amount <= (unit === 'cup' ? MOST_CUPS : MAX_TYPED) &&
@@ -86,16 +87,21 @@ function sureMeasures({ quantity, ...named }: Parts): Amount[] {
 }
 
 /** Every line gives a name, if only a guess. It gives measures only where they are sure. */
-export function examineLine(text: string): IngredientLine & Named {
+export function examineLine(text: string, system: MeasureSystem): IngredientLine & Named {
   const line = plainLine(text.slice(0, MAX_LINE_LENGTH));
-  const parts = quantityFirst(line) ?? nameFirst(line);
+  const parts = quantityFirst(line, system) ?? nameFirst(line, system);
   const { name, written, notes } = parts && !NO_NAME.test(parts.name) ? parts : guessName(line);
   const isReadable = parts && text.length <= MAX_LINE_LENGTH && !NOT_A_UNIT.test(line);
-  return { name: name || line, written, notes, measures: isReadable ? sureMeasures(parts) : [] };
+  return {
+    name: name || line,
+    written,
+    notes,
+    measures: isReadable ? sureMeasures(parts, system) : [],
+  };
 }
 
-/** Null where the line is not understood for sure. */
+/** Null where the line is not understood for sure. A measure in two parts adds up in US sizes. */
 export function readIngredientLine(text: string): IngredientLine | null {
-  const { name, measures } = examineLine(text);
+  const { name, measures } = examineLine(text, 'us');
   return measures.length > 0 ? { name, measures } : null;
 }

@@ -2,7 +2,7 @@ import { add, addAlike, areAlike, bulkOf } from './amountSums';
 import type { Amount } from './kitchenMeasures';
 import { CONTAINER, NOT_LEVEL, pattern } from './recipeWords';
 import { readAmount } from './typedAmounts';
-import { familyOf, type LengthUnit, type Unit } from './units';
+import { familyOf, type LengthUnit, type MeasureSystem, type Unit } from './units';
 import { isLengthUnit, unitNamed } from './unitWords';
 
 /** What was read from the start of a text, and the text after it. */
@@ -75,7 +75,7 @@ function takeSingle(text: string): Taken<Amount> {
 const REMAINDERS: Partial<Record<Unit, Unit>> = { lb: 'oz', kg: 'g', pint: 'floz' };
 
 /** One measure, which may be in two parts: 1 lb 2 oz, 1 cup plus 2 tbsp, or 100 g to 150 g. */
-function takeMeasure(text: string): Taken<Amount> {
+function takeMeasure(text: string, system: MeasureSystem): Taken<Amount> {
   const first = takeSingle(text);
   if (!first) return null;
   const { value, rest } = first;
@@ -84,46 +84,52 @@ function takeMeasure(text: string): Taken<Amount> {
   const isRemainder =
     next && next.value.unit === REMAINDERS[value.unit] && bulkOf(next.value) < bulkOf(value);
   const more = isRemainder ? next : takeAfter(PLUS, rest, takeSingle);
-  if (more) return areAlike(value, more.value) ? { ...more, value: add(value, more.value) } : null;
+  if (more) {
+    return areAlike(value, more.value) ? { ...more, value: add(value, more.value, system) } : null;
+  }
 
   const top = takeAfter(UP_TO, rest, takeSingle);
   return top && areAlike(value, top.value) && bulkOf(top.value) > bulkOf(value) ? top : first;
 }
 
 /** A heaped spoon is passed over: it is no figure to cost, though a weight beside it is. */
-function takeExact(text: string): Taken<Amount[]> {
-  const measure = takeMeasure(text);
+function takeExact(text: string, system: MeasureSystem): Taken<Amount[]> {
+  const measure = takeMeasure(text, system);
   if (measure) return { ...measure, value: [measure.value] };
   const rough =
-    takeAfter(ROUGH, text, takeMeasure) ?? takeAfter(ROUGH, takeRange(text)?.rest ?? '', takeUnit);
+    takeAfter(ROUGH, text, (after) => takeMeasure(after, system)) ??
+    takeAfter(ROUGH, takeRange(text)?.rest ?? '', takeUnit);
   return rough && { value: [], rest: rough.rest };
 }
 
 const OR_ELSE = /^(?:[/|;,=-]|or\b)/i;
 
-function takeBracketed(text: string): Taken<Amount[]> {
-  const inside = takeAfter(/^\(/, text, takeMeasures);
+function takeBracketed(text: string, system: MeasureSystem): Taken<Amount[]> {
+  const inside = takeAfter(/^\(/, text, (after) => takeMeasures(after, system));
   const closed = inside && take(/^\)/, inside.rest);
   return closed && { value: inside.value, rest: closed.rest };
 }
 
 /** One quantity, in each of the measures that it is given in: 1 cup (8 oz/225 g). */
-export function takeMeasures(text: string): Taken<Amount[]> {
-  let next = takeExact(text);
+export function takeMeasures(text: string, system: MeasureSystem): Taken<Amount[]> {
+  let next = takeExact(text, system);
   if (!next) return null;
   const measures: Amount[] = [];
   let rest = text;
   while (next) {
     measures.push(...next.value);
     rest = next.rest;
-    next = takeBracketed(rest) ?? takeExact(skip(OR_ELSE, rest));
+    next = takeBracketed(rest, system) ?? takeExact(skip(OR_ELSE, rest), system);
   }
-  const more = takeAfter(PLUS, rest, takeMeasures);
-  return more ? { ...more, value: addAlike(measures, more.value) } : { value: measures, rest };
+  const more = takeAfter(PLUS, rest, (after) => takeMeasures(after, system));
+  return more
+    ? { ...more, value: addAlike(measures, more.value, system) }
+    : { value: measures, rest };
 }
 
 /** The text from each of its figures on. */
 export const fromEachFigure = (text: string) =>
   Array.from(text.matchAll(/\.?\d[\d.,/]*/g), ({ index }) => text.slice(index));
 
-export const holdsMeasure = (text: string) => fromEachFigure(text).some(takeExact);
+export const holdsMeasure = (text: string) =>
+  fromEachFigure(text).some((tail) => takeExact(tail, 'metric'));

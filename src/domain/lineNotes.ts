@@ -13,7 +13,7 @@ import {
   SIZE,
   VAGUE,
 } from './recipeWords';
-import { familyOf } from './units';
+import { familyOf, type MeasureSystem } from './units';
 import { singularWordsOf } from './words';
 
 const ADDITION = /(?:\+|\bplus\b) ?(?:(?:an? )?(?:extra|additional|further) |another )?/i;
@@ -38,8 +38,8 @@ function isSameIngredient(text: string, name: string) {
 }
 
 /** The measures of a note that gives the line's quantity over again: "about 2 sticks, soft". */
-function restated(note: string, name: string) {
-  const stated = takeQuantity(note);
+function restated(note: string, name: string, system: MeasureSystem) {
+  const stated = takeQuantity(note, system);
   if (stated?.value.kind !== 'measured' || FOR_ANOTHER_USE.test(stated.rest)) return null;
   return isSameIngredient(stated.rest, name) ? stated.value.measures : null;
 }
@@ -60,14 +60,20 @@ function countsAnother(note: string, name: string) {
 }
 
 /** The measures once the notes have added to or restated them. Null for a figure unaccounted for. */
-export function measuresWithNotes(quantity: Quantity, { name, notes }: Named): Amount[] | null {
+export function measuresWithNotes(
+  quantity: Quantity,
+  { name, notes }: Named,
+  system: MeasureSystem,
+): Amount[] | null {
   let { measures } = quantity;
   let extra: Amount[] | undefined;
   let aside = false;
 
   for (const note of notes) {
     // "1 sachet (or 7 g)" gives the sachet's size.
-    const stated = aside ? null : restated(measures.length ? note : skip(/^or /i, note), name);
+    const stated = aside
+      ? null
+      : restated(measures.length ? note : skip(/^or /i, note), name, system);
     if (stated) {
       const size = inAll(stated, note, quantity, name);
       if (!size) return null;
@@ -77,7 +83,7 @@ export function measuresWithNotes(quantity: Quantity, { name, notes }: Named): A
 
     const [said = '', ...additions] = note.split(ADDITION);
     for (const addition of additions.map(withFigures).filter((text) => /\d/.test(text))) {
-      const more = takeMeasures(addition);
+      const more = takeMeasures(addition, system);
       if (extra || !more || !isSameIngredient(more.rest, name)) return null;
       extra = more.value;
     }
@@ -91,5 +97,5 @@ export function measuresWithNotes(quantity: Quantity, { name, notes }: Named): A
     if (ROUGH.test(note)) measures = measures.filter(({ unit }) => familyOf(unit) !== 'spoon');
   }
   // A restatement among the notes may be of either part, or of their sum.
-  return extra ? addAlike(quantity.measures, extra) : measures;
+  return extra ? addAlike(quantity.measures, extra, system) : measures;
 }

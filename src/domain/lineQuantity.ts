@@ -2,6 +2,7 @@ import { times } from './amountSums';
 import type { Amount } from './kitchenMeasures';
 import { skip, take, takeMeasures, takeRange, takeUnit, type Taken } from './lineMeasures';
 import { CONTAINER, pattern, SIZE, VAGUE } from './recipeWords';
+import type { MeasureSystem } from './units';
 
 export interface Quantity {
   /** 2 cups, 2 eggs, 2 sheets of gelatine, or 2 tins, whose size a note has yet to give. */
@@ -21,17 +22,17 @@ const measured = (measures: Amount[], count: number, rest: string): Taken<Quanti
 });
 
 /** The size that follows a count of packs: "x 397g", "(8 oz) packs" or "14-ounce can". */
-function takePackSize(text: string): Taken<Amount[]> {
+function takePackSize(text: string, system: MeasureSystem): Taken<Amount[]> {
   const by = take(/^x(?= ?[\d(])/i, text);
-  const size = takeMeasures(skip(/^[(-]/, by?.rest ?? text));
+  const size = takeMeasures(skip(/^[(-]/, by?.rest ?? text), system);
   if (!size) return null;
   const rest = skip(/^(?:each ?)?\)/i, size.rest);
   return by || PACK.test(rest) ? { value: size.value, rest } : null;
 }
 
 /** The quantity that a line starts with. */
-export function takeQuantity(text: string): Taken<Quantity> {
-  const given = takeMeasures(text);
+export function takeQuantity(text: string, system: MeasureSystem): Taken<Quantity> {
+  const given = takeMeasures(text, system);
   if (given) {
     // "2 1/4-ounce packets" are two of a quarter ounce, and "1 1/4-ounce packet" may be one.
     const pack = take(PACK, given.rest)?.value;
@@ -44,7 +45,7 @@ export function takeQuantity(text: string): Taken<Quantity> {
   if (!range || takeUnit(range.rest)) return null;
   const count = range.value.top;
 
-  const size = takePackSize(range.rest);
+  const size = takePackSize(range.rest, system);
   if (size) return measured(times(size.value, count), count, size.rest);
 
   const rest = skip(/^x /i, range.rest);

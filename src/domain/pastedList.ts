@@ -3,7 +3,7 @@ import { itemMatcher } from './itemMatch';
 import type { Amount } from './kitchenMeasures';
 import { holdsMeasure } from './lineMeasures';
 import { plainLine } from './lineText';
-import { baseUnitOf, fits, type BaseUnit } from './units';
+import { baseUnitOf, fits, type BaseUnit, type MeasureSystem } from './units';
 
 export { MAX_LINE_LENGTH };
 export const MAX_PASTED_LINES = 200;
@@ -53,12 +53,13 @@ function looksLikeHeading(text: string) {
 export function readPastedList<Item extends { name: string }>(
   text: string,
   items: Item[],
+  system: MeasureSystem,
 ): PastedRow<Item>[] {
   const matchItem = itemMatcher(items);
   return linesOf(text)
     .filter(Boolean)
     .map((line) => {
-      const read = examineLine(line);
+      const read = examineLine(line, system);
       return { text: line, name: read.name, measures: read.measures, ...matchItem(read) };
     })
     .filter((row) => row.match || row.measures.length > 0 || !looksLikeHeading(row.text));

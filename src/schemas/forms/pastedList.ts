@@ -24,7 +24,7 @@ export const pasteForm = z.object({
     const problem = pasteProblem(text);
     const limits = { lines: MAX_PASTED_LINES, characters: MAX_LINE_LENGTH };
     if (problem) fault(context, [], t(`paste.${problem.kind}`, { line: 0, ...problem, ...limits }));
-    else if (readPastedList(text, []).length === 0) fault(context, [], t('paste.empty'));
+    else if (readPastedList(text, [], 'metric').length === 0) fault(context, [], t('paste.empty'));
   }),
 });
 

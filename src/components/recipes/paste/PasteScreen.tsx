@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { readPastedList } from '@/domain/pastedList';
 import { useItems } from '@/hooks/queries/catalog';
+import { useFormat } from '@/hooks/useFormat';
 import { pasteForm, type PastedLine } from '@/schemas/forms/pastedList';
 import { EditorScreen } from '../../form/EditorScreen';
 import { TextField } from '../../form/TextField';
@@ -15,13 +16,14 @@ import { PastedRows } from './PastedRows';
 
 function PasteText({ onRead }: { onRead: (lines: PastedLine[]) => void }) {
   const items = useItems();
+  const { system } = useFormat().numberStyle;
   const form = useForm({
     resolver: zodResolver(pasteForm),
     defaultValues: { text: '' },
     mode: 'onChange',
   });
   const editor = useEditor(form, pasteForm, '/recipes');
-  const read = () => editor.submit(({ text }) => onRead(readPastedList(text, items)));
+  const read = () => editor.submit(({ text }) => onRead(readPastedList(text, items, system)));
 
   return (
     <EditorScreen
