@@ -1,5 +1,6 @@
 import { Redirect } from 'expo-router';
+import { reportingTab } from '@/components/backup/replacement';
 
 export default function Home() {
-  return <Redirect href="/inventory" />;
+  return <Redirect href={reportingTab() ?? '/inventory'} />;
 }

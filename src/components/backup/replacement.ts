@@ -13,8 +13,12 @@ export const replacement = {
 };
 
 /** After such a restart the app opens on More, which says what was done. */
+export const reportingTab = () => unreported && ('/more' as const);
+
+/** A restart begins at `/`, unless no screen had opened yet: then it keeps its first address. */
 export function useOpenOnReport() {
   useEffect(() => {
-    if (unreported) router.dismissTo('/more');
+    const tab = reportingTab();
+    if (tab) router.dismissTo(tab);
   }, []);
 }
