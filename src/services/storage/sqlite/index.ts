@@ -85,8 +85,8 @@ export async function openSqliteStorage(db: Connection): Promise<Storage> {
       const indexes = await query<[string, string]>(
         "SELECT name, sql FROM sqlite_master WHERE type = 'index' AND sql IS NOT NULL",
       );
-      for (const table of [...TABLES].reverse()) await db.execAsync(`DELETE FROM ${table}`);
       await db.execAsync(indexes.map(([name]) => `DROP INDEX ${name}`).join(';'));
+      for (const table of [...TABLES].reverse()) await db.execAsync(`DELETE FROM ${table}`);
       for (const table of TABLES) await write(insert, table, contents[table], onRows);
       await db.execAsync(indexes.map(([, sql]) => sql).join(';'));
     },
