@@ -2,7 +2,7 @@ import { badHeader, cutInHalf, zeroedPage } from '../__tests__/support/damage';
 import { flourAndSponge } from '../__tests__/support/drafts';
 import { expect, test } from './app';
 import { importFixture, recordsOf } from './backups';
-import { damage, databaseFiles } from './storage';
+import { databaseFiles, rewriteDatabase } from './storage';
 
 test.use({ viewport: { width: 360, height: 740 }, expectedError: 'disk image is malformed' });
 
@@ -28,7 +28,7 @@ for (const [name, how, url] of [
 ]) {
   test(`a database with ${name} is set aside, and a backup takes its place`, async ({ app }) => {
     const backup = await importFixture(app);
-    const damaged = await damage(app.page, how);
+    const damaged = await rewriteDatabase(app.page, how);
 
     await restore(app, backup, url);
     await app.page.reload();
@@ -40,7 +40,7 @@ for (const [name, how, url] of [
 test('the database that took over can be replaced in its turn', async ({ app }) => {
   const backup = await importFixture(app);
   for (const name of ['bakery.db', 'bakery-2.db']) {
-    await damage(app.page, badHeader, name);
+    await rewriteDatabase(app.page, badHeader, name);
     await restore(app, backup);
   }
   expect(recordsOf(await app.exportText())).toEqual(recordsOf(backup));

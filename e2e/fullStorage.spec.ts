@@ -38,7 +38,6 @@ for (const [where, test] of Object.entries({ 'in memory': inMemory, 'on disk': o
   test(`as storage ${where} fills, an order tried three times is stored as reported`, async ({
     app,
   }) => {
-    test.slow();
     await app.seed(flourAndSponge);
     const message = app.text(/nothing was changed|Order saved/);
 
@@ -62,7 +61,6 @@ for (const [where, test] of Object.entries({ 'in memory': inMemory, 'on disk': o
   });
 
   test(`as storage ${where} fills, an import is stored as reported`, async ({ app }) => {
-    test.slow();
     const { text } = await seededBakery(100);
     await app.seed(flourAndSponge);
 

@@ -9,7 +9,6 @@ async function whileClosed(page, work, input) {
   let result;
   await expect(async () => (result = await page.evaluate(work, input))).toPass({
     intervals: [100],
-    timeout: 20_000,
   });
   return result;
 }
@@ -31,9 +30,9 @@ export async function databaseFiles(page) {
 }
 
 /** Rewrites a database's file, and returns what it now holds. */
-export async function damage(page, how, name = 'bakery.db') {
+export async function rewriteDatabase(page, how, name = 'bakery.db') {
   const { entry, bytes } = (await databaseFiles(page))[name];
-  const damaged = await how(bytes);
+  const rewritten = await how(bytes);
   await whileClosed(
     page,
     async ({ entry, position, data }) => {
@@ -44,9 +43,9 @@ export async function damage(page, how, name = 'bakery.db') {
       await stream.write({ type: 'write', position, data });
       await stream.close();
     },
-    { entry, position: HEADER_BYTES, data: Uint8Array.from(damaged) },
+    { entry, position: HEADER_BYTES, data: Uint8Array.from(rewritten) },
   );
-  return damaged;
+  return rewritten;
 }
 
 /** Closes the app and leaves it this much room, or with none given, all that it wants. */
