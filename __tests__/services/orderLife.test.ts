@@ -433,6 +433,21 @@ describe('finding', () => {
     },
   );
 
+  kitchenTest('a search can name both the customer and the cake, in any order', async (k) => {
+    const torte = await k.bakery.createRecipe(aRecipe([line(k.flour, 1)], { name: 'Lemon torte' }));
+    const order = (customerLabel) =>
+      k.bakery.createOrder(anOrder([cake(torte)], { customerLabel }));
+    const [emmas, bos] = [await order('Emma Hill'), await order('Bo')];
+    const sponge = await k.order({ customerLabel: 'Emma Hill' });
+    const found = async (search) => (await k.bakery.searchOrders(search, 20)).map(({ id }) => id);
+
+    expect(await found('emma lemon')).toEqual([emmas]);
+    expect(await found('torte hill lemon em')).toEqual([emmas]);
+    expect(await found('sponges emma')).toEqual([sponge]);
+    expect(await found('bo torte')).toEqual([bos]);
+    expect(await found('bo sponge')).toEqual([]);
+  });
+
   kitchenTest('the last order of a recipe is the newest that was not cancelled', async (k) => {
     expect(await k.bakery.getLastOrderOf(k.sponge)).toBeNull();
     const [first, second] = [await k.order(), await k.order()];

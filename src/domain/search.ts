@@ -15,13 +15,15 @@ export const searchWords = (search: string): string[] => wordsOf(search).map(wit
 // A list is searched again at every keystroke, and its rows are never changed in place.
 const keys = new WeakMap<object, string>();
 
+/** The words of a search that a row's name does not hold. */
+export function wordsNotIn(row: { name: string }, words: string[]): string[] {
+  const key = keys.get(row) ?? searchKey(row.name);
+  keys.set(row, key);
+  return words.filter((word) => !key.includes(word));
+}
+
 /** The rows that match, whatever the case, accents, punctuation or plural. */
 export function searchByName<Row extends { name: string }>(rows: Row[], search: string): Row[] {
   const words = searchWords(search);
-  if (words.length === 0) return rows;
-  return rows.filter((row) => {
-    const key = keys.get(row) ?? searchKey(row.name);
-    keys.set(row, key);
-    return words.every((word) => key.includes(word));
-  });
+  return words.length === 0 ? rows : rows.filter((row) => wordsNotIn(row, words).length === 0);
 }

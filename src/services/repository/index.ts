@@ -7,6 +7,7 @@ import * as holdings from './holdings';
 import * as items from './items';
 import * as orderLists from './orderLists';
 import * as orders from './orders';
+import * as orderSearch from './orderSearch';
 import * as orderTasks from './orderTasks';
 import * as recipes from './recipes';
 import * as settings from './settings';
@@ -55,12 +56,12 @@ export function createRepository({ storage, clock, newId }: Parts) {
     deleteRecipe: write(recipes.deleteRecipe),
 
     getOrder: read(orderLists.getOrder),
-    getLastOrderOf: read(orderLists.getLastOrderOf),
+    getLastOrderOf: read(orderSearch.getLastOrderOf),
     listOrders: read(orderLists.listOrders),
     listOverdue: read(orderLists.listOverdue),
     listOpenOrders: read(orderLists.listOpenOrders),
     listQuotes: read(orderLists.listQuotes),
-    searchOrders: read(orderLists.searchOrders),
+    searchOrders: read(orderSearch.searchOrders),
     createOrder: write(orders.createOrder),
     updateOrder: write(orders.updateOrder),
     setStatus: write(orders.setStatus),

@@ -4,16 +4,11 @@ import type { Span } from '@/domain/days';
 import type { SavedOrder } from '@/domain/orderLife';
 import { holdingsOf, writtenOffBy } from '@/domain/orderStock';
 import type { FullOrder, Order, OrderHeading } from '@/domain/records';
-import { searchByName, searchWords } from '@/domain/search';
-import { isCancelled, OPEN_STATUSES, QUOTE_STATUSES } from '@/domain/statuses';
+import { OPEN_STATUSES, QUOTE_STATUSES } from '@/domain/statuses';
 import type { Query } from '../storage/storage';
 import { distinct, together, type Context } from './context';
 
-const MAX_SEARCH_WORDS = 8;
-const LINES_FOR_EACH_ORDER = 10;
-const LATEST_ORDERS = 10;
-
-const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
+export const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
 export const listHeadings = ({ tables }: Context, query: Query<Order>): Promise<OrderHeading[]> =>
   tables.find('orders', { ...query, fields: ['id', 'customerLabel', 'dueAt', 'status'] });
@@ -40,7 +35,7 @@ async function findLines({ tables }: Context, orderId: string[]) {
   );
 }
 
-async function findOrders(context: Context, query: Query<Order>): Promise<FullOrder[]> {
+export async function findOrders(context: Context, query: Query<Order>): Promise<FullOrder[]> {
   const orders = await context.tables.find('orders', query);
   if (orders.length === 0) return [];
   const linesOf = await findLines(context, idsOf(orders));
@@ -67,7 +62,7 @@ export const getOrder = async (context: Context, id: string) =>
 export const listOrders = (context: Context, dueAt: Span) =>
   findOrders(context, { where: { dueAt }, orderBy: 'dueAt' });
 
-const latest = (limit: number) => ({ orderBy: 'dueAt', descending: true, limit }) as const;
+export const latest = (limit: number) => ({ orderBy: 'dueAt', descending: true, limit }) as const;
 
 /** The overdue orders, latest first, and how many there are in all. */
 export async function listOverdue(context: Context, limit: number) {
@@ -83,39 +78,3 @@ export const listQuotes = (context: Context, limit: number) =>
 
 export const listOpenOrders = (context: Context) =>
   listHeadings(context, { where: { status: OPEN_STATUSES }, orderBy: 'dueAt' });
-
-/** The ids of the orders that were last saved with any of the recipes. */
-async function latestUsing({ tables }: Context, recipeId: string[], orders: number) {
-  const cakes = await tables.find('orderCakes', {
-    where: { recipeId },
-    fields: ['orderId'],
-    descending: true,
-    limit: orders * LINES_FOR_EACH_ORDER,
-  });
-  return distinct(cakes.map(({ orderId }) => orderId));
-}
-
-/** The newest order or quote with the recipe that was not cancelled. */
-export async function getLastOrderOf(context: Context, recipeId: string) {
-  const id = await latestUsing(context, [recipeId], LATEST_ORDERS);
-  const headings = await listHeadings(context, { where: { id }, descending: true });
-  const last = headings.find((order) => !isCancelled(order));
-  return (last && (await findOrders(context, { where: { id: last.id } }))[0]) ?? null;
-}
-
-/** The latest orders whose customer or one of whose cakes matches. */
-export async function searchOrders(context: Context, search: string, limit: number) {
-  const page = latest(limit);
-  const contains = searchWords(search).slice(0, MAX_SEARCH_WORDS);
-  const [byCustomer, recipes] = await together(
-    context.tables.find('orders', {
-      ...page,
-      where: { customerKey: { contains } },
-      fields: ['id'],
-    }),
-    context.tables.find('recipes', { fields: ['id', 'name'] }),
-  );
-  const byCake = await latestUsing(context, idsOf(searchByName(recipes, search)), limit);
-  const id = [...idsOf(byCustomer), ...byCake];
-  return findOrders(context, { ...page, where: { id } });
-}
