@@ -111,6 +111,22 @@ test('the shopping list stops at a day, takes other packs and prices, and undoes
   expect(await stock()).toBe(-2500);
 });
 
+test('the shopping list asks before a price that is typed but not bought is lost', async () => {
+  await order({}, 3);
+  await openApp('/tasks');
+  await tap(/^Shopping/);
+  await tapText('Change');
+  await fill('Pack price', '2.85');
+  await tap('Close');
+  await tap('Keep editing');
+  expect(field('Pack price')).toHaveDisplayValue('2.85');
+
+  await tap('Bought');
+  await tap('Close');
+  expect(screen.queryByTestId('shopping-total')).toBeNull();
+  expect(await bakery.listItems()).toMatchObject([{ packPrice: 2.85 }]);
+});
+
 describe('where past orders left the shelf at −900 g', () => {
   const WAYS = {
     async 'the shopping list'() {

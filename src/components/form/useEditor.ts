@@ -1,12 +1,10 @@
-import { usePreventRemove, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import { t } from 'i18next';
-import { useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { useClose } from '../navigation/useClose';
 import { toast } from '../ui/Toast';
-import { confirmDelete, confirmDiscard } from './confirmations';
-import { useAction } from './useAction';
+import { confirmDelete } from './confirmations';
+import { useLeave } from './useLeave';
 
 /** What every editor does: save once, report a failure, and ask before typing is thrown away. */
 export function useEditor<Values extends FieldValues, Output>(
@@ -15,35 +13,20 @@ export function useEditor<Values extends FieldValues, Output>(
   home: Href,
   { startsDirty = false } = {},
 ) {
-  const runOnce = useAction();
-  const { close, isClosed } = useClose(home);
-  const [isLeaving, setLeaving] = useState(false);
   const isDirty = form.formState.isDirty || startsDirty;
-  const allowLeaving = usePreventRemove(isDirty && !isLeaving, async ({ repeat }) => {
-    if (!(await confirmDiscard())) return;
-    setLeaving(true);
-    repeat();
-  });
-
-  function leave(next?: Href) {
-    setLeaving(true);
-    allowLeaving();
-    close(next);
-  }
+  const { leave, run, cancel } = useLeave(home, isDirty);
 
   function finish(news: string, next?: Href) {
     leave(next);
     toast.success(news);
   }
 
-  const run = (action: () => unknown) => runOnce(() => isClosed() || action());
-
   return {
     isDirty,
     leave,
     finish,
     run,
-    cancel: () => run(async () => (!isDirty || (await confirmDiscard())) && leave()),
+    cancel,
     submit: (save: (values: Output) => unknown) =>
       run(() => {
         const { success, data } = schema.safeParse(form.getValues());

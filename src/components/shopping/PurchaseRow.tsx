@@ -16,11 +16,12 @@ import type { Buy } from './useBasket';
 interface Props extends Place {
   line: ShoppingLine;
   onBuy: Buy;
+  onType: () => void;
   onClose: () => void;
 }
 
 /** A row of the list, opened for what she really bought. */
-export function PurchaseRow({ line, onBuy, onClose, ...place }: Props) {
+export function PurchaseRow({ line, onBuy, onType, onClose, ...place }: Props) {
   const { numberStyle, measure } = useFormat();
   const { item, packs } = line;
   const { control, handleSubmit } = useForm({
@@ -41,7 +42,7 @@ export function PurchaseRow({ line, onBuy, onClose, ...place }: Props) {
       <Text>{item.name}</Text>
       <View style={layout.fields}>
         <NumberField
-          control={control}
+          {...{ control, onType }}
           name="packs"
           kind="amount"
           label={t('shopping.packs')}
@@ -49,7 +50,7 @@ export function PurchaseRow({ line, onBuy, onClose, ...place }: Props) {
           style={layout.fill}
         />
         <NumberField
-          control={control}
+          {...{ control, onType }}
           name="packPrice"
           kind="money"
           label={t('item.packPrice')}

@@ -9,7 +9,7 @@ import { useShoppingList } from '@/hooks/queries/stock';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme';
 import { BarFigure, barFigures } from '../form/BarFigure';
-import { useClose } from '../navigation/useClose';
+import { useLeave } from '../form/useLeave';
 import { placeIn } from '../ui/cardRow';
 import { Chips } from '../ui/Chips';
 import { EmptyState } from '../ui/EmptyState';
@@ -23,6 +23,8 @@ import { useBasket, type BasketLine } from './useBasket';
 
 const ALL = 'all';
 
+type Changing = 'opened' | 'typed' | undefined;
+
 const daysWithShopping = (lines: ShoppingLine[]): Day[] =>
   [
     ...new Set(
@@ -34,9 +36,10 @@ const costOf = (lines: ShoppingLine[]) => sum(lines.map(({ cost }) => cost));
 
 export function ShoppingScreen() {
   const format = useFormat();
-  const { close } = useClose('/inventory');
   const [chosenDay, setUpTo] = useState(ALL);
-  const [changing, setChanging] = useState<string[]>([]);
+  const [changing, setChanging] = useState<Record<string, Changing>>({});
+  const mark = ({ item }: ShoppingLine, state?: Changing) =>
+    setChanging((others) => ({ ...others, [item.id]: state }));
   const { bought, buy, undo } = useBasket();
   const days = daysWithShopping([...(useShoppingList().lines ?? []), ...bought]).slice(0, -1);
   const upTo = days.find((day) => day === chosenDay);
@@ -46,9 +49,11 @@ export function ShoppingScreen() {
   const rows: BasketLine[] = [...bought, ...(lines ?? [])].sort((a, b) =>
     compareNames(a.item.name, b.item.name),
   );
+  const isDirty = rows.some(({ item }) => changing[item.id] === 'typed');
+  const { cancel } = useLeave('/inventory', isDirty);
 
   return (
-    <ModalScreen title={t('shopping.title')} closeLabel={t('action.close')} onClose={() => close()}>
+    <ModalScreen title={t('shopping.title')} closeLabel={t('action.close')} onClose={cancel}>
       <AboveKeyboard>
         <List
           data={rows}
@@ -80,11 +85,12 @@ export function ShoppingScreen() {
             )
           }
           renderItem={({ item: line, index }) =>
-            changing.includes(line.item.id) && !line.receipt ? (
+            changing[line.item.id] && !line.receipt ? (
               <PurchaseRow
                 line={line}
                 onBuy={buy}
-                onClose={() => setChanging(changing.filter((id) => id !== line.item.id))}
+                onType={() => mark(line, 'typed')}
+                onClose={() => mark(line)}
                 {...placeIn(rows, index)}
               />
             ) : (
@@ -92,7 +98,7 @@ export function ShoppingScreen() {
                 line={line}
                 onBuy={buy}
                 onUndo={undo}
-                onChange={() => setChanging([...changing, line.item.id])}
+                onChange={() => mark(line, 'opened')}
                 {...placeIn(rows, index)}
               />
             )
