@@ -3,15 +3,25 @@ import { expect, test } from './app';
 
 test.use({ hasTouch: true, isMobile: true, viewport: { width: 360, height: 640 } });
 
+const GAP_MS = 100;
+
 /** Taps one spot twice, whatever has come to lie there. */
 async function doubleTap({ page }, control) {
   await control.scrollIntoViewIfNeeded();
   await page.waitForTimeout(500);
   const { x, y, width, height } = await control.boundingBox();
-  for (const pause of [100, 500]) {
-    await page.touchscreen.tap(x + width / 2, y + height / 2);
-    await page.waitForTimeout(pause);
+  const spot = { x: x + width / 2, y: y + height / 2 };
+  const devTools = await page.context().newCDPSession(page);
+  // Each touch carries its time, as a phone's does, so a busy machine cannot part the two.
+  const start = Date.now();
+  for (const after of [0, GAP_MS]) {
+    const timestamp = (start + after) / 1000;
+    for (const [type, touchPoints] of Object.entries({ touchStart: [spot], touchEnd: [] })) {
+      await devTools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+    }
+    await page.waitForTimeout(GAP_MS);
   }
+  await page.waitForTimeout(500);
 }
 
 test('a double tap on + saves nothing, and one on Save opens nothing', async ({ app, page }) => {
