@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
 import { useState } from 'react';
-import { useFieldArray, useForm, useWatch } from 'react-hook-form';
+import { useFieldArray, useForm } from 'react-hook-form';
 import type { IngredientDraft } from '@/domain/drafts';
 import { useCreateItems } from '@/hooks/mutations/items';
 import { useItemsById } from '@/hooks/queries/catalog';
@@ -15,6 +15,7 @@ import {
 } from '@/schemas/forms/pastedList';
 import { EditorScreen } from '../../form/EditorScreen';
 import { useEditor } from '../../form/useEditor';
+import { useTyped } from '../../form/useTyped';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { distinctLabels } from '../../ui/distinctLabels';
@@ -43,7 +44,7 @@ export function PastedRows({ lines, onAdd }: Props) {
   const editor = useEditor(form, schema, '/recipes', { startsDirty: true });
   const { fields, remove } = useFieldArray({ control, name: 'rows' });
 
-  const rows = useWatch({ control, name: 'rows' });
+  const rows = useTyped(form, 'rows');
   const issues = schema.safeParse({ rows }).error?.issues ?? [];
   const unsettled = new Set(issues.map(({ path }) => path[1]));
   const creating = creatingRows(rows);
