@@ -122,11 +122,15 @@ kitchenTest(
   },
 );
 
-kitchenTest('ticking the bake of a ready order leaves it ready', async (k) => {
+kitchenTest('a ready order’s tasks are done, and no tick changes its status', async (k) => {
   const id = await planned(k);
+  const bake = await taskNamed(k, 'Bake');
   await k.bakery.setStatus(id, 'ready');
-  await k.bakery.setTaskDone((await taskNamed(k, 'Bake')).id, true);
-  expect((await k.bakery.getOrder(id)).status).toBe('ready');
+  expect(await tasksOf(k)).toEqual([]);
+  for (const done of [false, true]) {
+    await k.bakery.setTaskDone(bake.id, done);
+    expect((await k.bakery.getOrder(id)).status).toBe('ready');
+  }
 });
 
 kitchenTest(
@@ -152,4 +156,29 @@ kitchenTest('a slip is undone: an unticked bake, or a delivery taken back', asyn
   await k.bakery.setStatus(id, 'delivered');
   await k.bakery.setStatus(id, 'planned');
   expect(await tasksOf(k)).toEqual(steps(17, 18, 19));
+});
+
+kitchenTest(
+  'unticking a bake after prices have moved leaves the order as it was started',
+  async (k) => {
+    const id = await planned(k);
+    const bake = await taskNamed(k, 'Bake');
+    await k.bakery.setTaskDone(bake.id, true);
+    await k.setFlour({ packPrice: 3 });
+    await k.setSponge(600);
+
+    for (const done of [false, true]) {
+      expect(await k.bakery.setTaskDone(bake.id, done)).toBeNull();
+      expect([await k.cost(id), await k.stock()]).toEqual([3, -500]);
+    }
+  },
+);
+
+kitchenTest('a cancelled order that is baked again has its bake ahead of it', async (k) => {
+  const id = await planned(k);
+  await k.bakery.setTaskDone((await taskNamed(k, 'Bake')).id, true);
+  await k.bakery.setStatus(id, 'cancelled', { used: true });
+  await k.edit(id, { status: 'planned', dueAt: march(27) });
+  await k.bakery.generateTasks(id);
+  expect([await tasksOf(k), await tasksOf(k, true)]).toEqual([steps(24, 25, 26), []]);
 });

@@ -80,3 +80,10 @@ export function standingCost(order: FullOrder, catalog: Catalog, now: Date) {
   const { total } = breakdownOf(costLines(order, { catalog, saved: order, kept }).sheet, order);
   return { total, drift: shownDifference(total, asSaved) };
 }
+
+/** Whether today's recipes and prices would change a stored order's cost or stock. */
+export function isBehind(saved: SavedOrder, catalog: Catalog, now: Date) {
+  const today = planOrder(saved, { saved, catalog, now, choices: { refresh: 'all' } });
+  const { total } = standingCost(saved, catalog, now);
+  return today.moves.length > 0 || shownDifference(today.breakdown.total, total) !== 0;
+}

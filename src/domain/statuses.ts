@@ -22,7 +22,7 @@ export const STATUS_RULES: Record<OrderStatus, StatusRules> = {
   quote:       { holdsStock: false, followsRecipes: 'always',   followsPrices: true,  needsShopping: true,  isOpen: false, showsEarnings: true,  tasks: 'removed' },
   planned:     { holdsStock: true,  followsRecipes: 'untilDue', followsPrices: true,  needsShopping: true,  isOpen: true,  showsEarnings: true,  tasks: 'open' },
   in_progress: { holdsStock: true,  followsRecipes: 'never',    followsPrices: false, needsShopping: true,  isOpen: true,  showsEarnings: true,  tasks: 'open' },
-  ready:       { holdsStock: true,  followsRecipes: 'never',    followsPrices: false, needsShopping: false, isOpen: true,  showsEarnings: true,  tasks: 'open' },
+  ready:       { holdsStock: true,  followsRecipes: 'never',    followsPrices: false, needsShopping: false, isOpen: true,  showsEarnings: true,  tasks: 'done' },
   delivered:   { holdsStock: true,  followsRecipes: 'never',    followsPrices: false, needsShopping: false, isOpen: false, showsEarnings: true,  tasks: 'done' },
   cancelled:   { holdsStock: false, followsRecipes: 'never',    followsPrices: false, needsShopping: false, isOpen: false, showsEarnings: false, tasks: 'removed' },
 };

@@ -73,7 +73,7 @@ function movedDueAt(task: Task, { before, after, now }: OrderChange) {
 
 /** A task once its order has changed. Null where it goes. */
 export function followOrder(task: Task, change: OrderChange): Task | null {
-  const { before, after, titleOf } = change;
+  const { before, after, now, titleOf } = change;
   const dueAt = movedDueAt(task, change);
   const step = stepOf(task);
   if (!step) return { ...task, dueAt };
@@ -81,7 +81,8 @@ export function followOrder(task: Task, change: OrderChange): Task | null {
   const fate = rulesOf(after).tasks;
   if (fate === 'removed' && !task.done) return null;
   const title = task.title.replace(titleOf(step, before), () => titleOf(step, after));
-  // An order that goes back from delivered to planned has all its work ahead again.
-  const reopens = rulesOf(before).tasks === 'done' && canStart(after);
-  return { ...task, dueAt, title, done: fate === 'done' || (task.done && !reopens) };
+  // An order that was finished or cancelled, and is planned again, has all its work ahead.
+  if (rulesOf(before).tasks !== 'open' && canStart(after))
+    return { ...task, title, dueAt: stepDueAt(step, after, dayOf(now)), done: false };
+  return { ...task, title, dueAt, done: task.done || fate === 'done' };
 }

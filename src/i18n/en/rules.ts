@@ -50,7 +50,7 @@ export const rules = {
     order: 'Order',
     moreOrders: 'and more orders',
     sizeLost: 'With this change, “{{name}}” can no longer be scaled to the size of these:',
-    noTasks: 'Tasks are only for an order that is still to be delivered.',
+    noTasks: 'Tasks are only for an order that is still to be made.',
     gone: 'A record that this needs no longer exists.',
     failed: 'That did not work, and nothing was changed. ({{cause}})',
   },

@@ -1,12 +1,14 @@
 import { byId } from '@/domain/catalog';
 import type { TaskDraft } from '@/domain/drafts';
+import { isBehind } from '@/domain/orderLife';
 import type { OrderHeading, Task, TaskCategory } from '@/domain/records';
 import { originAfterEdit, statusAfterTick } from '@/domain/tasks';
 import { taskDraft } from '@/schemas/drafts';
 import { accept } from '@/schemas/refusal';
 import type { Query } from '../storage/storage';
+import { catalogFor } from './catalog';
 import { existing, findOne, type Context } from './context';
-import { findHeadings } from './orderLists';
+import { findHeadings, getOrder } from './orderLists';
 import { setStatus } from './orders';
 
 export interface LinkedTask extends Task {
@@ -46,6 +48,11 @@ export async function saveTask(context: Context, id: string | null, input: TaskD
   return task.id;
 }
 
+async function hasFallenBehind(context: Context, orderId: string) {
+  const order = existing(await getOrder(context, orderId));
+  return isBehind(order, await catalogFor(context, [order], [order]), context.now);
+}
+
 /** Returns the task's order, where the tick has changed its status. */
 export async function setTaskDone(context: Context, id: string, done: boolean) {
   const { order, ...saved } = existing(await getTask(context, id));
@@ -53,6 +60,8 @@ export async function setTaskDone(context: Context, id: string, done: boolean) {
   await context.tables.put('tasks', [task]);
   const status = order && statusAfterTick(task, order);
   if (!status) return null;
+  // Unticking takes back a slip, but never what the order cost when it was started.
+  if (!done && (await hasFallenBehind(context, order.id))) return null;
   await setStatus(context, order.id, status);
   return { ...order, status };
 }

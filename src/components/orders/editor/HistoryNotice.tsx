@@ -2,8 +2,7 @@ import { t } from 'i18next';
 import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { planOrder, standingCost, type SavedOrder } from '@/domain/orderLife';
-import { shownDifference } from '@/domain/rounding';
+import { isBehind, standingCost, type SavedOrder } from '@/domain/orderLife';
 import { rulesOf } from '@/domain/statuses';
 import { useFormat } from '@/hooks/useFormat';
 import { Button } from '../../ui/Button';
@@ -18,15 +17,10 @@ export function HistoryNotice({ form, saved }: OrderFormProps & { saved: SavedOr
   const { catalog, now } = circumstances;
   const { field: refresh } = useController({ control: form.control, name: 'refresh' });
 
-  const { drift, isBehind } = useMemo(() => {
-    const standing = standingCost(saved, catalog, now);
-    const today = planOrder(saved, { saved, catalog, now, choices: { refresh: 'all' } });
-    return {
-      ...standing,
-      isBehind:
-        today.moves.length > 0 || shownDifference(today.breakdown.total, standing.total) !== 0,
-    };
-  }, [saved, catalog, now]);
+  const { drift, canRefresh } = useMemo(
+    () => ({ ...standingCost(saved, catalog, now), canRefresh: isBehind(saved, catalog, now) }),
+    [saved, catalog, now],
+  );
 
   if (!rulesOf(order).showsEarnings) return null;
   if (refresh.value) return <Notice meaning="info" text={t('history.refreshed')} />;
@@ -40,7 +34,7 @@ export function HistoryNotice({ form, saved }: OrderFormProps & { saved: SavedOr
   return (
     <View style={layout.stack}>
       <Notice meaning={drift > 0 ? 'low' : 'info'} text={notes.join(' ')} />
-      {isBehind && kept.quantities && rulesOf(order).isOpen && (
+      {canRefresh && kept.quantities && rulesOf(order).isOpen && (
         <Button
           icon="refresh"
           label={t('history.refresh')}
