@@ -153,4 +153,15 @@ describe('where past orders left the shelf at −900 g', () => {
       expect(await stock()).toBe(500);
     },
   );
+
+  test('typed packs outlast backing out of that question', async () => {
+    await order({ dueAt: '2027-02-20T12:00:00.000Z' }, 3.8);
+    await order();
+    await openApp('/shopping');
+    await tapText('Change');
+    await fill('Packs', '4');
+    await tap('Bought');
+    await tap('Cancel');
+    expect(field('Packs')).toHaveDisplayValue('4');
+  });
 });

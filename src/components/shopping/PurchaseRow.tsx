@@ -32,10 +32,7 @@ export function PurchaseRow({ line, onBuy, onType, onClose, ...place }: Props) {
     },
     mode: 'onChange',
   });
-  const submit = handleSubmit((changed) => {
-    onClose();
-    onBuy(line, changed);
-  });
+  const submit = handleSubmit((changed) => onBuy(line, changed));
 
   return (
     <View style={[cardRow(place), layout.cell, layout.stack]}>

@@ -40,7 +40,7 @@ export function ShoppingScreen() {
   const [changing, setChanging] = useState<Record<string, Changing>>({});
   const mark = ({ item }: ShoppingLine, state?: Changing) =>
     setChanging((others) => ({ ...others, [item.id]: state }));
-  const { bought, buy, undo } = useBasket();
+  const { bought, buy, undo } = useBasket(mark);
   const days = daysWithShopping([...(useShoppingList().lines ?? []), ...bought]).slice(0, -1);
   const upTo = days.find((day) => day === chosenDay);
   const { query, lines } = useShoppingList(upTo);

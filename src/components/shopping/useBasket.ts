@@ -15,7 +15,7 @@ export type BasketLine = ShoppingLine & { receipt?: Receipt };
 export type Buy = (line: ShoppingLine, changed?: Pick<PacksBought, 'packs' | 'packPrice'>) => void;
 
 /** What she has ticked since she opened the list. */
-export function useBasket() {
+export function useBasket(onBought: (line: ShoppingLine) => void) {
   const buyPacks = useBuyPacks();
   const undoPurchase = useUndoPurchase();
   const askAboutUnrecorded = useAskAboutUnrecorded();
@@ -39,6 +39,7 @@ export function useBasket() {
       if (!answer) return;
       const receipt = await buyPacks.mutateAsync({ itemId: item.id, packs, packPrice, ...answer });
       setBought((lines) => [...lines, { ...line, packs, cost: packs * packPrice, receipt }]);
+      onBought(line);
     });
 
   /** Later purchases of the item go too, latest first, so that its old price comes back. */
