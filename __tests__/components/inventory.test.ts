@@ -152,3 +152,14 @@ test('a second Butter asks first, and offers the one she has', async () => {
   expect(field('Pack size')).toHaveDisplayValue('1000');
   expect(await bakery.listItems()).toHaveLength(1);
 });
+
+test.each([
+  ['pcs', []],
+  ['ml', ['ml']],
+])('a new material is measured in %s after the choices %j', async (baseUnit, choices) => {
+  await openApp('/item/new');
+  for (const choice of [...choices, 'Material']) await choose(choice);
+  await fillAll({ Name: 'Drum', 'Pack size': '10', 'Pack price': '12' });
+  await tap('Save');
+  expect(await bakery.listItems()).toMatchObject([{ baseUnit, packQty: 10 }]);
+});

@@ -1,3 +1,4 @@
+import type { Item } from './records';
 import {
   baseUnitOf,
   fits,
@@ -80,3 +81,5 @@ export function priceUnitsOf(packUnit: Unit): Unit[] {
   if (stockUnitOf(packUnit) === base) return METRIC_PRICE_UNITS[base];
   return base === 'g' ? ['oz', 'lb'] : [...new Set<Unit>(['floz', packUnit])];
 }
+
+export const USUAL_BASE_UNIT: Record<Item['kind'], BaseUnit> = { ingredient: 'g', material: 'pcs' };

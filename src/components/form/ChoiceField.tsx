@@ -12,15 +12,21 @@ type Props<Values extends FieldValues, Output, Value> = Bound<Values, Output> &
     /** The field beside it that a choice can mend, as g does a pack that was too large in kg. */
     deps?: FieldPath<Values>;
     showsError?: boolean;
+    onChoose?: (option: Value, before: Value) => void;
   };
 
 export function ChoiceField<Values extends FieldValues, Output, Value extends string>(
   props: Props<Values, Output, Value>,
 ) {
-  const { control, name, bare, hint, style, compact, deps, showsError, ...choices } = props;
+  const { control, name, bare, hint, style, compact, deps, showsError, onChoose, ...choices } =
+    props;
   const { field, fieldState } = useController({ control, name, rules: { deps } });
   const value: Value = field.value;
-  const onChange: (option: Value) => void = field.onChange;
+
+  function onChange(option: Value) {
+    field.onChange(option);
+    onChoose?.(option, value);
+  }
 
   return (
     <FieldFrame

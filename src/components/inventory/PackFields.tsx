@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { unitCostOf } from '@/domain/costing';
 import { ITEM_KINDS, type Item } from '@/domain/records';
 import type { MeasureText } from '@/domain/typedMeasures';
-import { shelfUnits, stockUnitOf } from '@/domain/unitChoices';
+import { shelfUnits, stockUnitOf, USUAL_BASE_UNIT } from '@/domain/unitChoices';
 import { BASE_UNITS, baseUnitOf, type BaseUnit } from '@/domain/units';
 import { useFormat } from '@/hooks/useFormat';
 import { NO_FIGURE } from '@/i18n/format';
@@ -70,6 +70,12 @@ export function PackFields(props: Props) {
   const { form, baseUnit, saved, chooseBaseUnit } = props;
   const { control } = form;
 
+  /** Boxes are counted, until she has chosen a unit or typed a pack. */
+  function leadBaseUnit(kind: Item['kind'], before: Item['kind']) {
+    if (!saved && baseUnit === USUAL_BASE_UNIT[before] && form.getValues('pack.text') === '')
+      chooseBaseUnit(USUAL_BASE_UNIT[kind]);
+  }
+
   /** What is bought by the pound is counted in pounds. */
   function leadEmptyFields({ unit, system }: MeasureText) {
     if (baseUnitOf(unit) !== baseUnit) return;
@@ -89,6 +95,7 @@ export function PackFields(props: Props) {
         label={t('item.kind')}
         options={ITEM_KINDS}
         labelOf={(kind) => t(`kind.${kind}`)}
+        onChoose={leadBaseUnit}
       />
       <FieldFrame
         label={t('item.baseUnit')}

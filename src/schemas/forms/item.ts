@@ -5,7 +5,7 @@ import { roundTo } from '@/domain/rounding';
 import { shownStock } from '@/domain/stock';
 import { measureText, type MeasureText } from '@/domain/typedMeasures';
 import { writeMoney, writeNumber } from '@/domain/typedNumbers';
-import { stockUnitOf } from '@/domain/unitChoices';
+import { stockUnitOf, USUAL_BASE_UNIT } from '@/domain/unitChoices';
 import { BASE_UNITS, isMetric, sizeOf, type BaseUnit, type Measure } from '@/domain/units';
 import * as rule from '../rules';
 import { numberFields, trimmed, type NumberStyle } from './fields';
@@ -83,7 +83,7 @@ export function newItemValues(
   start: Pick<Item, 'name' | 'kind' | 'lowThreshold'>,
   style: NumberStyle,
 ): ItemValues {
-  const baseUnit = start.kind === 'material' ? 'pcs' : 'g';
+  const baseUnit = USUAL_BASE_UNIT[start.kind];
   return {
     name: start.name,
     kind: start.kind,
