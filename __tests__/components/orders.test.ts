@@ -281,6 +281,7 @@ test('an error goes when the choice beside it mends the field', async () => {
   await openApp('/order/new');
   await tap('Add extra cost');
   await fill('Extra cost 1', '10%');
+  await press(control('radio', '$'));
   shows(/not a number/);
   await press(control('radio', '%'));
   hides(/not a number/);

@@ -240,3 +240,39 @@ test('a tier keeps its pan while its cake is swapped, and a size replaces a frac
   shows('Round 30 cm');
   expect(byId('tier-0')).toHaveTextContent(/27 servings\$2\.79/);
 });
+
+test('a quote whose day has passed is accepted only after a question about its date', async () => {
+  const id = await bakery.createOrder(
+    anOrder([], { status: 'quote', dueAt: '2027-02-20T12:00:00.000Z' }),
+  );
+  await openApp(`/order/${id}`);
+  for (const [answer, status] of [
+    ['Change the date', 'quote'],
+    ['Keep the date', 'planned'],
+  ]) {
+    await tap('Accept quote');
+    await tap(answer);
+    expect((await bakery.getOrder(id)).status).toBe(status);
+  }
+});
+
+test('a shared quote counts no batches, and she is told where it promises too much', async () => {
+  const { flour } = await flourAndSponge(bakery);
+  const cupcakes = await bakery.createRecipe(
+    aRecipe([line(flour, 100)], { name: 'Cupcakes', panShape: 'none' }),
+  );
+  await openApp(`/order/${await bakery.createOrder(anOrder([cake(cupcakes, 3)]))}`);
+  await fillAll({ 'Sale price': '80', Servings: '40' });
+  await tap('Share quote');
+  expect(byId('quote-text')).toHaveTextContent(/• Cupcakes Serves 40 Price: \$80\.00$/);
+  shows('By your recipes, these cakes are 4 servings short of that.');
+});
+
+test('an extra cost typed as 10% is a percentage', async () => {
+  await openApp('/order/new');
+  await fillAll({ 'Labour hours': '2', 'Hourly rate': '15' });
+  await tap('Add extra cost');
+  await fill('Extra cost 1', '10%');
+  hides(/not a number/);
+  expect(total()).toHaveTextContent('$33.00');
+});

@@ -115,3 +115,32 @@ test('a length that is filled in keeps its unit when another one changes', async
   await fill('Length', '10 in');
   expect(byId('scale-factor')).toHaveTextContent('×2');
 });
+
+test('a pan replaces the factor that the calculator showed, but not a count of pans', async () => {
+  await openCalculator();
+  await go('/order/new');
+  await pick('Add cake', 'Sponge');
+  await fill('Factor for Sponge', '2');
+  await tap('Scale Sponge');
+  hides(/^For one cake/);
+  await choose('Pan');
+  await fill('Diameter', '30');
+  expect(byId('scale-cost')).toHaveTextContent('$4.68');
+  await tap('Use in order');
+  expect(byId('order-total-cost')).toHaveTextContent('$4.68');
+
+  await fill('How many of Sponge', '2');
+  await tap(/^Scale Sponge/);
+  shows(/^For one cake/);
+  await fill('Diameter', '10');
+  await tap('Use in order');
+  expect(byId('order-total-cost')).toHaveTextContent('$1.04');
+});
+
+test('a covering that is saved by a multiplier says that it has lost its mark', async () => {
+  await openCalculator({ isCovering: true });
+  await choose('Multiplier');
+  await fill('Times the recipe', '2');
+  await tap('Save as new recipe');
+  shows(/is not marked as a covering/);
+});

@@ -77,14 +77,16 @@ export function quoteOrder(order: Quotable, at: Circumstances & Pick<Shelves, 't
 export type Quote = ReturnType<typeof quoteOrder>;
 export type CostedTier = Quote['tiers'][number];
 
-/** Where the order is for more guests than its tiers serve: the pan that its largest tier needs. */
-export function largerTierFor(
-  { tiers, tierServings, servings }: Quote,
-  recipes: Catalog['recipes'],
-) {
-  const lacking = (servings ?? 0) - (tierServings ?? Infinity);
+/** How many more guests the order is for than its tiers serve. */
+export const unservedGuests = ({ servings, tierServings }: Quote) =>
+  Math.max(0, (servings ?? 0) - (tierServings ?? Infinity));
+
+/** Where some guests are unserved: the pan that the largest tier needs. */
+export function largerTierFor(quote: Quote, recipes: Catalog['recipes']) {
+  const { tiers, tierServings } = quote;
+  const lacking = unservedGuests(quote);
   const [tier] = tiers.filter(({ pan }) => pan).sort((a, b) => b.servings - a.servings);
-  if (lacking <= 0 || !tier?.pan || !tier.servings) return null;
+  if (lacking === 0 || !tier?.pan || !tier.servings) return null;
 
   const main = lookUp(recipes, tier.recipeId);
   const found = panServing(main, tier.pan, Math.ceil((tier.servings + lacking) / tier.count));

@@ -18,10 +18,13 @@ export const newOrderWith = (cake: CakeLine): Href => ({
   params: { cake: JSON.stringify(cake) },
 });
 
-/** `ticket` hands the size back to an order. `from` is the recipe that Cancel returns to. */
+/**
+ * `ticket` hands the size back to an order, and `ofTier` says that more than this cake takes it.
+ * `from` is the recipe that Cancel returns to.
+ */
 export const calculatorFor = (
   cake: CakeLine,
-  back: { ticket: string } | { from: string },
+  back: { ticket: string; ofTier?: string } | { from: string },
 ): Href => ({
   pathname: '/scale',
   params: { cake: JSON.stringify(cake), ...back },

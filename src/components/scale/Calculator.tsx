@@ -16,6 +16,7 @@ import { PanFields } from '../recipes/PanFields';
 import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/FieldFrame';
 import { SelectBox } from '../ui/Select';
+import { Text } from '../ui/Text';
 import { toast } from '../ui/Toast';
 import { ScaleFigures } from './ScaleFigures';
 import { ScaleResult } from './ScaleResult';
@@ -23,12 +24,13 @@ import { ScaleResult } from './ScaleResult';
 interface Props {
   recipe: FullRecipe;
   start: ScaleValues;
+  ofTier: boolean;
   onPickRecipe: (typed: Partial<ScaleValues>) => void;
   onUse: (scale: Scale) => void;
   onCancel: () => void;
 }
 
-export function Calculator({ recipe, start, onPickRecipe, onUse, onCancel }: Props) {
+export function Calculator({ recipe, start, ofTier, onPickRecipe, onUse, onCancel }: Props) {
   const format = useFormat();
   const run = useAction();
   const schema = useMemo(() => scaleForm(format.numberStyle, recipe), [format, recipe]);
@@ -53,6 +55,11 @@ export function Calculator({ recipe, start, onPickRecipe, onUse, onCancel }: Pro
       footer={
         <>
           <ScaleFigures {...{ recipe, form, schema }} />
+          {ofTier && (
+            <Text variant="caption" tone="muted" tight>
+              {t('scale.ofTier')}
+            </Text>
+          )}
           <Button variant="primary" label={t('scale.use')} onPress={() => submit(onUse)} />
         </>
       }

@@ -43,8 +43,11 @@ export function ScaleResult(props: Props) {
     const name = `${recipe.name} (${chosen.size ? format.size(chosen.size, recipe) : format.factor(chosen.factor)})`;
     const onUseExisting = ({ id }: Recipe) => router.push(`/recipe/${id}`);
     if (!(await confirmName({ name, among: recipes, onUseExisting }))) return;
-    await saveRecipe.mutateAsync({ draft: scaleRecipe(recipe, chosen, name) });
-    toast.success(t('scale.savedAs', { name }));
+    const draft = scaleRecipe(recipe, chosen, name);
+    await saveRecipe.mutateAsync({ draft });
+    toast.success(
+      t(draft.isCovering === recipe.isCovering ? 'scale.savedAs' : 'scale.savedPlain', { name }),
+    );
   }
 
   return (

@@ -15,8 +15,10 @@ import { RecipePicker } from '../recipes/RecipePicker';
 import { EmptyState } from '../ui/EmptyState';
 import { Calculator } from './Calculator';
 
+type Params = { cake?: string; ticket?: string; ofTier?: string; from?: string };
+
 export function ScaleScreen() {
-  const params = useLocalSearchParams<{ cake?: string; ticket?: string; from?: string }>();
+  const params = useLocalSearchParams<Params>();
   const { numberStyle } = useFormat();
   const { close, isClosed } = useClose('/more');
   const [cake] = useState(() => readCakeParam(params.cake));
@@ -63,7 +65,11 @@ export function ScaleScreen() {
 
   return (
     <>
-      <Calculator key={recipe.id} {...{ recipe, start, onPickRecipe, onUse, onCancel }} />
+      <Calculator
+        key={recipe.id}
+        ofTier={!!params.ofTier}
+        {...{ recipe, start, onPickRecipe, onUse, onCancel }}
+      />
       {picker}
     </>
   );

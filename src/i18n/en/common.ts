@@ -48,7 +48,8 @@ export const common = {
   },
   twin: {
     title: 'You already have “{{name}}”',
-    message: 'Two of the same name are easy to mix up.',
+    message:
+      'Two of the same name are easy to mix up. If you use the existing one, what you typed here is not saved.',
     useExisting: 'Use the existing one',
     keepBoth: 'Keep both',
   },

@@ -82,5 +82,7 @@ export const recipes = {
     usePan: '{{pan}} gives {{servings}}',
     saveAsRecipe: 'Save as new recipe',
     savedAs: 'Saved as “{{name}}”',
+    savedPlain: 'Saved as “{{name}}”. It has no pan, so it is not marked as a covering.',
+    ofTier: 'For one cake of this recipe. The rest of the tier takes the same size.',
   },
 } as const;

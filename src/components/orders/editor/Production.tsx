@@ -25,6 +25,13 @@ const ExtraRow = memo(function ExtraRow({ form, index, remove }: RowProps) {
   const { currency } = useFormat().numberStyle;
   const isPercent = useWatch({ control, name: `extras.${index}.kind` }) === 'percent';
   const name = t('order.extraRow', { place: index + 1 });
+
+  function choosePercent(text: string) {
+    if (isPercent || !text.includes('%')) return;
+    form.setValue(`extras.${index}.kind`, 'percent', { shouldDirty: true });
+    void form.trigger(`extras.${index}.value`);
+  }
+
   return (
     <View style={layout.stack}>
       <View style={layout.fields}>
@@ -44,6 +51,7 @@ const ExtraRow = memo(function ExtraRow({ form, index, remove }: RowProps) {
         name={`extras.${index}.value`}
         label={name}
         kind={isPercent ? 'percent' : 'money'}
+        onType={choosePercent}
         hint={isPercent ? t('order.percentHint') : undefined}
       >
         <ChoiceField

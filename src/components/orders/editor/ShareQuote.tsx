@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
+import { unservedGuests } from '@/domain/quote';
 import { useFormat } from '@/hooks/useFormat';
 import { useShareText } from '@/hooks/useShareText';
 import { causeOf } from '../../form/failure';
@@ -16,6 +17,7 @@ import { quoteText } from './quoteText';
 function QuoteSheet({ customer, onClose }: { customer: string; onClose: () => void }) {
   const quote = useQuote();
   const text = quoteText(customer, quote, quote.circumstances.catalog.recipes, useFormat());
+  const unserved = unservedGuests(quote);
   const { mutate, isPending, error } = useShareText();
 
   // This sheet stays open meanwhile: iOS drops a share sheet that opens as a modal closes.
@@ -35,6 +37,7 @@ function QuoteSheet({ customer, onClose }: { customer: string; onClose: () => vo
           {text}
         </Text>
       </ScrollView>
+      {unserved > 0 && <Notice meaning="low" text={t('quote.unserved', { count: unserved })} />}
       {error && (
         <Notice role="alert" meaning="bad" text={t('quote.failed', { cause: causeOf(error) })} />
       )}

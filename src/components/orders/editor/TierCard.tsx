@@ -66,12 +66,14 @@ export const TierCard = memo(function TierCard(props: Props) {
         prefix="×"
       >
         {tier.isSized && costed?.size !== null ? (
-          <SelectBox
-            label={scaleLabel}
-            text={format.size(costed?.size ?? tier.size, tier.main)}
-            icon="resize"
-            onPress={openCalculator}
-          />
+          <View style={styles.size}>
+            <SelectBox
+              label={scaleLabel}
+              text={format.size(costed?.size ?? tier.size, tier.main)}
+              icon="resize"
+              onPress={openCalculator}
+            />
+          </View>
         ) : (
           <Button label={t('scale.open')} spoken={scaleLabel} onPress={openCalculator} />
         )}
@@ -91,4 +93,7 @@ export const TierCard = memo(function TierCard(props: Props) {
   );
 }, isEqual);
 
-const styles = StyleSheet.create({ head: { minHeight: TOUCH } });
+const styles = StyleSheet.create({
+  head: { minHeight: TOUCH },
+  size: { flexGrow: 4, flexBasis: 140 },
+});

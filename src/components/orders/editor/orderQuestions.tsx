@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { OrderDraft } from '@/domain/drafts';
 import { isReactivated, type OrderChoices, type SavedOrder } from '@/domain/orderLife';
-import { isCancelled } from '@/domain/statuses';
+import { canStart, isCancelled, isQuote, isWaiting } from '@/domain/statuses';
 import type { Holdings } from '@/domain/stock';
 import { useItems } from '@/hooks/queries/catalog';
 import { useFormat } from '@/hooks/useFormat';
@@ -50,6 +50,14 @@ const askIfBakedAgain = () =>
     ],
   });
 
+const confirmPastDay = () =>
+  ask<OrderChoices>({
+    title: t('quote.lateTitle'),
+    message: t('quote.late'),
+    choices: [{ answer: {}, label: t('quote.keepDate'), variant: 'outlined' }],
+    dismiss: t('quote.changeDate'),
+  });
+
 /** Asks what a change of status needs to know. Null where she backs out. */
 export async function askAboutChange(
   saved: SavedOrder | null,
@@ -57,5 +65,6 @@ export async function askAboutChange(
 ): Promise<OrderChoices | null> {
   if (!saved) return {};
   if (isCancelled(draft) && !isCancelled(saved)) return confirmRelease(saved, 'cancel');
+  if (isQuote(saved) && canStart(draft) && !isWaiting(draft, new Date())) return confirmPastDay();
   return isReactivated(saved, draft) && saved.writtenOff.size > 0 ? askIfBakedAgain() : {};
 }

@@ -9,11 +9,11 @@ function tierLine(
   recipes: Catalog['recipes'],
   format: Format,
 ) {
-  const times = count === 1 ? '' : `${format.number(count)} × `;
+  // Without a pan the count is one of batches, which means nothing to a customer.
+  const times = count === 1 || (!pan && servings) ? '' : `${format.number(count)} × `;
   const shape = pan ? `${format.size(size ?? byPan(pan), lookUp(recipes, recipeId))}: ` : '';
   const flavours = parts.map((part) => lookUp(recipes, part.recipeId).name).join(', ');
-  const serves = servings ? ` (${format.servings(servings)})` : '';
-  return `• ${pan || !servings ? times : ''}${shape}${flavours}${serves}`;
+  return `• ${times}${shape}${flavours}`;
 }
 
 /** What the customer is sent. It is built from these few fields, so no cost or note can reach it. */
@@ -23,12 +23,12 @@ export function quoteText(
   recipes: Catalog['recipes'],
   format: Format,
 ) {
+  // The tiers' own servings would not add up to a number that she typed.
+  const servingsOf = (tier: CostedTier) =>
+    tier.servings && servings === tierServings ? ` (${format.servings(tier.servings)})` : '';
   return [
     [customer ? t('quote.for', { customer }) : t('status.quote'), format.fullDate(dueAt)],
-    // The tiers' own servings would not add up to a number that she typed.
-    tiers.map((tier) =>
-      tierLine(servings === tierServings ? tier : { ...tier, servings: 0 }, recipes, format),
-    ),
+    tiers.map((tier) => tierLine(tier, recipes, format) + servingsOf(tier)),
     [
       servings && t('quote.serves', { servings }),
       t('quote.price', { price: format.money(salePrice) }),

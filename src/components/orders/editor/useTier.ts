@@ -41,9 +41,9 @@ export function useTier(form: OrderFormProps['form'], index: number) {
   }
 
   /** Only a count of whole pans outlasts a new size. Any other count was a way of sizing. */
-  function rescale(scale: Scale, next = parts, fresh?: Recipe) {
+  function rescale(from: CakeSize | null, scale: Scale, next = parts, fresh?: Recipe) {
     setParts(next, scale.size, fresh);
-    const countsPans = scale.size?.by === 'pan' && size.by === 'pan' && Number.isInteger(count());
+    const countsPans = scale.size?.by === 'pan' && from?.by === 'pan' && Number.isInteger(count());
     if (!countsPans) setCount(scale.size ? 1 : scale.factor);
   }
 
@@ -61,9 +61,11 @@ export function useTier(form: OrderFormProps['form'], index: number) {
       const swapped = parts.map((part) =>
         part === main ? { ...part, recipeId: recipe.id } : part,
       );
-      run(() => rescale(scale, swapped, recipe));
+      run(() => rescale(main.size, scale, swapped, recipe));
     });
-    router.push(calculatorFor(cakeOf(main.recipeId, scaleNow()), { ticket }));
+    const isWhole = parts.length === 1 && (main.size?.by !== 'pan' || count() === 1);
+    const back = { ticket, ...(!isWhole && { ofTier: 'yes' }) };
+    router.push(calculatorFor(cakeOf(main.recipeId, scaleNow()), back));
   }
 
   return {
@@ -72,7 +74,7 @@ export function useTier(form: OrderFormProps['form'], index: number) {
     size,
     isSized: main.size !== null,
     openCalculator,
-    resize: (to: CakeSize) => run(() => rescale({ factor: 1, size: to })),
+    resize: (to: CakeSize) => run(() => rescale(size, { factor: 1, size: to })),
     addPart: (recipe: Recipe) =>
       run(() => setParts([...parts, { id: NEW_LINE, recipeId: recipe.id }], size, recipe)),
     removePart: (place: number) => field.onChange(parts.filter((_, other) => other !== place)),
