@@ -1,3 +1,4 @@
+import { summaryOf } from '@/domain/orderSummary';
 import { salesOf } from '@/domain/sales';
 import { dump, importText, nowOf } from '../support/bakery';
 import {
@@ -377,7 +378,9 @@ describe('quotes', () => {
         await k.order({ status, salePrice: 30 });
       await k.order();
       const orders = await k.bakery.listOrders({ from: march(1), before: march(31) });
-      expect(salesOf(orders, await catalogOf(k.bakery), nowOf(k.bakery))).toEqual({
+      const catalog = await catalogOf(k.bakery);
+      const summaries = orders.map((order) => summaryOf(order, catalog, nowOf(k.bakery)));
+      expect(salesOf(summaries)).toEqual({
         count: 3,
         unpriced: 1,
         sales: 60,

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import { t } from 'i18next';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { toast } from '../ui/Toast';
 import { confirmDelete } from './confirmations';
@@ -13,7 +13,7 @@ export function useEditor<Values extends FieldValues, Output>(
   home: Href,
   { startsDirty = false } = {},
 ) {
-  const isDirty = form.formState.isDirty || startsDirty;
+  const isDirty = useFormState({ control: form.control }).isDirty || startsDirty;
   const { leave, run, cancel } = useLeave(home, isDirty);
 
   function finish(news: string, next?: Href) {

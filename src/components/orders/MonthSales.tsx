@@ -2,16 +2,17 @@ import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import type { FullOrder } from '@/domain/records';
 import { salesOf } from '@/domain/sales';
-import { useCatalog } from '@/hooks/queries/catalog';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
 import { space } from '@/theme';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { useSummarise } from './useSummarise';
 
 export function MonthSales({ orders }: { orders: FullOrder[] }) {
   const { money } = useFormat();
-  const { count, unpriced, sales, cost, margin } = salesOf(orders, useCatalog(), useToday());
+  const summarise = useSummarise(useToday());
+  const { count, unpriced, sales, cost, margin } = salesOf(orders.map(summarise));
   if (count === 0) return null;
   const parts = [
     count > unpriced &&

@@ -21,7 +21,12 @@ export const orderKeys = {
 
 export function useOrdersIn(span: Span) {
   const repository = useRepository();
-  return useQuery({ queryKey: orderKeys.due(span), queryFn: () => repository.listOrders(span) });
+  return useQuery({
+    queryKey: orderKeys.due(span),
+    queryFn: () => repository.listOrders(span),
+    // It compares by place, so one new order would have it copy all the later ones.
+    structuralSharing: false,
+  });
 }
 
 /** Puts one order into the lists of its day, which is far quicker than reading a month again. */

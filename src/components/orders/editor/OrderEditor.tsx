@@ -8,7 +8,7 @@ import type { SavedOrder } from '@/domain/orderLife';
 import { isQuote, STATUS_RULES } from '@/domain/statuses';
 import { useItemsById } from '@/hooks/queries/catalog';
 import { useFormat } from '@/hooks/useFormat';
-import { orderForm, orderValues } from '@/schemas/forms/order';
+import { orderForm, orderValues, type OrderForm } from '@/schemas/forms/order';
 import { EditorScreen } from '../../form/EditorScreen';
 import { TextField } from '../../form/TextField';
 import { Button } from '../../ui/Button';
@@ -73,7 +73,64 @@ interface Props {
   unsized?: string[];
 }
 
-export function OrderEditor({ start, saved, unsized = [] }: Props) {
+type FormProps = PartProps & Pick<Props, 'unsized'> & { schema: OrderForm };
+
+/** Apart from the form's own state and the quote's queries, which a save has no need to redraw. */
+const OrderFields = memo(function OrderFields({ form, schema, saved, unsized = [] }: FormProps) {
+  const actions = useOrderActions(form, schema, saved);
+  const rules = STATUS_RULES[useWatch({ control: form.control, name: 'status' })];
+  const wasQuote = saved !== null && isQuote(saved);
+  const savedTitle = t(wasQuote ? 'status.quote' : 'order.edit');
+
+  return (
+    <EditorScreen
+      title={saved ? savedTitle : t('order.new')}
+      onCancel={actions.cancel}
+      onSave={actions.save}
+      saving={actions.saving}
+      footer={<PriceBar />}
+    >
+      {wasQuote && (
+        <Button
+          variant="primary"
+          icon="checkmark"
+          label={t('quote.accept')}
+          onPress={actions.acceptQuote}
+        />
+      )}
+      {unsized.length > 0 && (
+        <Notice meaning="low" text={t('history.unsized', { names: unsized.join(', ') })} />
+      )}
+      <CostsAndPrice form={form} saved={saved} />
+      {rules.showsEarnings && (
+        <View style={layout.wrap}>
+          <ShareQuote form={form} />
+          {!saved && (
+            <Button label={t('quote.saveAs')} onPress={actions.saveAsQuote} style={layout.grow} />
+          )}
+        </View>
+      )}
+      <Outcome />
+      <ShoppingLink onPress={actions.openShopping} />
+      <Remarks form={form} saved={saved} />
+      <View style={layout.wrap}>
+        {rules.tasks === 'open' && (
+          <Button
+            label={t('order.generateTasks')}
+            onPress={actions.generateTasks}
+            style={layout.grow}
+          />
+        )}
+        {saved && (
+          <Button label={t('order.duplicate')} onPress={actions.duplicate} style={layout.grow} />
+        )}
+      </View>
+      {saved && <Button variant="danger" label={t('action.delete')} onPress={actions.remove} />}
+    </EditorScreen>
+  );
+});
+
+export function OrderEditor({ start, saved, unsized }: Props) {
   const { numberStyle } = useFormat();
   const items = useItemsById();
   const schema = useMemo(() => orderForm(numberStyle, items), [numberStyle, items]);
@@ -82,57 +139,9 @@ export function OrderEditor({ start, saved, unsized = [] }: Props) {
     defaultValues: orderValues(start, numberStyle),
     mode: 'onChange',
   });
-  const actions = useOrderActions(form, schema, saved);
-  const rules = STATUS_RULES[useWatch({ control: form.control, name: 'status' })];
-  const wasQuote = saved !== null && isQuote(saved);
-  const savedTitle = t(wasQuote ? 'status.quote' : 'order.edit');
-
   return (
     <QuoteProvider form={form} saved={saved}>
-      <EditorScreen
-        title={saved ? savedTitle : t('order.new')}
-        onCancel={actions.cancel}
-        onSave={actions.save}
-        saving={actions.saving}
-        footer={<PriceBar />}
-      >
-        {wasQuote && (
-          <Button
-            variant="primary"
-            icon="checkmark"
-            label={t('quote.accept')}
-            onPress={actions.acceptQuote}
-          />
-        )}
-        {unsized.length > 0 && (
-          <Notice meaning="low" text={t('history.unsized', { names: unsized.join(', ') })} />
-        )}
-        <CostsAndPrice form={form} saved={saved} />
-        {rules.showsEarnings && (
-          <View style={layout.wrap}>
-            <ShareQuote form={form} />
-            {!saved && (
-              <Button label={t('quote.saveAs')} onPress={actions.saveAsQuote} style={layout.grow} />
-            )}
-          </View>
-        )}
-        <Outcome />
-        <ShoppingLink onPress={actions.openShopping} />
-        <Remarks form={form} saved={saved} />
-        <View style={layout.wrap}>
-          {rules.tasks === 'open' && (
-            <Button
-              label={t('order.generateTasks')}
-              onPress={actions.generateTasks}
-              style={layout.grow}
-            />
-          )}
-          {saved && (
-            <Button label={t('order.duplicate')} onPress={actions.duplicate} style={layout.grow} />
-          )}
-        </View>
-        {saved && <Button variant="danger" label={t('action.delete')} onPress={actions.remove} />}
-      </EditorScreen>
+      <OrderFields {...{ form, schema, saved, unsized }} />
     </QuoteProvider>
   );
 }
