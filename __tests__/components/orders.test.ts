@@ -129,6 +129,26 @@ test('a missing recipe, and its missing item, are created without losing the ord
   expect(total()).toHaveTextContent('$2.00');
 });
 
+test('a missing material and a missing filling are created from a changed order', async () => {
+  await openApp('/order/new');
+  await pick('Add cake', 'Sponge');
+  await tap('Add material');
+  await fill('Search', 'Drum');
+  await tap('Create “Drum”');
+  await fill('Pack size', '5');
+  await fill('Pack price', '6');
+  await tap('Save');
+  expect(total()).toHaveTextContent('$2.00');
+
+  await tap('Add filling or icing');
+  await fill('Search', 'Paste');
+  await tap('Create “Paste”');
+  await pick('Add ingredient', 'Flour');
+  await fill('Quantity of Flour', '100');
+  await tap('Save');
+  expect(total()).toHaveTextContent('$2.20');
+});
+
 test('a new price moves an open order at once and leaves a delivered one', async () => {
   const open = await bakery.createOrder(anOrder([cake(sponge)]));
   const delivered = await bakery.createOrder(anOrder([cake(sponge)], { status: 'delivered' }));

@@ -83,6 +83,6 @@ export const recipes = {
     saveAsRecipe: 'Save as new recipe',
     savedAs: 'Saved as “{{name}}”',
     savedPlain: 'Saved as “{{name}}”. It has no pan, so it is not marked as a covering.',
-    ofTier: 'For one cake of this recipe. The rest of the tier takes the same size.',
+    ofTier: 'For one cake of this recipe. The rest of the tier follows.',
   },
 } as const;

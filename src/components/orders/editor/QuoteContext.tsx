@@ -35,13 +35,15 @@ interface Props extends OrderFormProps {
   children: ReactNode;
 }
 
-type Given = Pick<TypedQuote, 'otherOrders' | 'settings'> & Pick<Circumstances, 'catalog' | 'now'>;
+type Given = Pick<TypedQuote, 'otherOrders' | 'settings'> & Pick<Circumstances, 'now'>;
 
-/** Apart from the queries, so that a keystroke does not ask for them again. */
+/** Apart from the other queries, so that a keystroke does not ask for them again. */
 function TypedQuoteProvider(props: Props & Given) {
-  const { form, saved, children, catalog, now, settings, otherOrders } = props;
+  const { form, saved, children, now, settings, otherOrders } = props;
   const { numberStyle } = useFormat();
   const values = useWatch({ control: form.control }) as OrderValues;
+  // Read with the values: a line can name a recipe or an item that was made a moment ago.
+  const catalog = useCatalog();
 
   const quote = useMemo((): TypedQuote => {
     const { order, gaps } = readUnfinished(values, numberStyle, catalog.items);
@@ -56,7 +58,7 @@ function TypedQuoteProvider(props: Props & Given) {
 export function QuoteProvider(props: Props) {
   const { data, error, refetch } = useToBeMade();
   const otherOrders = useMemo(() => ({ data, error, refetch }), [data, error, refetch]);
-  const given = { catalog: useCatalog(), settings: useSettings(), now: useToday(), otherOrders };
+  const given = { settings: useSettings(), now: useToday(), otherOrders };
   return <TypedQuoteProvider {...props} {...given} />;
 }
 
