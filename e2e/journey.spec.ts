@@ -1,4 +1,4 @@
-import { anItem } from '../__tests__/support/drafts';
+import { anOrder, anItem } from '../__tests__/support/drafts';
 import { expect, test } from './app';
 
 test('from an empty app to a priced order in at most 13 actions, kept after a reload', async ({
@@ -105,4 +105,16 @@ test('a covered screen is out of the keyboard’s reach, and keeps its place', a
   await app.tap('Cancel');
   await expect(app.text('Item 25')).toBeInViewport();
   await expect(app.text('Item 10')).not.toBeInViewport();
+});
+
+// iOS drops a sheet that opens while another is closing.
+test('two questions in a row share one sheet', async ({ app, page }) => {
+  await page.goto(`/order/${await app.seed((bakery) => bakery.createOrder(anOrder([])))}`);
+  await app.tap(/^Status/);
+  await app.choose('Cancelled');
+  await app.tap('Duplicate');
+  const sheet = await page.getByRole('dialog').elementHandle();
+  await app.tap('Save and duplicate');
+  await expect(app.text('Cancel this order')).toBeVisible();
+  expect(await sheet.evaluate((element) => element.isConnected)).toBe(true);
 });

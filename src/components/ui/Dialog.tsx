@@ -45,11 +45,13 @@ export function ask<const Answer>({ choices, ...words }: Question<Answer>) {
   shown.question?.onDismiss();
   return new Promise<Answer | null>((resolve) => {
     const settle = (answer: Answer | null) => () => {
-      show({ question: undefined });
       resolve(answer);
+      // The answer may lead to another question, which then takes over the open sheet.
+      setTimeout(() => shown.question === question && show({ question: undefined }));
     };
     const buttons = choices.map(({ answer, ...look }) => ({ ...look, onPress: settle(answer) }));
-    show({ question: { ...words, buttons, onDismiss: settle(null) } });
+    const question = { ...words, buttons, onDismiss: settle(null) };
+    show({ question });
   });
 }
 
