@@ -163,3 +163,14 @@ test.each([
   await tap('Save');
   expect(await bakery.listItems()).toMatchObject([{ baseUnit, packQty: 10 }]);
 });
+
+test('a slip of the base unit while the pack is blank keeps the stock and the threshold', async () => {
+  await openApp(`/item/${await bakery.createItem(anItem({ stock: 486, lowThreshold: 200 }))}`);
+  await fill('Pack size', '');
+  for (const name of ['ml', 'g']) await press(screen.getAllByRole('radio', { name })[0]);
+  await fill('Pack size', '1500');
+  await tap('Save');
+  expect(await bakery.listItems()).toMatchObject([
+    { stock: 486, lowThreshold: 200, packQty: 1500 },
+  ]);
+});

@@ -49,7 +49,7 @@ export function useChooseBaseUnit(
     if (saved && unit !== saved.baseUnit) await checkUnused(saved.id, 'baseUnit');
     const { pack, count, counted, low } = form.getValues();
     const typed = { pack, count, counted, low };
-    if (pack.text !== '') typedIn.current[baseUnit] = typed;
+    if (pack.text !== '' || baseUnit === saved?.baseUnit) typedIn.current[baseUnit] = typed;
     const next = typedIn.current[unit] ?? startIn(unit, typed);
 
     form.setValue('baseUnit', unit, { shouldDirty: true });
