@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { t } from 'i18next';
 import { missingHeight, panOf, withoutHeight } from '@/domain/pans';
 import type { Pan, Recipe } from '@/domain/records';
@@ -41,7 +40,7 @@ export function ScaleResult(props: Props) {
 
   async function saveAsRecipe(chosen: Scale) {
     const name = `${recipe.name} (${chosen.size ? format.size(chosen.size, recipe) : format.factor(chosen.factor)})`;
-    const onUseExisting = ({ id }: Recipe) => router.push(`/recipe/${id}`);
+    const onUseExisting = (twin: Recipe) => toast.success(t('scale.isIn', { name: twin.name }));
     if (!(await confirmName({ name, among: recipes, onUseExisting }))) return;
     const draft = scaleRecipe(recipe, chosen, name);
     await saveRecipe.mutateAsync({ draft });

@@ -82,6 +82,7 @@ export const recipes = {
     usePan: '{{pan}} gives {{servings}}',
     saveAsRecipe: 'Save as new recipe',
     savedAs: 'Saved as “{{name}}”',
+    isIn: '“{{name}}” is in Recipes',
     savedPlain: 'Saved as “{{name}}”. It has no pan, so it is not marked as a covering.',
     ofTier: 'For one cake of this recipe. The rest of the tier follows.',
   },
