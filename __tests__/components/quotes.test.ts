@@ -1,6 +1,7 @@
 import { Share } from 'react-native';
 import { colors } from '@/theme';
 import { dump, stockOf } from '../support/bakery';
+import { device } from '../support/device';
 import {
   anItem,
   anOrder,
@@ -275,4 +276,35 @@ test('an extra cost typed as 10% is a percentage', async () => {
   await fill('Extra cost 1', '10%');
   hides(/not a number/);
   expect(total()).toHaveTextContent('$33.00');
+});
+
+test('a quote that loses its size keeps the cost that it had, in the list too', async () => {
+  const { sponge } = await flourAndSponge(bakery);
+  const id = await bakery.createOrder(
+    anOrder([cake(sponge, 1.44, round(24))], { status: 'quote' }),
+  );
+  await openApp('/orders');
+  await go(`/recipe/${sponge}`);
+  await fill('Diameter', '12');
+  await tap('Save');
+  await go(`/recipe/${sponge}`);
+  await choose('None');
+  await tap('Save');
+  await tap('Save anyway');
+  expect(byId(`order-row-${id}`)).toHaveTextContent(/Cost \$4\.00/);
+});
+
+test('the quotes say so when they cannot be read again after a save', async () => {
+  await bakery.createOrder(anOrder([], { status: 'quote', salePrice: 10 }));
+  await openApp('/orders');
+  await choose('Quotes');
+  await tapText('Birthday');
+  await fill('Sale price', '99');
+  device.failOn = /FROM orders .*dueAt DESC/;
+  await tap('Save');
+  shows(/disk is full/);
+
+  device.failOn = null;
+  await tap('Try again');
+  shows('$99.00');
 });

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
 import 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 import { device as mockDevice, resetDevice } from './device';
@@ -40,6 +41,9 @@ jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockRetu
 
 // React Native's own mock leaves this method out.
 TextInput.prototype.setSelection = () => {};
+
+// On a phone a timer of 0 waits for the next frame, so screens hear of new data that much later.
+notifyManager.setScheduler((notify) => setTimeout(notify, 16));
 
 // Hermes has none, and the strings must read well without it.
 delete Intl.PluralRules;

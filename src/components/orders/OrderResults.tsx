@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import type { FullOrder } from '@/domain/records';
@@ -13,20 +14,22 @@ import { useSummarise } from './useSummarise';
 const PAGE = 20;
 
 interface Props {
-  orders: FullOrder[] | undefined;
+  query: UseQueryResult<FullOrder[]>;
   limit: number;
   onLimit: (limit: number) => void;
   empty: ReactElement;
 }
 
-function Results({ orders = [], limit, onLimit, empty }: Props) {
+function Results({ query, limit, onLimit, empty }: Props) {
   const summarise = useSummarise(useNow());
+  const orders = query.data ?? [];
   return (
     <List
       data={orders}
       initialNumToRender={7}
       onEndReached={() => orders.length === limit && onLimit(limit * 2)}
-      ListEmptyComponent={empty}
+      ListHeaderComponent={<ReadError queries={[query]} />}
+      ListEmptyComponent={query.data && empty}
       renderItem={({ item, index }) => (
         <OrderRow order={summarise(item)} {...placeIn(orders, index)} />
       )}
@@ -37,17 +40,15 @@ function Results({ orders = [], limit, onLimit, empty }: Props) {
 export function FoundOrders({ search, onClear }: { search: string; onClear: () => void }) {
   const [limit, onLimit] = useState(PAGE);
   const query = useFoundOrders(search, limit);
-  const empty = query.data ? <NoMatch onShowAll={onClear} /> : <ReadError queries={[query]} />;
-  return <Results orders={query.data} {...{ limit, onLimit, empty }} />;
+  const empty = <NoMatch onShowAll={onClear} />;
+  return <Results {...{ query, limit, onLimit, empty }} />;
 }
 
 export function OpenQuotes() {
   const [limit, onLimit] = useState(PAGE);
   const query = useQuotes(limit);
-  const empty = query.data ? (
+  const empty = (
     <EmptyState icon="pricetag-outline" title={t('quote.noneTitle')} line={t('quote.noneLine')} />
-  ) : (
-    <ReadError queries={[query]} />
   );
-  return <Results orders={query.data} {...{ limit, onLimit, empty }} />;
+  return <Results {...{ query, limit, onLimit, empty }} />;
 }

@@ -2,6 +2,7 @@ import { router, useNavigation } from 'expo-router';
 import { t } from 'i18next';
 import groupBy from 'lodash/groupBy';
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { dayOf } from '@/domain/days';
 import { TASK_CATEGORIES } from '@/domain/records';
 import { isTaskOverdue } from '@/domain/tasks';
@@ -13,6 +14,7 @@ import { ShoppingButton } from '../shopping/ShoppingButton';
 import { placeIn } from '../ui/cardRow';
 import { Chips } from '../ui/Chips';
 import { EmptyState, NoMatch } from '../ui/EmptyState';
+import { layout } from '../ui/layout';
 import { List, ListHeading } from '../ui/List';
 import { ReadError } from '../ui/ReadError';
 import { TabScreen } from '../ui/TabScreen';
@@ -92,9 +94,14 @@ export function TasksScreen() {
     >
       <List
         data={rows}
-        ListHeaderComponent={<ShoppingButton />}
+        ListHeaderComponent={
+          <View style={layout.stack}>
+            <ShoppingButton />
+            <ReadError queries={[query]} />
+          </View>
+        }
         onEndReached={() => tasks.length === limit && setView({ filter, limit: limit * 2 })}
-        ListEmptyComponent={query.data ? empty : <ReadError queries={[query]} />}
+        ListEmptyComponent={query.data && empty}
         renderItem={({ item: { day, task, place } }) => (
           <>
             {place.first && <ListHeading text={dayTitle(day)} />}

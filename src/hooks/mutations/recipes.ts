@@ -21,8 +21,8 @@ export const useSaveRecipe = (id: string | null) =>
       id === null
         ? { id: await repository.createRecipe(draft, answers), ordersChanged: 0 }
         : { id, ordersChanged: await repository.updateRecipe(id, draft, answers) },
-    ({ cupWeights }, { ordersChanged }) =>
-      ordersChanged > 0 || cupWeights?.size
+    ({ cupWeights, dropSizes }, { ordersChanged }) =>
+      ordersChanged > 0 || cupWeights?.size || dropSizes
         ? {
             awaits: [catalogKeys.all],
             invalidates: [orderKeys.inEditors, orderKeys.lists, stockKeys.all],
