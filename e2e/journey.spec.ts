@@ -1,4 +1,4 @@
-import { anOrder, anItem } from '../__tests__/support/drafts';
+import { anItem, anOrder, flourAndSponge } from '../__tests__/support/drafts';
 import { expect, test } from './app';
 
 test('from an empty app to a priced order in at most 13 actions, kept after a reload', async ({
@@ -117,4 +117,24 @@ test('two questions in a row share one sheet', async ({ app, page }) => {
   await app.tap('Save and duplicate');
   await expect(app.text('Cancel this order')).toBeVisible();
   expect(await sheet.evaluate((element) => element.isConnected)).toBe(true);
+});
+
+test('a calculator that Forward brings back does not revive its removed tier', async ({
+  app,
+  page,
+}) => {
+  await app.seed(flourAndSponge);
+  await app.tab('Orders');
+  await app.tap('Add order');
+  await app.tap('Add cake');
+  await app.inDialog('Sponge');
+  await app.tap('Add tier');
+  await app.tap(/^Scale Sponge \(2\)/);
+  await expect(page).toHaveURL(/scale/);
+  await page.goBack();
+  await app.tap('Remove Sponge (2)');
+  await page.goForward();
+  await app.tap('Use in order');
+  await app.tap('Save');
+  await expect(app.id(/^order-row-/)).toContainText('Cost $1.00');
 });

@@ -308,3 +308,39 @@ test('the quotes say so when they cannot be read again after a save', async () =
   await tap('Try again');
   shows('$99.00');
 });
+
+test('a started cake keeps the pan that its recipe had, and a filling added later takes it', async () => {
+  const { flour, sponge } = await flourAndSponge(bakery);
+  const id = await bakery.createOrder(anOrder([cake(sponge)], { status: 'ready', salePrice: 30 }));
+  await bakery.updateRecipe(sponge, aRecipe([line(flour, 900)], { panA: 30, baseServings: 24 }));
+  await bakery.createRecipe(aRecipe([line(flour, 100)], { name: 'Jam' }));
+  await openApp(`/order/${id}`);
+  await tap('Share quote');
+  expect(byId('quote-text')).toHaveTextContent(/Round 20 cm: Sponge \(12 servings\)/);
+  await tap('Close');
+
+  await press(byId('tier-0'));
+  await pick('Add filling or icing', 'Jam');
+  shows('Round 20 cm');
+  expect(byId('tier-0')).toHaveTextContent(/12 servings\$1\.20/);
+});
+
+test('a started tier whose cake is removed and added again still has its servings', async () => {
+  const order = tierOrder(await tierPantry(bakery), { status: 'ready', servings: null });
+  await openApp(`/order/${await bakery.createOrder(order)}`);
+  await press(byId('tier-2'));
+  await tap('Remove Sponge from this tier');
+  await pick('Add filling or icing', 'Sponge');
+  expect(field('Servings')).toHaveDisplayValue('46');
+});
+
+test('one and a half pans stay so through the calculator', async () => {
+  await flourAndSponge(bakery);
+  await openApp('/order/new');
+  await pick('Add cake', 'Sponge');
+  await choose('30 cm');
+  await fill('How many of Sponge', '1.5');
+  await tap(/^Scale Sponge/);
+  await tap('Use in order');
+  expect(total()).toHaveTextContent('$3.38');
+});

@@ -2,10 +2,10 @@ import isEqual from 'lodash/isEqual';
 import { lookUp, type Catalog } from './catalog';
 import { priceIngredients, priceItem, unitCostOf } from './costing';
 import type { MaterialDraft, OrderDraft } from './drafts';
-import type { CakeLine, CostLine, CostSheet, FullOrder, OrderLines } from './records';
+import type { CakeEntry, CakeLine, CostLine, CostSheet, FullOrder, OrderLines } from './records';
 import { roundTo } from './rounding';
 import { servingsAt } from './scaling';
-import { followRecipe, isSameCake, mainPart, timesCount } from './tiers';
+import { followRecipe, mainPart, timesCount, writtenSize } from './tiers';
 import { quantityOf } from './units';
 
 /** What an order keeps of its stored sheet. The rest is today's. */
@@ -39,11 +39,12 @@ export function lineServings(cake: CakeLine, cakes: CakeLine[], recipes: Catalog
   return roundTo(servingsAt(recipe, cake) * (cake.size ? cake.count : 1), 0);
 }
 
-const cakeToday = (cake: CakeLine, cakes: CakeLine[], catalog: Catalog) => {
-  const recipe = lookUp(catalog.recipes, cake.recipeId);
-  const lines = priceIngredients(recipe.lines, catalog.items, cake.factor);
-  return { id: cake.id, servings: lineServings(cake, cakes, catalog.recipes), lines };
-};
+const cakeToday = (cake: CakeLine, cakes: CakeLine[], { recipes, items }: Catalog): CakeEntry => ({
+  id: cake.id,
+  servings: lineServings(cake, cakes, recipes),
+  writtenFor: writtenSize(cake, recipes),
+  lines: priceIngredients(lookUp(recipes, cake.recipeId).lines, items, cake.factor),
+});
 
 /** The lines' own factors and quantities, at today's recipes and prices. */
 export const sheetToday = ({ cakes, materials }: OrderLines, catalog: Catalog): CostSheet => ({
@@ -61,31 +62,46 @@ function priced(line: CostLine, stored: CostLine[], { catalog, kept }: Basis): C
   return { ...line, unitCost: before ? before.unitCost : unitCostOf(item) };
 }
 
+const storedEntry = ({ costSheet }: FullOrder, id: string) =>
+  costSheet.cakes.find((entry) => entry.id === id);
+
+/** Whether the line that a stored tier's servings were counted on has been removed. */
+const hasLostCake = (saved: FullOrder, tier: number, cakes: CakeLine[]) =>
+  saved.cakes.some(
+    ({ id, ...cake }) =>
+      cake.tier === tier && storedEntry(saved, id)?.servings && !cakes.some((one) => one.id === id),
+  );
+
 function costCake(draft: CakeLine, cakes: CakeLine[], basis: Basis) {
   const { catalog, saved, kept } = basis;
   const { id, recipeId } = draft;
   const before = saved?.cakes.find((cake) => cake.id === id && cake.recipeId === recipeId);
-  const stored = before && saved?.costSheet.cakes.find((entry) => entry.id === id);
-  const entryOf = (servings: number, lines: CostLine[]) => ({
-    id,
-    servings,
-    lines: stored ? lines.map((line) => priced(line, stored.lines, basis)) : lines,
-  });
+  const stored = saved && before && storedEntry(saved, id);
+  const repriced = (lines: CostLine[]) =>
+    stored ? lines.map((line) => priced(line, stored.lines, basis)) : lines;
+  // A recipe as it was written and the same in that size are one cake.
+  const sizeOf = (cake: CakeLine) =>
+    cake.size ?? stored?.writtenFor ?? writtenSize(cake, catalog.recipes);
 
-  if (kept.quantities && before && stored && isSameCake(before, draft, catalog.recipes)) {
+  if (kept.quantities && stored && isEqual(sizeOf(before), sizeOf(draft))) {
     const count = draft.size ? draft.count : draft.factor;
     const times = count / before.count;
-    const lines = stored.lines.map((line) => ({ ...line, qty: line.qty * times }));
     const factor = draft.size ? timesCount(before.factor, times) : draft.factor;
-    return {
-      line: { ...draft, count, factor },
-      entry: entryOf(roundTo(stored.servings * times, 0), lines),
+    const line = { ...draft, count, factor };
+    const entry = {
+      id,
+      servings: hasLostCake(saved, before.tier, cakes)
+        ? lineServings(line, cakes, catalog.recipes)
+        : roundTo(stored.servings * times, 0),
+      writtenFor: draft.size ? null : sizeOf(draft),
+      lines: repriced(stored.lines.map((one) => ({ ...one, qty: one.qty * times }))),
     };
+    return { line, entry };
   }
 
   const line = followRecipe(draft, cakes, catalog.recipes);
-  const { servings, lines } = cakeToday(line, cakes, catalog);
-  return { line, entry: entryOf(servings, lines) };
+  const entry = cakeToday(line, cakes, catalog);
+  return { line, entry: { ...entry, lines: repriced(entry.lines) } };
 }
 
 function costMaterial({ id, itemId, measure }: MaterialDraft, basis: Basis) {

@@ -10,25 +10,26 @@ import { sum } from './rounding';
 import { panServing } from './scaling';
 import { isQuote } from './statuses';
 import { stockEffects, type Shelves } from './stockEffect';
-import { mainPart, tierSize, tiersOf } from './tiers';
+import { mainPart, tiersOf } from './tiers';
 
 export type Quotable = Omit<OrderDraft, 'customerLabel' | 'notes'>;
 
 function costTiers(drafts: CakeLine[], plan: OrderPlan, recipes: Catalog['recipes']) {
   const costedPart = (draft: CakeLine) => {
     const index = drafts.indexOf(draft);
-    const { lines = [], servings = 0 } = plan.sheet.cakes[index] ?? {};
-    return { ...draft, ...plan.cakes[index], lines, servings, cost: linesCost(lines) };
+    const { lines = [], servings = 0, writtenFor = null } = plan.sheet.cakes[index] ?? {};
+    return { ...draft, ...plan.cakes[index], lines, servings, writtenFor, cost: linesCost(lines) };
   };
   return tiersOf(drafts).map((tier) => {
     const parts = tier.map(costedPart);
-    const { size, count, recipeId } = mainPart(parts, recipes);
+    const { size, writtenFor, count, recipeId } = mainPart(parts, recipes);
     // Half of a recipe as it is written is in no pan that we know.
-    const shape = size ?? (Number.isInteger(count) ? tierSize(parts, recipes) : null);
+    const shape = size ?? (Number.isInteger(count) ? writtenFor : null);
     return {
       parts,
       recipeId,
       size,
+      writtenFor,
       pan: shape?.by === 'pan' ? panOf(shape) : null,
       count,
       cost: sum(parts.map(({ cost }) => cost)),

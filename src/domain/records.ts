@@ -107,9 +107,17 @@ export interface CostLine {
   unitCost: number;
 }
 
+export interface CakeEntry {
+  id: string;
+  servings: number;
+  /** The size that its recipe was written for, where the line has none of its own. */
+  writtenFor: CakeSize | null;
+  lines: CostLine[];
+}
+
 /** One entry for each cake and material line of an order, under that line's id. */
 export interface CostSheet {
-  cakes: { id: string; servings: number; lines: CostLine[] }[];
+  cakes: CakeEntry[];
   materials: ({ id: string } & CostLine)[];
 }
 

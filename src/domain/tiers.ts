@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import { lookUp } from './catalog';
 import { NEW_LINE } from './drafts';
 import { nextTierPan, panOf, withArea } from './pans';
@@ -45,9 +44,8 @@ export function tierSize(parts: Pick<CakeLine, 'size' | 'recipeId'>[], recipes: 
   return size ?? (pan ? byPan(pan) : { by: 'servings', servings: recipe.baseServings });
 }
 
-/** A recipe as it is written and the same in its own size are one cake. */
-export const isSameCake = (a: CakeLine, b: CakeLine, recipes: Recipes) =>
-  isEqual(tierSize([a], recipes), tierSize([b], recipes));
+export const writtenSize = (cake: CakeLine, recipes: Recipes) =>
+  cake.size ? null : tierSize([cake], recipes);
 
 /** A filling with no pan goes by its cake's servings, and a covering always by its cake's pan. */
 function sizeForPart(part: Yield, cake: Yield, size: CakeSize): CakeSize {

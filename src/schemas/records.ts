@@ -16,6 +16,7 @@ import {
 } from '@/domain/records';
 import { BASE_UNITS, MEASURE_SYSTEMS, METRIC_UNITS } from '@/domain/units';
 import {
+  cakeSize,
   cakeLine,
   checkPan,
   extras,
@@ -59,7 +60,15 @@ const costLines = z.array(costLine);
 // In version 1 an entry had no id, and went with the line in the same place.
 const costSheet = z.object({
   cakes: z.array(
-    z.union([z.object({ id, servings: rule.derivedAmount, lines: costLines }), costLines]),
+    z.union([
+      z.object({
+        id,
+        servings: rule.derivedAmount,
+        writtenFor: cakeSize.nullish(),
+        lines: costLines,
+      }),
+      costLines,
+    ]),
   ),
   materials: z.array(costLine.extend({ id: id.optional() })),
 });

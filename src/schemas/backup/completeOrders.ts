@@ -13,6 +13,7 @@ import type {
 } from '@/domain/records';
 import { searchKey } from '@/domain/search';
 import type { Move } from '@/domain/stock';
+import { writtenSize } from '@/domain/tiers';
 import { metricMeasure, needsCupWeight } from '@/domain/units';
 import { agreeing } from './completeCatalog';
 import type { BackupFile, FileRecords } from './format';
@@ -63,10 +64,13 @@ function completeSheet(
     const entry = stored.cakes.find((one, place) =>
       'id' in one ? one.id === id : place === index,
     );
-    if (!Array.isArray(entry)) return entry ?? [];
+    const writtenFor = writtenSize(cake, catalog.recipes);
+    if (!entry) return [];
+    if (!Array.isArray(entry)) return { ...entry, writtenFor: entry.writtenFor ?? writtenFor };
     return {
       id,
       servings: lineServings(cake, lines.cakes, catalog.recipes),
+      writtenFor,
       lines: entry,
     };
   });

@@ -32,7 +32,7 @@ interface Props extends OrderFormProps {
 export const TierCard = memo(function TierCard(props: Props) {
   const { form, index, name, costed, isOpen, setOpenIndex, remove } = props;
   const format = useFormat();
-  const tier = useTier(form, index);
+  const tier = useTier(form, index, costed);
   const scaleLabel = t('scale.openFor', { name });
 
   function openCalculator() {

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
+import isEqual from 'lodash/isEqual';
 import { useController } from 'react-hook-form';
 import { lookUp } from '@/domain/catalog';
 import { NEW_LINE } from '@/domain/drafts';
+import type { CostedTier } from '@/domain/quote';
 import type { CakeSize, Recipe } from '@/domain/records';
 import type { Scale } from '@/domain/scaling';
 import { cakeOf, mainPart, tierSize } from '@/domain/tiers';
@@ -15,7 +17,7 @@ import { calculatorFor } from '../../navigation/routes';
 import type { OrderFormProps } from './QuoteContext';
 
 /** One tier of the form, and the ways to change it. Whatever changes, every part keeps its size. */
-export function useTier(form: OrderFormProps['form'], index: number) {
+export function useTier(form: OrderFormProps['form'], index: number, costed?: CostedTier) {
   const { numberStyle } = useFormat();
   const recipes = useRecipesById();
   const run = useAction();
@@ -23,7 +25,7 @@ export function useTier(form: OrderFormProps['form'], index: number) {
 
   const parts = field.value;
   const main = mainPart(parts, recipes);
-  const size = tierSize(parts, recipes);
+  const size = main.size ?? costed?.writtenFor ?? tierSize(parts, recipes);
 
   const count = () =>
     tierForm(numberStyle).safeParse(form.getValues(`tiers.${index}`)).data?.[0]?.count ?? 1;
@@ -40,10 +42,11 @@ export function useTier(form: OrderFormProps['form'], index: number) {
     field.onChange(sizedParts(next, to, known));
   }
 
-  /** Only a count of whole pans outlasts a new size. Any other count was a way of sizing. */
+  /** Only a count of pans outlasts a new size. Any other count was a way of sizing. */
   function rescale(from: CakeSize | null, scale: Scale, next = parts, fresh?: Recipe) {
     setParts(next, scale.size, fresh);
-    const countsPans = scale.size?.by === 'pan' && from?.by === 'pan' && Number.isInteger(count());
+    const countsPans =
+      scale.size?.by === 'pan' && from?.by === 'pan' && (main.size || Number.isInteger(count()));
     if (!countsPans) setCount(scale.size ? 1 : scale.factor);
   }
 
@@ -58,6 +61,8 @@ export function useTier(form: OrderFormProps['form'], index: number) {
 
   function openCalculator() {
     const ticket = sizedCakeHandoff.expect(({ recipe, scale }) => {
+      // A browser's Forward can bring the calculator back after its tier has changed or gone.
+      if (!isEqual(form.getValues(field.name), parts)) return;
       const swapped = parts.map((part) =>
         part === main ? { ...part, recipeId: recipe.id } : part,
       );
