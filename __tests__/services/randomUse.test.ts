@@ -56,6 +56,16 @@ async function expectPreviewKept(bakery, preview, id, before, after) {
   }
 }
 
+/** The parts that counted no servings, in a tier that has since lost the cake that did. */
+function heirsOf({ costSheet: { cakes } }, order, { orderCakes }) {
+  const tierOf = ({ id }) => orderCakes.find((line) => line.id === id).tier;
+  const isGone = ({ id }) => !order.costSheet.cakes.some((entry) => entry.id === id);
+  const tiers = cakes.filter((cake) => cake.servings > 0 && isGone(cake)).map(tierOf);
+  return cakes.flatMap((cake) =>
+    cake.servings === 0 && tiers.includes(tierOf(cake)) ? cake.id : [],
+  );
+}
+
 function expectStartedLinesKept({ id, edited = [] }, before, after) {
   const entriesOf = ({ costSheet }) => [...costSheet.cakes, ...costSheet.materials];
   for (const order of after.orders) {
@@ -63,7 +73,8 @@ function expectStartedLinesKept({ id, edited = [] }, before, after) {
     if (![order.status, was?.status].every((status) => STARTED.includes(status))) continue;
     for (const entry of entriesOf(order)) {
       if (order.id === id && (edited === true || edited.includes(entry.id))) continue;
-      expect(entriesOf(was)).toContainEqual(entry);
+      const inherits = heirsOf(was, order, before).includes(entry.id);
+      expect(entriesOf(was)).toContainEqual(inherits ? { ...entry, servings: 0 } : entry);
     }
   }
 }

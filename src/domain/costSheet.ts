@@ -88,9 +88,10 @@ function costCake(draft: CakeLine, cakes: CakeLine[], basis: Basis) {
     const times = count / before.count;
     const factor = draft.size ? timesCount(before.factor, times) : draft.factor;
     const line = { ...draft, count, factor };
+    const inherits = stored.servings === 0 && hasLostCake(saved, before.tier, cakes);
     const entry = {
       id,
-      servings: hasLostCake(saved, before.tier, cakes)
+      servings: inherits
         ? lineServings(line, cakes, catalog.recipes)
         : roundTo(stored.servings * times, 0),
       writtenFor: draft.size ? null : sizeOf(draft),
