@@ -17,9 +17,11 @@ export function HistoryNotice({ form, saved }: OrderFormProps & { saved: SavedOr
   const { catalog, now } = circumstances;
   const { field: refresh } = useController({ control: form.control, name: 'refresh' });
 
-  const { drift, canRefresh } = useMemo(
-    () => ({ ...standingCost(saved, catalog, now), canRefresh: isBehind(saved, catalog, now) }),
-    [saved, catalog, now],
+  const { drift } = useMemo(() => standingCost(saved, catalog, now), [saved, catalog, now]);
+  const isFixed = kept.quantities && rulesOf(order).isOpen;
+  const canRefresh = useMemo(
+    () => isFixed && isBehind(saved, catalog, now),
+    [isFixed, saved, catalog, now],
   );
 
   if (!rulesOf(order).showsEarnings) return null;
@@ -34,7 +36,7 @@ export function HistoryNotice({ form, saved }: OrderFormProps & { saved: SavedOr
   return (
     <View style={layout.stack}>
       <Notice meaning={drift > 0 ? 'low' : 'info'} text={notes.join(' ')} />
-      {canRefresh && kept.quantities && rulesOf(order).isOpen && (
+      {canRefresh && (
         <Button
           icon="refresh"
           label={t('history.refresh')}

@@ -26,6 +26,7 @@ export function useTier(form: OrderFormProps['form'], index: number, costed?: Co
   const parts = field.value;
   const main = mainPart(parts, recipes);
   const size = main.size ?? costed?.writtenFor ?? tierSize(parts, recipes);
+  const hasOwnPan = main.size?.by === 'pan';
 
   const count = () =>
     tierForm(numberStyle).safeParse(form.getValues(`tiers.${index}`)).data?.[0]?.count ?? 1;
@@ -43,11 +44,9 @@ export function useTier(form: OrderFormProps['form'], index: number, costed?: Co
   }
 
   /** Only a count of pans outlasts a new size. Any other count was a way of sizing. */
-  function rescale(from: CakeSize | null, scale: Scale, next = parts, fresh?: Recipe) {
+  function rescale(scale: Scale, isCountOfPans: boolean, next = parts, fresh?: Recipe) {
     setParts(next, scale.size, fresh);
-    const countsPans =
-      scale.size?.by === 'pan' && from?.by === 'pan' && (main.size || Number.isInteger(count()));
-    if (!countsPans) setCount(scale.size ? 1 : scale.factor);
+    if (!isCountOfPans || scale.size?.by !== 'pan') setCount(scale.size ? 1 : scale.factor);
   }
 
   function scaleNow(): Scale {
@@ -66,9 +65,9 @@ export function useTier(form: OrderFormProps['form'], index: number, costed?: Co
       const swapped = parts.map((part) =>
         part === main ? { ...part, recipeId: recipe.id } : part,
       );
-      run(() => rescale(main.size, scale, swapped, recipe));
+      run(() => rescale(scale, hasOwnPan, swapped, recipe));
     });
-    const isWhole = parts.length === 1 && (main.size?.by !== 'pan' || count() === 1);
+    const isWhole = parts.length === 1 && (!hasOwnPan || count() === 1);
     const back = { ticket, ...(!isWhole && { ofTier: 'yes' }) };
     router.push(calculatorFor(cakeOf(main.recipeId, scaleNow()), back));
   }
@@ -79,7 +78,8 @@ export function useTier(form: OrderFormProps['form'], index: number, costed?: Co
     size,
     isSized: main.size !== null,
     openCalculator,
-    resize: (to: CakeSize) => run(() => rescale(size, { factor: 1, size: to })),
+    resize: (to: CakeSize) =>
+      run(() => rescale({ factor: 1, size: to }, hasOwnPan || Number.isInteger(count()))),
     addPart: (recipe: Recipe) =>
       run(() => setParts([...parts, { id: NEW_LINE, recipeId: recipe.id }], size, recipe)),
     removePart: (place: number) => field.onChange(parts.filter((_, other) => other !== place)),
